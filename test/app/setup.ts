@@ -1,0 +1,8 @@
+/** Installs the mocks that native libraries publish for Jest. */
+
+import 'react-native-gesture-handler/jestSetup';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
