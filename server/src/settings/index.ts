@@ -1,0 +1,3 @@
+export { createPoolConfig } from './database';
+export { loadSettings, SettingsError } from './loadSettings';
+export type * from './settings';
