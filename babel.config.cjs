@@ -3,6 +3,9 @@ module.exports = {
   plugins: [
     // Zod uses `export * as`, which the preset does not transform.
     '@babel/plugin-transform-export-namespace-from',
-    ['module:react-native-dotenv', { allowlist: ['API_URL'] }],
+    [
+      'module:react-native-dotenv',
+      { allowlist: ['API_URL'], allowUndefined: false },
+    ],
   ],
 };

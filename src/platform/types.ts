@@ -11,7 +11,9 @@ export interface KeyValueStorage {
   clear(): Promise<void>;
 }
 
-export type SecureStoreKey = 'session' | 'latestSaleCodes';
+export const SECURE_STORE_KEYS = ['session', 'latestSaleCodes'] as const;
+
+export type SecureStoreKey = (typeof SECURE_STORE_KEYS)[number];
 
 /**
  * Encrypted storage that never leaves this device. A background task can read
@@ -101,6 +103,7 @@ export interface Notifier {
   /**
    * Reports presses in the foreground and the background. A press that arrives
    * with no listener, as on a cold start, is delivered to the next listener.
+   * `data` is empty for the foreground service's notification.
    */
   subscribeToPresses(listener: (data: NotificationData) => void): Unsubscribe;
 }
@@ -109,9 +112,11 @@ export interface Notifier {
 export interface BackgroundRefresh {
   /**
    * Call once from the entry module, outside React: Android runs `task` with no
-   * component mounted. `task` has about 30 seconds.
+   * component mounted. `task` has about 30 seconds and must not await a timer,
+   * because Android pauses timers while the activity is in the background.
    */
   registerTask(task: () => Promise<void>): void;
+  /** Call on every launch with a session: iOS holds a due refresh until then. */
   start(): Promise<void>;
   stop(): Promise<void>;
 }

@@ -1,0 +1,45 @@
+import { API_URL } from '@env';
+import Clipboard from '@react-native-clipboard/clipboard';
+import axios from 'axios';
+import { Platform as Device } from 'react-native';
+import { version as appVersion } from '../../../app.json';
+import type { Platform } from '../types';
+import { createBackgroundRefresh } from './backgroundRefresh';
+import { createConnectivity } from './connectivity';
+import { androidDatePicker, iosDatePicker } from './datePicker';
+import { keychainStore } from './keychainStore';
+import { createForegroundService, createNotifier } from './notifee';
+import { createSecureStore } from './secureStore';
+import { share } from './share';
+import { appStorage, installationStorage } from './storage';
+
+function getDeviceName(): string {
+  if (Device.OS === 'android') {
+    return `${Device.constants.Manufacturer} ${Device.constants.Model}`;
+  }
+  return 'iPhone';
+}
+
+/** Call once from the entry module: the adapters register global handlers. */
+export function createNativePlatform(): Platform {
+  const isAndroid = Device.OS === 'android';
+  const apiUrl = API_URL.replace(/\/+$/, '');
+
+  return {
+    storage: appStorage,
+    secureStore: createSecureStore(keychainStore, installationStorage),
+    clipboard: { copyText: text => Clipboard.setString(text) },
+    share,
+    datePicker: isAndroid ? androidDatePicker : iosDatePicker,
+    connectivity: createConnectivity(apiUrl),
+    notifier: createNotifier(installationStorage),
+    backgroundRefresh: createBackgroundRefresh(),
+    foregroundService: isAndroid ? createForegroundService() : null,
+    deviceLocale: Intl.DateTimeFormat().resolvedOptions().locale,
+    deviceName: getDeviceName(),
+    appVersion,
+    apiUrl,
+    httpAdapter: axios.getAdapter('xhr'),
+    openSocket: url => new WebSocket(url),
+  };
+}
