@@ -1,0 +1,2 @@
+/** The resources that only the back office calls, kept out of the phone's bundle. */
+export const adminContract = {};

@@ -1,0 +1,56 @@
+import type { ErrorCode } from '../contract';
+
+export const errorMessages: Record<ErrorCode, string> = {
+  invalid_request: 'Hay un dato que no es válido. Revísalo e intenta de nuevo.',
+  unauthorized: 'Tu sesión terminó. Ingresa de nuevo.',
+  forbidden: 'Tu cuenta no tiene permiso para hacer esto.',
+  https_required: 'La conexión no es segura, así que no se envió nada.',
+  not_found: 'No encontramos este registro.',
+  payload_too_large: 'Es demasiado grande para enviarlo.',
+  rate_limited: 'Demasiadas solicitudes. Espera un momento e intenta de nuevo.',
+  internal_error: 'Algo falló de nuestro lado. Intenta de nuevo.',
+  overloaded: 'Ramal está muy ocupado. Intenta de nuevo en un momento.',
+
+  invalid_credentials: 'El correo o la contraseña no son correctos.',
+  invalid_code: 'El código no es correcto o ya venció.',
+  wrong_password: 'La contraseña no es correcta.',
+  wrong_pin: 'Clave incorrecta.',
+  sign_in_locked: 'Demasiados intentos fallidos. Espera 5 minutos.',
+  pin_locked:
+    'Demasiados intentos con la clave. Las ventas y transferencias quedan bloqueadas por 15 minutos.',
+
+  request_conflict:
+    'Esto ya se envió con otros datos. Revisa el historial antes de intentar de nuevo.',
+  request_voided:
+    'Este intento se anuló y no se movió saldo. Intenta de nuevo.',
+  insufficient_balance: 'Saldo insuficiente.',
+  suspended: 'Este punto de venta está suspendido.',
+  unavailable: 'Este producto no está disponible en este momento.',
+  price_changed: 'El precio cambió.',
+  invalid_number: 'Este número no es válido para este producto.',
+  invalid_amount: 'Este valor no está permitido.',
+  invalid_quantity: 'Esta cantidad no está permitida.',
+
+  email_taken: 'Otra cuenta ya usa este correo.',
+  email_locked:
+    'El correo de ingreso no se puede cambiar después de activar la cuenta.',
+  business_not_active: 'Este punto de venta no está activo.',
+  suspended_by_admin:
+    'Solo un administrador de la red puede levantar esta suspensión.',
+  credit_allowance_exceeded: 'Esto supera el cupo de crédito del distribuidor.',
+  request_already_open:
+    'Ya tienes una solicitud en espera. Cancélala para enviar otra.',
+  request_already_decided: 'Esta solicitud ya fue resuelta.',
+  no_distributor:
+    'Este negocio no tiene distribuidor. Su saldo viene de consignaciones.',
+  has_balance:
+    'Este punto de venta todavía tiene saldo. Primero recupera el saldo.',
+  has_debt:
+    'Este punto de venta tiene una deuda. Primero debe quedar a paz y salvo.',
+  has_unsettled_sales:
+    'Este punto de venta tiene ventas en proceso. Espera a que terminen.',
+  has_unposted_commission:
+    'Este negocio tiene comisiones por abonar. Intenta de nuevo mañana.',
+  has_children:
+    'Este negocio todavía tiene puntos de venta afiliados. Primero retíralos o trasládalos.',
+};
