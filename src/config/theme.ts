@@ -72,6 +72,7 @@ export const TEXT_STYLES = {
   label: createTextStyle(FONTS.semiBold, 14, 20),
   caption: createTextStyle(FONTS.regular, 13, 18),
   badge: createTextStyle(FONTS.semiBold, 12, 16),
+  tab: createTextStyle(FONTS.semiBold, 11, 16, -0.1),
 };
 
 export type TextVariant = keyof typeof TEXT_STYLES;

@@ -1,0 +1,86 @@
+/** A tab's large title, or with `onBack` a pushed screen's back arrow and title. */
+
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { GUTTER, SIZES, SPACING } from '../../config/theme';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { Row } from './Layout';
+
+type ScreenHeaderProps = {
+  title: string;
+  subtitle?: string;
+  onBack?: () => void;
+  right?: ReactNode;
+};
+
+/** Below this width `right` wraps under the title instead of squeezing it. */
+const MIN_TITLE_WIDTH = 120;
+
+export function ScreenHeader({
+  title,
+  subtitle,
+  onBack,
+  right,
+}: ScreenHeaderProps) {
+  const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
+  return (
+    <View style={[styles.header, onBack && styles.headerWithBack]}>
+      {onBack && (
+        <IconButton
+          variant="plain"
+          icon={ArrowLeft}
+          iconSize={SIZES.iconLarge}
+          label={t('common.back')}
+          onPress={onBack}
+        />
+      )}
+      <View style={styles.body}>
+        <View
+          style={[styles.titles, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}
+        >
+          <AppText
+            role="heading"
+            variant={onBack ? 'title' : 'largeTitle'}
+            numberOfLines={3}
+            maxFontSizeMultiplier={1.4}
+          >
+            {title}
+          </AppText>
+          {subtitle ? (
+            <AppText
+              variant="caption"
+              color="muted"
+              maxFontSizeMultiplier={1.6}
+            >
+              {subtitle}
+            </AppText>
+          ) : null}
+        </View>
+        {right ? <Row gap="sm">{right}</Row> : null}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: GUTTER,
+    paddingVertical: SPACING.md,
+  },
+  headerWithBack: { paddingLeft: 6 },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: SPACING.sm,
+  },
+  titles: { flexGrow: 1, flexShrink: 1 },
+});

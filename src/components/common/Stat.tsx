@@ -1,0 +1,44 @@
+/** A small label above a figure. */
+
+import { View } from 'react-native';
+import type { TextVariant } from '../../config/theme';
+import { AppText } from './AppText';
+
+type StatProps = {
+  label: string;
+  value: string;
+  valueVariant?: TextVariant;
+  align?: 'left' | 'center' | 'right';
+  onHero?: boolean;
+  /** Identifies the value. */
+  testID?: string;
+};
+
+export function Stat({
+  label,
+  value,
+  valueVariant = 'bodyStrong',
+  align,
+  onHero = false,
+  testID,
+}: StatProps) {
+  return (
+    <View accessible>
+      <AppText
+        variant="caption"
+        color={onHero ? 'onHeroMuted' : 'muted'}
+        align={align}
+      >
+        {label}
+      </AppText>
+      <AppText
+        variant={valueVariant}
+        color={onHero ? 'onHero' : 'text'}
+        align={align}
+        testID={testID}
+      >
+        {value}
+      </AppText>
+    </View>
+  );
+}

@@ -1,0 +1,1 @@
+export { createTabIcon, renderTabBar } from './TabBar';
