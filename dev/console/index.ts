@@ -1,0 +1,1 @@
+export { startDevConsole } from './devConsole';

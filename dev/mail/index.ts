@@ -1,0 +1,5 @@
+export {
+  startFakeSmtpServer,
+  type FakeSmtpServer,
+  type ReceivedMail,
+} from './fakeSmtpServer';
