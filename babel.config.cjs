@@ -3,9 +3,6 @@ module.exports = {
   plugins: [
     // Zod uses `export * as`, which the preset does not transform.
     '@babel/plugin-transform-export-namespace-from',
-    [
-      'module:react-native-dotenv',
-      { allowlist: ['API_URL'], allowUndefined: false },
-    ],
+    ['module:react-native-dotenv', { allowlist: ['API_URL'] }],
   ],
 };

@@ -13,6 +13,15 @@ import { createSecureStore } from './secureStore';
 import { share } from './share';
 import { appStorage, installationStorage } from './storage';
 
+function parseApiUrl(value: string | undefined): string {
+  if (!value) {
+    throw new Error(
+      'API_URL is not set. Copy .env.example to .env and restart Metro with --reset-cache.',
+    );
+  }
+  return value.replace(/\/+$/, '');
+}
+
 function getDeviceName(): string {
   if (Device.OS === 'android') {
     return `${Device.constants.Manufacturer} ${Device.constants.Model}`;
@@ -23,7 +32,7 @@ function getDeviceName(): string {
 /** Call once from the entry module: the adapters register global handlers. */
 export function createNativePlatform(): Platform {
   const isAndroid = Device.OS === 'android';
-  const apiUrl = API_URL.replace(/\/+$/, '');
+  const apiUrl = parseApiUrl(API_URL);
 
   return {
     storage: appStorage,

@@ -1,22 +1,15 @@
+import { getDeviceDay, toDeviceDate } from '@ramal/core';
 import DateTimePicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
-import { formatISO } from 'date-fns/formatISO';
-import { parseISO } from 'date-fns/parseISO';
 import type { CalendarProps, DatePicker, DatePickerOptions } from '../types';
 
-// The pickers use the device's time zone, and so do parseISO and formatISO.
-// `new Date('YYYY-MM-DD')` is UTC, which is the previous day in the Americas.
 function parseOptions({ value, minDate, maxDate }: DatePickerOptions) {
   return {
-    value: parseISO(value),
-    minimumDate: minDate === undefined ? undefined : parseISO(minDate),
-    maximumDate: maxDate === undefined ? undefined : parseISO(maxDate),
+    value: toDeviceDate(value),
+    minimumDate: minDate === undefined ? undefined : toDeviceDate(minDate),
+    maximumDate: maxDate === undefined ? undefined : toDeviceDate(maxDate),
   };
-}
-
-function formatCalendarDay(date: Date): string {
-  return formatISO(date, { representation: 'date' });
 }
 
 function pickDate(options: DatePickerOptions): Promise<string | null> {
@@ -24,7 +17,7 @@ function pickDate(options: DatePickerOptions): Promise<string | null> {
     DateTimePickerAndroid.open({
       ...parseOptions(options),
       mode: 'date',
-      onValueChange: (_event, date) => resolve(formatCalendarDay(date)),
+      onValueChange: (_event, date) => resolve(getDeviceDay(date)),
       onDismiss: () => resolve(null),
       onError: reject,
     });
@@ -47,7 +40,7 @@ function Calendar({
       locale={locale}
       accentColor={accentColor}
       accessibilityLabel={accessibilityLabel}
-      onValueChange={(_event, date) => onChange(formatCalendarDay(date))}
+      onValueChange={(_event, date) => onChange(getDeviceDay(date))}
     />
   );
 }

@@ -1,4 +1,4 @@
 /** Inlined at bundle time by react-native-dotenv; see babel.config.cjs. */
 declare module '@env' {
-  export const API_URL: string;
+  export const API_URL: string | undefined;
 }
