@@ -1,5 +1,6 @@
 // Hermes has no Intl.PluralRules, which i18next requires.
 import 'intl-pluralrules';
+import type { Locale } from '@ramal/core';
 import { createInstance, type i18n, type ParseKeys } from 'i18next';
 import * as en from './en';
 import * as es from './es';
@@ -19,7 +20,7 @@ const RESOURCES = {
 };
 
 /** Returns an initialised instance. Its `t` works outside React too. */
-export function createI18n(locale: keyof typeof RESOURCES): i18n {
+export function createI18n(locale: Locale): i18n {
   const instance = createInstance();
   void instance.init({
     lng: locale,

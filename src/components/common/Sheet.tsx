@@ -87,7 +87,6 @@ export function Sheet({
       // Before Android 15 the window height excludes the system bars.
       deviceHeight={Math.max(window.height, frame.height)}
       onBackButtonPress={requestClose}
-      statusBarTranslucent
       useNativeDriver={Platform.OS !== 'web'}
       hideModalContentWhileAnimating
       style={styles.modal}

@@ -1,3 +1,4 @@
+export { AmountField } from './AmountField';
 export { AppText } from './AppText';
 export { Badge } from './Badge';
 export { Button, type Action } from './Button';
@@ -20,6 +21,7 @@ export { MenuRow } from './MenuRow';
 export { Notice } from './Notice';
 export { OptionSheet } from './OptionSheet';
 export { PasswordField } from './PasswordField';
+export { PhoneField } from './PhoneField';
 export { PinPad } from './PinPad';
 export { QuantityStepper } from './QuantityStepper';
 export { RamalMark } from './RamalMark';

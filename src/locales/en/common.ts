@@ -30,4 +30,10 @@ export const common = {
   digitsEntered: '{{entered}} of {{total}} digits entered',
   labelWithCount_one: '{{label}}, {{count}} new',
   labelWithCount_other: '{{label}}, {{count}} new',
+  amountErrors: {
+    amount_required: 'Enter an amount.',
+    amount_invalid: 'Write the amount in digits, like 10,000.',
+    amount_fraction: 'This amount has more decimals than the currency allows.',
+    amount_too_large: 'That amount is too large.',
+  },
 } as const;

@@ -33,4 +33,11 @@ export const common: Translation<typeof english> = {
   digitsEntered: '{{entered}} de {{total}} dígitos ingresados',
   labelWithCount_one: '{{label}}, {{count}} nueva',
   labelWithCount_other: '{{label}}, {{count}} nuevas',
+  amountErrors: {
+    amount_required: 'Escribe el valor.',
+    amount_invalid: 'Escribe el valor en números, como 10.000.',
+    amount_fraction:
+      'El valor tiene más decimales de los que admite la moneda.',
+    amount_too_large: 'Ese valor es demasiado alto.',
+  },
 };
