@@ -8,4 +8,5 @@ export * from './phone';
 export * from './price';
 export * from './saleInput';
 export * from './saleReference';
+export * from './tableProblemCodes';
 export * from './text';
