@@ -7,8 +7,8 @@ import { sendRequestOnce, type RequestFailure } from './sendRequestOnce';
 // A slow order occupies one connection. Requests beyond the limit are queued.
 const MAX_CONNECTIONS = 4096;
 const MAX_RESPONSE_BYTES = 2 * 1024 * 1024;
-// Below the sale response timeout, so an unreachable provider is refunded in the same response.
-const CONNECT_TIMEOUT_MS = 5000;
+// In a burst of 2,000 orders, the last TLS handshake can wait over 10 seconds for CPU.
+const CONNECT_TIMEOUT_MS = 20_000;
 
 const textDecoder = new TextDecoder();
 
