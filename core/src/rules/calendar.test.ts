@@ -22,6 +22,7 @@ const TIME_ZONES = [
 
 afterEach(() => {
   vi.unstubAllEnvs();
+  vi.restoreAllMocks();
 });
 
 test.each([
@@ -84,4 +85,11 @@ test('countDaysBetween spans a year boundary', () => {
 test.each(TIME_ZONES)('a day round-trips through a device in %s', timeZone => {
   vi.stubEnv('TZ', timeZone);
   expect(getDeviceDay(toDeviceDate('2023-09-03'))).toBe('2023-09-03');
+});
+
+test('reads hour 24, as Hermes on Android formats it, as the same day', () => {
+  vi.spyOn(Intl.DateTimeFormat.prototype, 'format', 'get').mockReturnValue(
+    () => '01/07/2027, 24:30:00',
+  );
+  expect(getNetworkDay('2027-01-07T05:30:00Z', BOGOTA)).toBe('2027-01-07');
 });

@@ -40,7 +40,8 @@ export function toWallClockDate(instant: Instant, timeZone: string): Date {
     getWallClockFormatter(timeZone).format(date).match(/\d+/g) ?? [];
   const wallClock = new Date(date);
   wallClock.setUTCFullYear(Number(year), Number(month) - 1, Number(day));
-  wallClock.setUTCHours(Number(hour), Number(minute), Number(second));
+  // Hermes on Android formats the hour after midnight as 24, even with `h23`.
+  wallClock.setUTCHours(Number(hour) % 24, Number(minute), Number(second));
   return wallClock;
 }
 

@@ -11,6 +11,8 @@ import {
 } from './importLimits';
 import { TableFileError } from './tableProblems';
 
+const CHUNK_BYTES = 16 * 1024;
+
 export type XlsxArchive = {
   zipFile: ZipFile;
   entriesByPath: Map<string, Entry>;
@@ -54,6 +56,20 @@ export async function openArchive(file: Buffer): Promise<XlsxArchive> {
     return { zipFile, entriesByPath };
   } catch (error) {
     throw toTableFileError(error);
+  }
+}
+
+/** yauzl delivers an uncompressed entry as a single buffer, so it is split here. */
+async function* readEntryChunks(
+  zipFile: ZipFile,
+  entry: Entry,
+): AsyncGenerator<Buffer> {
+  const stream: AsyncIterable<Buffer> =
+    await zipFile.openReadStreamPromise(entry);
+  for await (const bytes of stream) {
+    for (let start = 0; start < bytes.length; start += CHUNK_BYTES) {
+      yield bytes.subarray(start, start + CHUNK_BYTES);
+    }
   }
 }
 
@@ -108,9 +124,7 @@ export async function* streamXmlPart(
   const decoder = new TextDecoder('utf-8', { fatal: true });
   let checksum = 0;
   try {
-    for await (const bytes of await archive.zipFile.openReadStreamPromise(
-      entry,
-    )) {
+    for await (const bytes of readEntryChunks(archive.zipFile, entry)) {
       checksum = crc32(bytes, checksum);
       consumeXml(decoder.decode(bytes, { stream: true }));
       yield;

@@ -1,8 +1,10 @@
+import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { expect, test } from 'vitest';
 import { ZipFile } from 'yazl';
 import { readTable } from '.';
 import { MAX_UNCOMPRESSED_BYTES } from './importLimits';
+import { openXlsxSheets } from './xlsxReader';
 
 const COLUMNS = {
   value: {
@@ -221,3 +223,16 @@ test('rejects an archive that is not a workbook', async () => {
     ),
   ).toEqual(['file_unsupported']);
 });
+
+test.each([true, false])(
+  'reads rows in small chunks when compress is %s',
+  async compress => {
+    const file = await createWorkbook(
+      [renderWorksheet(DATA_ROW.repeat(5000))],
+      { compress },
+    );
+    const [sheet] = await openXlsxSheets(file);
+    const chunks = await Readable.from(sheet.readChunks()).toArray();
+    expect(chunks.length).toBeGreaterThan(8);
+  },
+);
