@@ -19,7 +19,7 @@ export function createSmtpMailer(settings: SmtpSettings): Mailer {
     port: url.port ? Number(url.port) : defaultPort,
     secure: usesImplicitTls,
     requireTLS: true,
-    tls: { ca: settings.ca, minVersion: 'TLSv1.2' },
+    tls: { ca: settings.ca, rejectUnauthorized: true, minVersion: 'TLSv1.2' },
     auth: url.username
       ? { user: unescape(url.username), pass: unescape(url.password) }
       : undefined,

@@ -51,6 +51,7 @@ export function createProviderClient(settings: ProviderSettings) {
     maxResponseSize: MAX_RESPONSE_BYTES,
     connect: {
       timeout: CONNECT_TIMEOUT_MS,
+      rejectUnauthorized: true,
       // Shared, because building a context for each connection slows a burst of orders.
       secureContext: createSecureContext({
         ca: settings.ca,

@@ -50,6 +50,8 @@ export function createPoolConfig(
   return {
     connectionString: databaseUrl,
     max: poolSize,
-    ssl: isLocalHost(host) ? false : { minVersion: 'TLSv1.2' },
+    ssl: isLocalHost(host)
+      ? false
+      : { rejectUnauthorized: true, minVersion: 'TLSv1.2' },
   };
 }

@@ -111,12 +111,4 @@ export const environmentSchema = z.object({
   LOG_LEVEL: z
     .enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`)
     .default('info'),
-
-  NODE_TLS_REJECT_UNAUTHORIZED: z
-    .string()
-    .refine(
-      value => value !== '0',
-      'must not disable certificate checks: trust a private authority with PROVIDER_CA, SMTP_CA or sslrootcert',
-    )
-    .optional(),
 });

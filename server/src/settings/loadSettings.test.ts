@@ -127,7 +127,6 @@ describe('invalid settings', () => {
     ['TRUSTED_PROXIES', 'is not an address', 'true'],
     ['SALE_RESPONSE_TIMEOUT_MS', 'exceeds 10 seconds', '10001'],
     ['METRICS_TOKEN', 'is short', 'metrics'],
-    ['NODE_TLS_REJECT_UNAUTHORIZED', 'disables certificate checks', '0'],
   ])('include %s when it %s', (name, _title, value) => {
     const [, ...problems] = captureError({
       ...validEnv,
