@@ -1,1 +1,5 @@
+export { app } from './app';
+export { auth } from './auth';
 export { common } from './common';
+export { home } from './home';
+export { profile } from './profile';

@@ -1,0 +1,97 @@
+@font-face {
+  font-family: Inter-Regular;
+  src: url('../../src/assets/fonts/Inter-Regular.ttf');
+}
+@font-face {
+  font-family: Inter-SemiBold;
+  src: url('../../src/assets/fonts/Inter-SemiBold.ttf');
+}
+@font-face {
+  font-family: Inter-Bold;
+  src: url('../../src/assets/fonts/Inter-Bold.ttf');
+}
+
+html {
+  height: 100%;
+  color-scheme: light dark;
+  font:
+    14px/20px Inter-Regular,
+    sans-serif;
+}
+
+/* The transform makes the body the containing block of fixed elements, such as sheets. */
+body {
+  height: 100%;
+  margin: 0;
+  overflow: clip;
+  transform: translateZ(0);
+}
+
+#root {
+  display: flex;
+  height: 100%;
+}
+
+input,
+textarea {
+  outline: none;
+}
+
+.system-banner {
+  position: fixed;
+  inset: 8px 8px auto;
+  z-index: 10000;
+  padding: 12px 16px;
+  border-radius: 16px;
+  background: #22303a;
+  color: #fff;
+  white-space: pre-wrap;
+  pointer-events: none;
+}
+
+.system-banner strong {
+  display: block;
+  font-family: Inter-SemiBold;
+  font-weight: normal;
+}
+
+.system-banner button {
+  display: block;
+  margin: 8px auto 0;
+  pointer-events: auto;
+}
+
+.date-input {
+  padding: 12px;
+  font: inherit;
+  font-size: 16px;
+}
+
+.device-controls {
+  display: none;
+}
+
+@media (min-width: 600px) {
+  html {
+    display: grid;
+    place-items: center;
+    background: light-dark(#dde6e9, #05090b);
+  }
+
+  body {
+    width: 390px;
+    height: min(844px, 100vh - 32px);
+    border-radius: 32px;
+    box-shadow: 0 0 0 8px #22303a;
+  }
+}
+
+@media (min-width: 900px) {
+  .device-controls {
+    display: grid;
+    gap: 12px;
+    inset: 24px auto auto 24px;
+    border: 0;
+    background: none;
+  }
+}

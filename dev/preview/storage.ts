@@ -1,0 +1,14 @@
+import type { KeyValueStorage } from '../../src/platform';
+
+export function createLocalStorage(prefix: string): KeyValueStorage {
+  return {
+    getItem: async key => localStorage.getItem(prefix + key),
+    setItem: async (key, value) => localStorage.setItem(prefix + key, value),
+    removeItem: async key => localStorage.removeItem(prefix + key),
+    async clear() {
+      Object.keys(localStorage)
+        .filter(key => key.startsWith(prefix))
+        .forEach(key => localStorage.removeItem(key));
+    },
+  };
+}

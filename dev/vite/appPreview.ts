@@ -1,0 +1,53 @@
+import { resolve } from 'node:path';
+import type { InlineConfig } from 'vite';
+import {
+  createServerOptions,
+  startDevServer,
+  type WebServer,
+  type WebServerOptions,
+} from './webServer';
+
+const PROJECT_DIRECTORY = resolve(import.meta.dirname, '../..');
+
+// React Native libraries publish their browser code as `.web.js` files.
+const EXTENSIONS = [
+  '.web.mjs',
+  '.web.js',
+  '.mjs',
+  '.js',
+  '.ts',
+  '.tsx',
+  '.json',
+];
+
+/** Renders the phone app with react-native-web. `serverOptions` is omitted for a build. */
+export function createAppPreviewConfig(
+  serverOptions?: WebServerOptions,
+): InlineConfig {
+  const moduleTypes = { '.js': 'jsx' } as const;
+  return {
+    configFile: false,
+    logLevel: 'warn',
+    root: resolve(PROJECT_DIRECTORY, 'dev/preview'),
+    cacheDir: resolve(PROJECT_DIRECTORY, 'dev/.local/vite/app'),
+    define: { global: 'globalThis', __DEV__: 'false' },
+    resolve: {
+      alias: { 'react-native': 'react-native-web' },
+      extensions: EXTENSIONS,
+    },
+    optimizeDeps: {
+      rolldownOptions: { resolve: { extensions: EXTENSIONS }, moduleTypes },
+    },
+    build: {
+      chunkSizeWarningLimit: Infinity,
+      minify: false,
+      reportCompressedSize: false,
+      rolldownOptions: { moduleTypes },
+    },
+    server: serverOptions && createServerOptions(serverOptions),
+  };
+}
+
+export function startAppPreview(options: WebServerOptions): Promise<WebServer> {
+  return startDevServer(createAppPreviewConfig(options));
+}

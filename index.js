@@ -1,0 +1,13 @@
+import 'react-native-get-random-values';
+import { AppRegistry } from 'react-native';
+import { App } from './App';
+import { name as appName } from './app.json';
+import { createNativePlatform } from './src/platform/native';
+
+const platform = createNativePlatform();
+
+function NativeApp() {
+  return <App platform={platform} />;
+}
+
+AppRegistry.registerComponent(appName, () => NativeApp);

@@ -1,0 +1,64 @@
+/** Provides a session and its account. Children render once the account is known. */
+
+import type { Account } from '@ramal/core';
+import { QueryClientProvider, useQuery } from '@tanstack/react-query';
+import { createContext, useEffect, type ReactNode } from 'react';
+import { AppState } from 'react-native';
+import { AccountErrorScreen } from '../screens/auth/AccountErrorScreen';
+import { LaunchScreen } from '../screens/auth/LaunchScreen';
+import type { Session } from '../services';
+import { getAccountQuery } from '../services/queries/account';
+import { getCatalogQuery } from '../services/queries/catalog';
+import { logError } from '../utils/logError';
+
+export const SessionContext = createContext<Session | null>(null);
+export const AccountContext = createContext<Account | null>(null);
+
+type SessionProviderProps = { session: Session; children: ReactNode };
+
+export function SessionProvider({ session, children }: SessionProviderProps) {
+  const { services, queryClient } = session;
+  const {
+    data: account,
+    error,
+    refetch,
+  } = useQuery(getAccountQuery(services), queryClient);
+
+  // Loaded before any screen needs it, so that it is available offline.
+  useQuery(
+    {
+      ...getCatalogQuery(services),
+      enabled: Boolean(account?.business_id),
+      notifyOnChangeProps: [],
+    },
+    queryClient,
+  );
+
+  useEffect(() => {
+    // Timers stop in the background, so a scheduled save would not run.
+    const subscription = AppState.addEventListener('change', status => {
+      if (status === 'background') {
+        session.saveCache().catch(logError);
+      }
+    });
+    return () => subscription.remove();
+  }, [session]);
+
+  const fallback = error ? (
+    <AccountErrorScreen error={error} onRetry={refetch} />
+  ) : (
+    <LaunchScreen />
+  );
+
+  return (
+    <QueryClientProvider client={queryClient}>
+      <SessionContext value={session}>
+        {account ? (
+          <AccountContext value={account}>{children}</AccountContext>
+        ) : (
+          fallback
+        )}
+      </SessionContext>
+    </QueryClientProvider>
+  );
+}

@@ -1,0 +1,14 @@
+export { useCatalog } from './useCatalog';
+export { useCountdown } from './useCountdown';
+export { useErrorMessage } from './useErrorMessage';
+export { useFieldProps } from './useFieldProps';
+export { useFormatters } from './useFormatters';
+export { useFormDraft } from './useFormDraft';
+export { useLastSyncedText } from './useLastSyncedText';
+export { useLocale } from './useLocale';
+export { useNow } from './useNow';
+export { useIsOnline, usePlatform, useRuntime } from './useRuntime';
+export { useAccount, useServices, useSession } from './useSession';
+export { useStore } from './useStore';
+export { createStylesHook, useTheme } from './useTheme';
+export { useWallet } from './useWallet';

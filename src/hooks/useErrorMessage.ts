@@ -1,0 +1,24 @@
+import { ApiError, getErrorMessage } from '@ramal/core';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { NoResponseError } from '../services';
+import { useLocale } from './useLocale';
+
+/** Returns a function that turns any thrown value into text for the user. */
+export function useErrorMessage(): (error: unknown) => string {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  return useCallback(
+    error => {
+      if (error instanceof ApiError) {
+        return getErrorMessage(error.code, locale);
+      }
+      return t(
+        error instanceof NoResponseError
+          ? 'app.noResponse'
+          : 'app.unexpectedError',
+      );
+    },
+    [locale, t],
+  );
+}

@@ -1,0 +1,28 @@
+/** The signed-out screens. They have their own query client, discarded at sign-in. */
+
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useState } from 'react';
+import { SignInScreen } from '../screens/auth/SignInScreen';
+import { createQueryClient } from '../services/session/queryClient';
+import type { SignOutReason } from '../services/session/sessionManager';
+import type { AuthParamList } from './types';
+
+const AuthStack = createNativeStackNavigator<AuthParamList>();
+
+type AuthNavigatorProps = { signOutReason?: SignOutReason };
+
+export function AuthNavigator({ signOutReason }: AuthNavigatorProps) {
+  const [queryClient] = useState(createQueryClient);
+  return (
+    <QueryClientProvider client={queryClient}>
+      <AuthStack.Navigator screenOptions={{ headerShown: false }}>
+        <AuthStack.Screen
+          name="SignIn"
+          component={SignInScreen}
+          initialParams={{ signOutReason }}
+        />
+      </AuthStack.Navigator>
+    </QueryClientProvider>
+  );
+}

@@ -1,0 +1,14 @@
+/** The signed-in screens: the tabs, and every screen pushed over them. */
+
+import { MainStack } from './MainStack';
+import { profileRoutes } from './routes/profileRoutes';
+import { TabNavigator } from './TabNavigator';
+
+export function MainNavigator() {
+  return (
+    <MainStack.Navigator screenOptions={{ headerShown: false }}>
+      <MainStack.Screen name="Tabs" component={TabNavigator} />
+      {profileRoutes}
+    </MainStack.Navigator>
+  );
+}

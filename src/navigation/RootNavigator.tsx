@@ -1,0 +1,47 @@
+/** Selects the screens for the session state. Each session mounts a new tree. */
+
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { SnackbarProvider } from '../components/common';
+import { SessionProvider } from '../contexts/SessionContext';
+import { useRuntime, useStore, useTheme } from '../hooks';
+import { LaunchScreen } from '../screens/auth/LaunchScreen';
+import { AuthNavigator } from './AuthNavigator';
+import { MainNavigator } from './MainNavigator';
+import { navigationRef } from './navigationRef';
+
+export function RootNavigator() {
+  const state = useStore(useRuntime().sessionManager.state);
+  const { colors, isDark } = useTheme();
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: isDark,
+      colors: { ...DefaultTheme.colors, background: colors.page },
+    }),
+    [colors, isDark],
+  );
+
+  switch (state.status) {
+    case 'restoring':
+      return <LaunchScreen />;
+    case 'signedOut':
+      return (
+        <SnackbarProvider>
+          <NavigationContainer theme={theme}>
+            <AuthNavigator signOutReason={state.reason} />
+          </NavigationContainer>
+        </SnackbarProvider>
+      );
+    case 'signedIn':
+      return (
+        <SessionProvider key={state.session.id} session={state.session}>
+          <SnackbarProvider>
+            <NavigationContainer ref={navigationRef} theme={theme}>
+              <MainNavigator />
+            </NavigationContainer>
+          </SnackbarProvider>
+        </SessionProvider>
+      );
+  }
+}

@@ -1,0 +1,65 @@
+/** The bottom tabs of the user's role. */
+
+import type { Role } from '@ramal/core';
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { LucideIcon } from 'lucide-react-native';
+import HandCoins from 'lucide-react-native/icons/hand-coins';
+import House from 'lucide-react-native/icons/house';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import Store from 'lucide-react-native/icons/store';
+import UserRound from 'lucide-react-native/icons/user-round';
+import Zap from 'lucide-react-native/icons/zap';
+import type { ComponentType } from 'react';
+import { useTranslation } from 'react-i18next';
+import { createTabIcon, renderTabBar } from '../components/navigation';
+import { useAccount } from '../hooks';
+import { HomeScreen } from '../screens/home/HomeScreen';
+import { ProfileScreen } from '../screens/profile/ProfileScreen';
+import type { TabParamList } from './types';
+
+type TabName = keyof TabParamList;
+
+const TAB_NAMES: Record<Role, TabName[]> = {
+  seller: ['Home', 'History', 'Sell', 'Requests', 'Profile'],
+  distributor: ['Home', 'History', 'Sell', 'Requests', 'Businesses'],
+  admin: ['Home', 'History', 'Requests', 'Businesses'],
+};
+
+const TAB_ICONS: Record<TabName, LucideIcon> = {
+  Home: House,
+  History: ReceiptText,
+  Sell: Zap,
+  Requests: HandCoins,
+  Businesses: Store,
+  Profile: UserRound,
+};
+
+const TAB_SCREENS: Partial<Record<TabName, ComponentType>> = {
+  Home: HomeScreen,
+  Profile: ProfileScreen,
+};
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+export function TabNavigator() {
+  const { t } = useTranslation();
+  const { role } = useAccount();
+  return (
+    <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+      {TAB_NAMES[role].map(
+        name =>
+          TAB_SCREENS[name] && (
+            <Tab.Screen
+              key={name}
+              name={name}
+              component={TAB_SCREENS[name]}
+              options={{
+                title: t(`app.tabs.${name}`),
+                tabBarIcon: createTabIcon(TAB_ICONS[name]),
+              }}
+            />
+          ),
+      )}
+    </Tab.Navigator>
+  );
+}

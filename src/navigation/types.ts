@@ -1,0 +1,36 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { SignOutReason } from '../services/session/sessionManager';
+import type { ProfileParamList } from './routes/profileRoutes';
+
+export type AuthParamList = {
+  SignIn: { signOutReason?: SignOutReason } | undefined;
+};
+
+export type TabParamList = {
+  Home: undefined;
+  History: undefined;
+  Sell: undefined;
+  Requests: undefined;
+  Businesses: undefined;
+  Profile: undefined;
+};
+
+type TabsParamList = { Tabs: NavigatorScreenParams<TabParamList> | undefined };
+
+// prettier-ignore
+export type MainParamList =
+  & ProfileParamList
+  & TabsParamList;
+
+export type AuthScreenProps<Name extends keyof AuthParamList> =
+  NativeStackScreenProps<AuthParamList, Name>;
+
+export type MainScreenProps<Name extends keyof MainParamList> =
+  NativeStackScreenProps<MainParamList, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends MainParamList {}
+  }
+}

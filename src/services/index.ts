@@ -1,0 +1,5 @@
+export type { AppServices } from './appServices';
+export { isRefusal, NoResponseError } from './http/errors';
+export { assertSecureUrl } from './http/secureUrl';
+export { getRuntime, type Runtime } from './runtime';
+export type { Session } from './session/session';

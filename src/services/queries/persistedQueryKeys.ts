@@ -1,0 +1,14 @@
+import type { QueryKey } from '@tanstack/react-query';
+import { ACCOUNT_QUERY_KEY } from './account';
+import { CATALOG_QUERY_KEY } from './catalog';
+import { WALLET_QUERY_KEY } from './wallet';
+
+/**
+ * Key prefixes of the queries that are stored for offline use, unencrypted.
+ * Earlier ones take priority when the size limit is reached.
+ */
+export const PERSISTED_QUERY_KEYS: readonly QueryKey[] = [
+  ACCOUNT_QUERY_KEY,
+  WALLET_QUERY_KEY,
+  CATALOG_QUERY_KEY,
+];

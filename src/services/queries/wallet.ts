@@ -1,0 +1,28 @@
+import type { Wallet } from '@ramal/core';
+import { queryOptions, type QueryClient } from '@tanstack/react-query';
+import type { AppServices } from '../appServices';
+
+export const WALLET_QUERY_KEY = ['wallet'] as const;
+
+function selectNewerWallet(queryClient: QueryClient, wallet: Wallet): Wallet {
+  const cached = queryClient.getQueryData<Wallet>(WALLET_QUERY_KEY);
+  return cached && cached.event_sequence > wallet.event_sequence
+    ? cached
+    : wallet;
+}
+
+export function getWalletQuery(services: AppServices) {
+  return queryOptions({
+    queryKey: WALLET_QUERY_KEY,
+    queryFn: async ({ client }) =>
+      selectNewerWallet(client, await services.wallet.getWallet()),
+  });
+}
+
+/** Caches `wallet` unless a newer copy is already cached. */
+export function cacheWallet(queryClient: QueryClient, wallet: Wallet): void {
+  queryClient.setQueryData(
+    WALLET_QUERY_KEY,
+    selectNewerWallet(queryClient, wallet),
+  );
+}

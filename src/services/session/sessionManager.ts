@@ -1,0 +1,117 @@
+import { v4 as generateUuid } from 'uuid';
+import { parseJson } from '../../utils/json';
+import { logError } from '../../utils/logError';
+import { createStore, type ReadonlyStore } from '../../utils/store';
+import { createAppServices } from '../appServices';
+import { getAccountQuery } from '../queries/account';
+import {
+  openSession,
+  type Credentials,
+  type Session,
+  type SessionDependencies,
+} from './session';
+
+/** Why a session ended, when Sign-in should explain it. */
+export type SignOutReason = 'expired';
+
+export type SessionState =
+  | { status: 'restoring' }
+  | { status: 'signedOut'; reason?: SignOutReason }
+  | { status: 'signedIn'; session: Session };
+
+export interface SessionManager {
+  state: ReadonlyStore<SessionState>;
+  /** Waits for the stored session to load. Resolves to null when signed out. */
+  loadSession(): Promise<Session | null>;
+  /** Signs in with a token from the API. */
+  startSession(token: string): Promise<void>;
+  /** Wipes the device's data and, if the server is reachable, revokes the token. */
+  signOut(reason?: SignOutReason): Promise<void>;
+}
+
+export function createSessionManager(
+  dependencies: SessionDependencies,
+): SessionManager {
+  const { platform, httpClient } = dependencies;
+  const state = createStore<SessionState>({ status: 'restoring' });
+  /** The latest restore or wipe. A new session starts only after it. */
+  let transition = restoreSession().catch((error: unknown) => {
+    logError(error);
+    state.setValue({ status: 'signedOut' });
+  });
+
+  function getSession(): Session | null {
+    const current = state.getValue();
+    return current.status === 'signedIn' ? current.session : null;
+  }
+
+  async function wipeDevice(): Promise<void> {
+    await Promise.all([
+      platform.secureStore.clear().catch(logError),
+      platform.storage.clear().catch(logError),
+      platform.notifier.cancelAllNotifications().catch(logError),
+    ]);
+  }
+
+  function endSession(session: Session, reason?: SignOutReason): Promise<void> {
+    transition = session.close().then(wipeDevice);
+    state.setValue({ status: 'signedOut', reason });
+    return transition;
+  }
+
+  function openManagedSession(credentials: Credentials): Promise<Session> {
+    return openSession(dependencies, credentials, () => {
+      const session = getSession();
+      if (session?.id === credentials.id) {
+        void endSession(session, 'expired');
+      }
+    });
+  }
+
+  async function restoreSession(): Promise<void> {
+    const credentials = parseJson(
+      await platform.secureStore.getItem('session'),
+    );
+    if (credentials === null) {
+      state.setValue({ status: 'signedOut' });
+      // Completes a wipe that was interrupted by process termination.
+      await wipeDevice();
+    } else {
+      const session = await openManagedSession(credentials as Credentials);
+      state.setValue({ status: 'signedIn', session });
+    }
+  }
+
+  return {
+    state,
+    async loadSession() {
+      await transition;
+      return getSession();
+    },
+    async startSession(token) {
+      await transition;
+      const credentials: Credentials = { id: generateUuid(), token };
+      await platform.secureStore.setItem(
+        'session',
+        JSON.stringify(credentials),
+      );
+      const session = await openManagedSession(credentials);
+      // The token may have consumed a one-time code, so a failure here keeps the session.
+      await Promise.allSettled([
+        session.queryClient.query(getAccountQuery(session.services)),
+      ]);
+      state.setValue({ status: 'signedIn', session });
+    },
+    async signOut(reason) {
+      const session = getSession();
+      if (session) {
+        // Not `session.services`, whose requests are aborted when it closes.
+        const { auth } = createAppServices(request =>
+          httpClient.sendRequest(request, { token: session.token }),
+        );
+        void Promise.allSettled([auth.signOut()]);
+        await endSession(session, reason);
+      }
+    },
+  };
+}
