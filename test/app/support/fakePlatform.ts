@@ -1,0 +1,79 @@
+import type { Platform } from '../../../src/platform';
+
+export function createMemoryStorage() {
+  const items = new Map<string, string>();
+  return {
+    items,
+    getItem: jest.fn(async (key: string) => items.get(key) ?? null),
+    setItem: jest.fn(async (key: string, value: string) => {
+      // The round trip through UTF-8 corrupts unpaired surrogates, as a phone does.
+      items.set(key, Buffer.from(value).toString());
+    }),
+    removeItem: jest.fn(async (key: string) => {
+      items.delete(key);
+    }),
+    clear: jest.fn(async () => items.clear()),
+  };
+}
+
+interface FakeResponse {
+  status?: number;
+  data: unknown;
+  headers?: Record<string, string>;
+}
+
+/** An axios adapter that responds with `handleRequest`'s result, or fails when it throws. */
+export function createFakeAdapter(
+  handleRequest: (
+    config: Parameters<Platform['httpAdapter']>[0],
+  ) => FakeResponse | Promise<FakeResponse>,
+) {
+  return jest.fn(async config => ({
+    status: 200,
+    statusText: '',
+    headers: {},
+    config,
+    ...(await handleRequest(config)),
+  }));
+}
+
+function createAsyncStub() {
+  return jest.fn(async () => {});
+}
+
+/** An in-memory platform with no network. Copy it (`{ ...platform }`) to simulate a restart. */
+export function createFakePlatform(overrides: Partial<Platform> = {}) {
+  return {
+    storage: createMemoryStorage(),
+    secureStore: createMemoryStorage(),
+    clipboard: { copyText: jest.fn() },
+    share: { shareText: createAsyncStub(), shareFile: createAsyncStub() },
+    datePicker: { presentation: 'dialog', pickDate: jest.fn(async () => null) },
+    connectivity: { subscribe: () => () => {} },
+    notifier: {
+      getPermission: jest.fn(async () => 'granted'),
+      requestPermission: jest.fn(async () => 'granted'),
+      openSettings: createAsyncStub(),
+      showNotification: createAsyncStub(),
+      cancelAllNotifications: createAsyncStub(),
+      subscribeToPresses: jest.fn(() => () => {}),
+    },
+    backgroundRefresh: {
+      registerTask: jest.fn(),
+      start: createAsyncStub(),
+      stop: createAsyncStub(),
+    },
+    foregroundService: null,
+    deviceLocale: 'en-US',
+    deviceName: 'Test phone',
+    appVersion: '1.0.0',
+    apiUrl: 'https://api.ramal.test',
+    httpAdapter: createFakeAdapter(() =>
+      Promise.reject(new Error('Network Error')),
+    ),
+    openSocket: jest.fn(() =>
+      Object.assign(new EventTarget(), { send: jest.fn(), close: jest.fn() }),
+    ),
+    ...overrides,
+  };
+}
