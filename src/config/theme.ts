@@ -44,6 +44,9 @@ export const FONTS = {
   bold: 'Inter-Bold',
 } as const;
 
+/** For estimating the width of bold text before it is laid out. */
+export const AVERAGE_GLYPH_WIDTH_EM = 0.6;
+
 function createTextStyle(
   fontFamily: string,
   fontSize: number,

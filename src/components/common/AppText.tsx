@@ -25,8 +25,10 @@ export function AppText({
   ...textProps
 }: AppTextProps) {
   const { colors } = useTheme();
+  const headingLevel = variant === 'section' ? 2 : 1;
   return (
     <Text
+      aria-level={textProps.role === 'heading' ? headingLevel : undefined}
       maxFontSizeMultiplier={2}
       {...textProps}
       style={[

@@ -1,11 +1,13 @@
 /** A labelled action. */
 
 import type { LucideIcon } from 'lucide-react-native';
+import { useContext } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { RADII, SIZES, SPACING, type ColorName } from '../../config/theme';
 import { createStylesHook, useTheme } from '../../hooks/useTheme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { GridCellContext } from './Layout';
 import { Touchable } from './Touchable';
 
 const LABEL_COLORS = {
@@ -47,10 +49,11 @@ export function Button({
 }: ButtonProps) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const cellStyle = useContext(GridCellContext) && styles.gridCell;
   const isUnavailable = !loading && (disabled || Boolean(disabledReason));
   const color = isUnavailable ? 'muted' : LABEL_COLORS[variant];
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, cellStyle]}>
       <Touchable
         aria-label={ariaLabel}
         aria-busy={loading}
@@ -60,6 +63,7 @@ export function Button({
         testID={testID}
         style={[
           styles.button,
+          cellStyle,
           compact && styles.compact,
           styles[variant],
           isUnavailable && variant !== 'link' && styles.unavailable,
@@ -98,6 +102,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderRadius: RADII.card,
   },
   compact: { minHeight: SIZES.touchTarget, paddingHorizontal: SPACING.sm },
+  gridCell: { flexGrow: 1 },
   label: { flexShrink: 1 },
   primary: { backgroundColor: colors.primary },
   outline: { borderWidth: 1, borderColor: colors.primary },

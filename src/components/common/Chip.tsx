@@ -2,12 +2,13 @@
 
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import type { ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { GUTTER, RADII, SIZES, SPACING } from '../../config/theme';
 import { createStylesHook } from '../../hooks/useTheme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { GridCellContext } from './Layout';
 import { Touchable } from './Touchable';
 
 type ChipProps = {
@@ -16,8 +17,6 @@ type ChipProps = {
   icon?: LucideIcon;
   /** The chip opens a sheet, so it is a button with a chevron instead of a radio. */
   dropdown?: boolean;
-  /** Narrow padding, for a chip that fills a Grid cell. */
-  dense?: boolean;
   onPress: () => void;
   'aria-label'?: string;
   testID?: string;
@@ -28,11 +27,11 @@ export function Chip({
   selected = false,
   icon,
   dropdown = false,
-  dense = false,
   onPress,
   ...touchableProps
 }: ChipProps) {
   const styles = useStyles();
+  const isGridCell = useContext(GridCellContext);
   const color = selected ? 'onPrimary' : 'muted';
   return (
     <Touchable
@@ -40,7 +39,11 @@ export function Chip({
       role={dropdown ? 'button' : 'radio'}
       aria-checked={dropdown ? undefined : selected}
       onPress={() => onPress()}
-      style={[styles.chip, dense && styles.dense, selected && styles.selected]}
+      style={[
+        styles.chip,
+        isGridCell && styles.gridCell,
+        selected && styles.selected,
+      ]}
     >
       {icon && <Icon icon={icon} color={color} size={SIZES.iconSmall} />}
       <AppText
@@ -86,7 +89,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderColor: colors.hairline,
     backgroundColor: colors.card,
   },
-  dense: { paddingHorizontal: 2 },
+  gridCell: { paddingHorizontal: 2 },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
   label: { flexShrink: 1 },
   row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -GUTTER },

@@ -1,14 +1,17 @@
 /** A balance, amount or phone number in the largest type that fits one line. */
 
 import { useWindowDimensions } from 'react-native';
-import { GUTTER, SPACING, TEXT_STYLES } from '../../config/theme';
+import {
+  AVERAGE_GLYPH_WIDTH_EM,
+  GUTTER,
+  SPACING,
+  TEXT_STYLES,
+} from '../../config/theme';
 import { AppText, type AppTextProps } from './AppText';
 
 type DisplayTextProps = Omit<AppTextProps, 'variant' | 'style'> & {
   children: string;
 };
-
-const AVERAGE_GLYPH_WIDTH_EM = 0.6;
 
 export function DisplayText(props: DisplayTextProps) {
   const cardContentWidth =

@@ -44,7 +44,11 @@ export function EmptyState({
           </AppText>
         ) : null}
       </Column>
-      {action && <Button variant="outline" {...action} />}
+      {action && (
+        <View style={styles.action}>
+          <Button variant="outline" {...action} />
+        </View>
+      )}
     </View>
   );
 }
@@ -85,4 +89,5 @@ const styles = StyleSheet.create({
     borderRadius: RADII.pill,
   },
   texts: { alignSelf: 'stretch' },
+  action: { minWidth: 180, maxWidth: '100%' },
 });

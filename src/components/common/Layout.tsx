@@ -1,6 +1,6 @@
 /** Flexbox containers whose gaps come from the spacing scale. */
 
-import { Children, type ReactNode } from 'react';
+import { Children, createContext, type ReactNode } from 'react';
 import { View, type FlexStyle, type ViewProps } from 'react-native';
 import { SPACING, type SpacingName } from '../../config/theme';
 import { useLargeText } from '../../hooks/useLargeText';
@@ -49,6 +49,9 @@ export function Row({ wrap = false, style, ...columnProps }: RowProps) {
   );
 }
 
+/** True inside a Grid, where a control takes the size of its cell. */
+export const GridCellContext = createContext(false);
+
 type GridProps = {
   columnCount: number;
   gap?: SpacingName;
@@ -67,7 +70,9 @@ export function Grid({ columnCount, gap = 'md', children }: GridProps) {
         <Row key={rowIndex} gap={gap} align="stretch">
           {Array.from({ length: rowLength }, (_cell, columnIndex) => (
             <View key={columnIndex} style={styles.fill}>
-              {cells[rowIndex * rowLength + columnIndex]}
+              <GridCellContext value>
+                {cells[rowIndex * rowLength + columnIndex]}
+              </GridCellContext>
             </View>
           ))}
         </Row>

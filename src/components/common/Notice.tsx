@@ -82,7 +82,7 @@ const styles = StyleSheet.create({
   },
   texts: { flex: 1 },
   action: {
-    justifyContent: 'center',
+    paddingVertical: SPACING.md,
     marginTop: -SPACING.sm,
     marginBottom: -SPACING.md,
   },

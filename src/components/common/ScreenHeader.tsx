@@ -4,7 +4,13 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { GUTTER, SIZES, SPACING } from '../../config/theme';
+import {
+  AVERAGE_GLYPH_WIDTH_EM,
+  GUTTER,
+  SIZES,
+  SPACING,
+  TEXT_STYLES,
+} from '../../config/theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
@@ -16,8 +22,15 @@ type ScreenHeaderProps = {
   right?: ReactNode;
 };
 
-/** Below this width `right` wraps under the title instead of squeezing it. */
 const MIN_TITLE_WIDTH = 120;
+
+/** The width below which `right` wraps under the title, so that no word breaks. */
+function estimateTitleWidth(title: string, fontSize: number): number {
+  const wordWidths = title
+    .split(' ')
+    .map(word => word.length * fontSize * AVERAGE_GLYPH_WIDTH_EM);
+  return Math.max(MIN_TITLE_WIDTH, ...wordWidths);
+}
 
 export function ScreenHeader({
   title,
@@ -27,6 +40,11 @@ export function ScreenHeader({
 }: ScreenHeaderProps) {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
+  const titleVariant = onBack ? 'title' : 'largeTitle';
+  const titleWidth = estimateTitleWidth(
+    title,
+    TEXT_STYLES[titleVariant].fontSize,
+  );
   return (
     <View style={[styles.header, onBack && styles.headerWithBack]}>
       {onBack && (
@@ -39,12 +57,10 @@ export function ScreenHeader({
         />
       )}
       <View style={styles.body}>
-        <View
-          style={[styles.titles, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}
-        >
+        <View style={[styles.titles, { flexBasis: titleWidth * fontScale }]}>
           <AppText
             role="heading"
-            variant={onBack ? 'title' : 'largeTitle'}
+            variant={titleVariant}
             numberOfLines={3}
             maxFontSizeMultiplier={1.4}
           >

@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
   Platform,
-  Pressable,
   ScrollView,
+  StyleSheet,
   useWindowDimensions,
   View,
 } from 'react-native';
@@ -58,7 +58,7 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
   const window = useWindowDimensions();
-  const presentationProps = useSheetQueue(visible, onHidden);
+  const { isOpening, ...presentationProps } = useSheetQueue(visible, onHidden);
 
   function requestClose() {
     if (visible && dismissible) {
@@ -76,10 +76,9 @@ export function Sheet({
       backdropTransitionOutTiming={180}
       backdropOpacity={1}
       customBackdrop={
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={requestClose}
+        <View
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={requestClose}
           style={styles.backdrop}
         />
       }
@@ -97,6 +96,7 @@ export function Sheet({
       >
         <View
           onAccessibilityEscape={requestClose}
+          tabIndex={-1}
           testID={testID}
           style={[
             styles.sheet,
@@ -133,6 +133,10 @@ export function Sheet({
           </RetainedContent>
         </View>
       </KeyboardAvoidingView>
+      {/* Absorbs the second tap of a double tap, which would confirm or dismiss the sheet unread. */}
+      {isOpening && (
+        <View collapsable={false} style={StyleSheet.absoluteFill} />
+      )}
     </Modal>
   );
 }
@@ -145,6 +149,8 @@ const useStyles = createStylesHook(({ colors }) => ({
     flexShrink: 1,
     width: '100%',
     maxWidth: 560,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
     alignSelf: 'center',
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,

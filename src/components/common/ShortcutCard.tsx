@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
     paddingLeft: 14,
     paddingRight: SPACING.xs,
   },
-  stacked: { gap: 20 },
+  stacked: { gap: 20, paddingLeft: 14, paddingRight: 2 },
   centered: {
     alignItems: 'center',
     paddingVertical: SPACING.md,

@@ -1,4 +1,4 @@
-/** Transient messages above the tab bar. They never intercept touches. */
+/** Transient messages over the screen. They never intercept touches. */
 
 import {
   createContext,
@@ -10,7 +10,7 @@ import {
 } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { GUTTER, RADII, SPACING } from '../../config/theme';
+import { RADII, SPACING } from '../../config/theme';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useKeyboardVisible } from '../../hooks/useKeyboardVisible';
 import { createStylesHook } from '../../hooks/useTheme';
@@ -20,7 +20,8 @@ type SnackbarTone = 'neutral' | 'danger';
 type ShowSnackbar = (message: string, tone?: SnackbarTone) => void;
 
 const DURATIONS_MS = { neutral: 3500, danger: 7000 };
-const TAB_BAR_CLEARANCE = 92;
+/** Clears the tab bar, or a footer of two buttons. */
+const BOTTOM_OFFSET = 144;
 
 const SnackbarContext = createContext<ShowSnackbar | null>(null);
 
@@ -37,7 +38,7 @@ export function SnackbarProvider({ children }: { children: ReactNode }) {
   );
   const position = useKeyboardVisible()
     ? { top: insets.top + SPACING.sm }
-    : { bottom: insets.bottom + TAB_BAR_CLEARANCE };
+    : { bottom: insets.bottom + BOTTOM_OFFSET };
   useAnnouncement(current?.message);
 
   useEffect(() => {
@@ -80,10 +81,10 @@ export function useSnackbar(): ShowSnackbar {
 const useStyles = createStylesHook(({ colors, shadows }) => ({
   snackbar: {
     position: 'absolute',
-    left: GUTTER,
-    right: GUTTER,
+    alignSelf: 'center',
+    maxWidth: '92%',
     paddingHorizontal: SPACING.lg,
-    paddingVertical: 14,
+    paddingVertical: SPACING.md,
     borderRadius: RADII.card,
     boxShadow: shadows.raised,
     pointerEvents: 'none',

@@ -1,6 +1,6 @@
 /** A small label above a figure. */
 
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { TextVariant } from '../../config/theme';
 import { AppText } from './AppText';
 
@@ -23,7 +23,7 @@ export function Stat({
   testID,
 }: StatProps) {
   return (
-    <View accessible>
+    <View accessible style={styles.stat}>
       <AppText
         variant="caption"
         color={onHero ? 'onHeroMuted' : 'muted'}
@@ -42,3 +42,7 @@ export function Stat({
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  stat: { maxWidth: '100%' },
+});

@@ -28,6 +28,11 @@ export function SwitchRow({
   testID,
 }: SwitchRowProps) {
   const { colors } = useTheme();
+  // react-native-web takes the colour of the on state from activeThumbColor.
+  const thumbColors = {
+    thumbColor: colors.onHero,
+    activeThumbColor: colors.onHero,
+  };
   return (
     <Row>
       <Touchable
@@ -52,7 +57,7 @@ export function SwitchRow({
           onValueChange={onChange}
           disabled={disabled}
           trackColor={{ false: colors.fieldBorder, true: colors.primary }}
-          thumbColor={colors.onHero}
+          {...thumbColors}
           testID={testID}
         />
       </Row>

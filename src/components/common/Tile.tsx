@@ -7,6 +7,7 @@ import { RADII, SIZES, TONE_COLORS, type Tone } from '../../config/theme';
 import { useTheme } from '../../hooks/useTheme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { Touchable } from './Touchable';
 
 type TileProps = { tone: Tone; round?: boolean; children: ReactNode };
 
@@ -75,15 +76,32 @@ export function Monogram({ name, muted = false }: MonogramProps) {
   );
 }
 
+function formatInitials(name: string): string {
+  const [firstInitial = '', ...otherInitials] = listInitials(name);
+  return firstInitial + (otherInitials.at(-1) ?? '');
+}
+
 export function Avatar({ name }: { name: string }) {
-  const [firstInitial, ...otherInitials] = listInitials(name);
   return (
     <Tile tone="brand" round>
       <AppText variant="label" color="primary" allowFontScaling={false}>
-        {firstInitial}
-        {otherInitials.at(-1)}
+        {formatInitials(name)}
       </AppText>
     </Tile>
+  );
+}
+
+type AvatarButtonProps = { name: string; label: string; onPress: () => void };
+
+export function AvatarButton({ name, label, onPress }: AvatarButtonProps) {
+  // Voice control needs the visible initials in the accessible name.
+  return (
+    <Touchable
+      aria-label={`${label}, ${formatInitials(name)}`}
+      onPress={() => onPress()}
+    >
+      <Avatar name={name} />
+    </Touchable>
   );
 }
 

@@ -39,5 +39,5 @@ export { SnackbarProvider, useSnackbar } from './Snackbar';
 export { Stat } from './Stat';
 export { SwitchRow } from './SwitchRow';
 export { TextField, type TextFieldProps } from './TextField';
-export { Avatar, IconTile, Monogram } from './Tile';
+export { Avatar, AvatarButton, IconTile, Monogram } from './Tile';
 export { Touchable } from './Touchable';

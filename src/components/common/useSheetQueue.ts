@@ -10,6 +10,8 @@ import { Keyboard } from 'react-native';
 /** Time for UIKit to remove the modal's view controller after the exit animation. */
 const NATIVE_DISMISS_DELAY_MS = 60;
 
+type SheetPhase = 'hidden' | 'opening' | 'open' | 'dismissing';
+
 let queuedSheetIds: string[] = [];
 const listeners = new Set<() => void>();
 
@@ -29,9 +31,7 @@ function subscribeToQueue(listener: () => void) {
  */
 export function useSheetQueue(visible: boolean, onHidden?: () => void) {
   const sheetId = useId();
-  const [phase, setPhase] = useState<'hidden' | 'shown' | 'dismissing'>(
-    'hidden',
-  );
+  const [phase, setPhase] = useState<SheetPhase>('hidden');
   const isQueued = visible || phase !== 'hidden';
 
   useEffect(() => {
@@ -62,7 +62,9 @@ export function useSheetQueue(visible: boolean, onHidden?: () => void) {
   );
   return {
     isVisible,
-    onModalWillShow: () => setPhase('shown'),
+    isOpening: phase === 'opening',
+    onModalWillShow: () => setPhase('opening'),
+    onModalShow: () => setPhase('open'),
     onModalHide: () => setPhase('dismissing'),
   };
 }

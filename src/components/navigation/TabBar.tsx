@@ -47,7 +47,6 @@ function Tab({ label, options, focused, raised, onPress }: TabProps) {
           color: colors[raised ? 'onPrimary' : color],
           size: SIZES.iconLarge,
         })}
-        <CountBadge count={count} />
       </View>
       <AppText
         variant="tab"
@@ -58,6 +57,9 @@ function Tab({ label, options, focused, raised, onPress }: TabProps) {
       >
         {label}
       </AppText>
+      <View style={styles.badgeAnchor}>
+        <CountBadge count={count} />
+      </View>
     </Touchable>
   );
 }
@@ -126,7 +128,8 @@ const useStyles = createStylesHook(({ colors, shadows }) => ({
   },
   tabs: { flexDirection: 'row', paddingHorizontal: 2 },
   tab: { flex: 1, alignItems: 'center', gap: SPACING.xs, paddingTop: 10 },
-  icon: { width: 36, alignItems: 'center', justifyContent: 'center' },
+  badgeAnchor: { position: 'absolute', top: SPACING.sm, width: 40 },
+  icon: { alignItems: 'center', justifyContent: 'center' },
   raisedIcon: {
     width: RAISED_DIAMETER,
     height: RAISED_DIAMETER,
