@@ -1,1 +1,2 @@
 export * from './adminContract';
+export * from './auditActions';

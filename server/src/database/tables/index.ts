@@ -1,0 +1,12 @@
+/** The schema in server/migrations, as Kysely types. */
+import type { CatalogTables } from './catalog';
+import type { LedgerTables } from './ledger';
+import type { MovementTables } from './movements';
+import type { NetworkTables } from './network';
+import type { SaleTables } from './sales';
+
+export type Tables = CatalogTables &
+  LedgerTables &
+  MovementTables &
+  NetworkTables &
+  SaleTables;

@@ -1,0 +1,2 @@
+/** This module and the built bundle both sit one level below the workspace root. */
+export const MIGRATIONS_DIRECTORY = new URL('../migrations/', import.meta.url);
