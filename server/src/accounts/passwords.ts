@@ -1,0 +1,23 @@
+import { hash, verify } from '@node-rs/argon2';
+
+/** Keyboards differ in whether they compose an accented letter as one code point or two. */
+function normalizePassword(password: string): string {
+  return password.normalize('NFKC');
+}
+
+/** Uses the library's defaults: argon2id, 19 MiB, 2 passes. */
+export function hashPassword(password: string): Promise<string> {
+  return hash(normalizePassword(password));
+}
+
+/** Takes as long without a `passwordHash`, so that timing does not reveal which e-mails exist. */
+export async function verifyPassword(
+  passwordHash: string | null | undefined,
+  password: string,
+): Promise<boolean> {
+  if (!passwordHash) {
+    await hashPassword(password);
+    return false;
+  }
+  return verify(passwordHash, normalizePassword(password));
+}

@@ -1,0 +1,114 @@
+import { createHash, randomBytes } from 'node:crypto';
+import { ApiError, type Locale, type Role } from '@ramal/core';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
+import { v7 as createUuid } from 'uuid';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../clock';
+import type { ServerContext } from '../context';
+import type { Database } from '../database/connection';
+import { prepareStatement } from '../database/preparedStatement';
+
+const TOKEN_BYTES = 32;
+const IDLE_TIMEOUT_MS: Record<Role, number> = {
+  admin: 12 * HOUR_MS,
+  distributor: 30 * DAY_MS,
+  seller: 30 * DAY_MS,
+};
+/** A session's expiry is extended at most this often, so that most requests write nothing. */
+const RENEWAL_INTERVAL_MS = 5 * MINUTE_MS;
+
+interface SessionUserFields {
+  id: string;
+  session_id: string;
+  locale: Locale | null;
+  pin_locked_until: string | null;
+}
+
+export interface AdminUser extends SessionUserFields {
+  role: 'admin';
+  business_id: null;
+}
+
+export interface BusinessUser extends SessionUserFields {
+  role: 'distributor' | 'seller';
+  business_id: string;
+}
+
+export type SessionUser = AdminUser | BusinessUser;
+
+const sessionStatement = prepareStatement<
+  SessionUser & { is_renewal_due: boolean }
+>(
+  'find_session',
+  `SELECT u.id, u.role, u.business_id, u.locale, u.pin_locked_until,
+     s.id AS session_id, s.last_used_at < $3 AS is_renewal_due
+   FROM sessions s JOIN users u ON u.id = s.user_id
+   WHERE s.token_hash = $1 AND s.expires_at > $2 AND u.status = 'active'`,
+);
+
+function hashToken(token: string): Buffer {
+  return createHash('sha256').update(token).digest();
+}
+
+function getActivityColumns(role: Role, now: Date) {
+  return {
+    last_used_at: now,
+    expires_at: addMilliseconds(now, IDLE_TIMEOUT_MS[role]),
+  };
+}
+
+/** Returns the new session's token. Only its hash is stored. */
+export async function createSession(
+  { db, now }: { db: Database; now: Date },
+  user: { id: string; role: Role },
+  deviceName = '',
+): Promise<string> {
+  const token = randomBytes(TOKEN_BYTES).toString('base64url');
+  await db
+    .insertInto('sessions')
+    .values({
+      id: createUuid(),
+      user_id: user.id,
+      token_hash: hashToken(token),
+      device_name: deviceName,
+      created_at: now,
+      ...getActivityColumns(user.role, now),
+    })
+    .execute();
+  return token;
+}
+
+export async function authenticateToken(
+  { db, pool, clock }: ServerContext,
+  token: string,
+): Promise<SessionUser> {
+  const now = clock.now();
+  const user = await sessionStatement.findRow(pool, [
+    hashToken(token),
+    now,
+    addMilliseconds(now, -RENEWAL_INTERVAL_MS),
+  ]);
+  if (!user) {
+    throw new ApiError('unauthorized', 'Token is unknown, expired or revoked');
+  }
+  if (user.is_renewal_due) {
+    await db
+      .updateTable('sessions')
+      .set(getActivityColumns(user.role, now))
+      .where('id', '=', user.session_id)
+      .execute();
+  }
+  return user;
+}
+
+export async function revokeSession(
+  { db, changes }: ServerContext,
+  userId: string,
+  sessionId: string,
+): Promise<void> {
+  await db
+    .deleteFrom('sessions')
+    .where('id', '=', sessionId)
+    .where('user_id', '=', userId)
+    .execute();
+  changes.publish(`user:${userId}`);
+}

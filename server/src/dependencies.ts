@@ -1,0 +1,17 @@
+import { systemClock } from './clock';
+import type { ServerDependencies } from './context';
+import { createLogger } from './logger';
+import { createSmtpMailer } from './mail/smtpMailer';
+import { createHttpsProvider } from './provider/httpsProvider';
+import type { Settings } from './settings';
+
+/** Builds the real adapters for the addresses in `settings`. */
+export function createDependencies(settings: Settings): ServerDependencies {
+  return {
+    settings,
+    provider: createHttpsProvider(settings.provider),
+    mailer: createSmtpMailer(settings.smtp),
+    clock: systemClock,
+    logger: createLogger(settings.logLevel),
+  };
+}

@@ -1,0 +1,95 @@
+/** A sale's second commit: its settlement, or the time of its next status check. */
+import { calculateCommission, type Sale } from '@ramal/core';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
+import type { ServerContext } from '../context';
+import { prepareStatement } from '../database/preparedStatement';
+import type { OrderOutcome, StatusOutcome } from '../provider/provider';
+import { encryptPinCodes } from './pinCodes';
+import {
+  getSale,
+  SALE_COLUMNS,
+  toSale,
+  type SaleRow,
+  type UnsettledSale,
+} from './saleRows';
+import { getNextCheckDelayMs, getSaleAgeMs } from './schedule';
+import { decideSettlement, type Settlement } from './settlement';
+
+interface ProviderAnswer {
+  outcome: OrderOutcome | StatusOutcome;
+  requestedAt: Date;
+  /** False while the seller's own request is still waiting for this answer. */
+  shouldNotify: boolean;
+}
+
+const settleStatement = prepareStatement<SaleRow>(
+  'settle_sale',
+  `SELECT ${SALE_COLUMNS.join()}
+   FROM settle_sale($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)`,
+);
+
+async function settleSale(
+  context: ServerContext,
+  sale: UnsettledSale,
+  { deliveredQuantity, pins, providerRef, failureReason }: Settlement,
+  shouldNotify: boolean,
+): Promise<Sale> {
+  const deliveredMinor = sale.amount_minor * deliveredQuantity;
+  const encrypted =
+    pins.length > 0
+      ? encryptPinCodes(context.settings.pinCodeKeys, sale.id, pins)
+      : null;
+  const row = await context.walletQueue.acquire(sale.business_id, () =>
+    settleStatement.getRow(context.pool, [
+      sale.id,
+      sale.business_id,
+      deliveredQuantity,
+      calculateCommission(deliveredMinor, sale.commission_bps),
+      providerRef,
+      failureReason,
+      encrypted?.pins_encrypted,
+      encrypted?.pins_key_id,
+      shouldNotify,
+      context.clock.now(),
+    ]),
+  );
+  context.changes.publish(`business:${sale.business_id}`);
+  return toSale(row);
+}
+
+async function scheduleNextCheck(
+  { db }: ServerContext,
+  sale: Sale,
+  requestedAt: Date,
+): Promise<Sale> {
+  const delayMs = getNextCheckDelayMs(getSaleAgeMs(sale, requestedAt));
+  await db
+    .updateTable('sales')
+    .set({
+      status: 'pending',
+      next_check_at: addMilliseconds(requestedAt, delayMs),
+    })
+    .where('id', '=', sale.id)
+    .where('status', 'in', ['created', 'pending'])
+    .execute();
+  return getSale(db, sale.id);
+}
+
+/** Returns the sale as it now stands. A sale that has already settled is left unchanged. */
+export async function applyOutcome(
+  context: ServerContext,
+  sale: UnsettledSale,
+  { outcome, requestedAt, shouldNotify }: ProviderAnswer,
+): Promise<Sale> {
+  if ('cause' in outcome) {
+    context.logger.warn(
+      { saleId: sale.id, ...outcome },
+      'Provider call failed',
+    );
+  }
+  const ageMs = getSaleAgeMs(sale, requestedAt);
+  const settlement = decideSettlement(sale, outcome, ageMs);
+  return settlement
+    ? settleSale(context, sale, settlement, shouldNotify)
+    : scheduleNextCheck(context, sale, requestedAt);
+}
