@@ -62,7 +62,7 @@ export function useSheetQueue(visible: boolean, onHidden?: () => void) {
   );
   return {
     isVisible,
-    isOpening: phase === 'opening',
+    isOpening: isVisible && phase !== 'open',
     onModalWillShow: () => setPhase('opening'),
     onModalShow: () => setPhase('open'),
     onModalHide: () => setPhase('dismissing'),
