@@ -19,6 +19,7 @@ export const ERROR_STATUSES = {
   wrong_pin: 403,
   sign_in_locked: 429,
   pin_locked: 429,
+  too_many_codes: 429,
 
   request_conflict: 409,
   request_voided: 409,

@@ -48,6 +48,14 @@ export const notificationContentSchema = z.discriminatedUnion('type', [
     }),
   }),
   z.object({
+    type: z.literal('deletion_requested'),
+    payload: z.object({
+      business_id: idSchema,
+      business_name: z.string(),
+      balance_minor: moneySchema,
+    }),
+  }),
+  z.object({
     type: z.literal('low_balance'),
     payload: z.object({ balance_minor: moneySchema }),
   }),

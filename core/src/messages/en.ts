@@ -16,6 +16,8 @@ export const errorMessages: Record<ErrorCode, string> = {
   invalid_code: 'This code is wrong or has expired.',
   wrong_password: 'The password is wrong.',
   wrong_pin: 'Wrong PIN.',
+  too_many_codes:
+    'Too many codes were requested for this e-mail. Try again later.',
   sign_in_locked: 'Too many failed attempts. Wait 5 minutes.',
   pin_locked:
     'Too many wrong PINs. Sales and transfers are locked for 15 minutes.',

@@ -15,6 +15,8 @@ export const errorMessages: Record<ErrorCode, string> = {
   invalid_code: 'El código no es correcto o ya venció.',
   wrong_password: 'La contraseña no es correcta.',
   wrong_pin: 'Clave incorrecta.',
+  too_many_codes:
+    'Se pidieron demasiados códigos para este correo. Intenta más tarde.',
   sign_in_locked: 'Demasiados intentos fallidos. Espera 5 minutos.',
   pin_locked:
     'Demasiados intentos con la clave. Las ventas y transferencias quedan bloqueadas por 15 minutos.',
