@@ -33,6 +33,10 @@ export const ERROR_STATUSES = {
 
   email_taken: 409,
   email_locked: 409,
+  no_invitation: 409,
+  pin_required: 403,
+  not_distributor: 409,
+  reference_taken: 409,
   business_not_active: 409,
   suspended_by_admin: 403,
   credit_allowance_exceeded: 409,

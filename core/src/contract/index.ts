@@ -1,7 +1,10 @@
 export * from './account';
+export * from './activation';
 export * from './appContract';
 export * from './auth';
+export * from './balanceRequests';
 export * from './business';
+export * from './businesses';
 export * from './catalog';
 export * from './errors';
 export * from './fields';
@@ -10,4 +13,5 @@ export * from './route';
 export * from './sales';
 export * from './service';
 export * from './transactions';
+export * from './transfers';
 export * from './wallet';

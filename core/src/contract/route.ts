@@ -6,6 +6,9 @@ export type Role = (typeof ROLES)[number];
 /** Roles whose users belong to a business and therefore have a wallet. */
 export const BUSINESS_ROLES = ['distributor', 'seller'] as const;
 
+/** Roles whose users manage other businesses. */
+export const MANAGER_ROLES = ['admin', 'distributor'] as const;
+
 export interface RouteDefinition {
   method: 'GET' | 'POST' | 'PATCH' | 'DELETE';
   /** Path with `:name` placeholders for the keys of `params`. */

@@ -35,6 +35,10 @@ export const errorMessages: Record<ErrorCode, string> = {
 
   email_taken: 'Another account already uses this e-mail.',
   email_locked: 'The login e-mail can’t be changed once the account is active.',
+  no_invitation: 'This business has no invitation waiting.',
+  pin_required: 'Enter your PIN to grant credit.',
+  not_distributor: 'This business is not a distributor.',
+  reference_taken: 'A deposit with this bank slip is already recorded.',
   business_not_active: 'This business is not active.',
   suspended_by_admin: 'Only a network admin can lift this suspension.',
   credit_allowance_exceeded:

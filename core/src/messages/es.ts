@@ -36,6 +36,10 @@ export const errorMessages: Record<ErrorCode, string> = {
   email_taken: 'Otra cuenta ya usa este correo.',
   email_locked:
     'El correo de ingreso no se puede cambiar después de activar la cuenta.',
+  no_invitation: 'Este punto de venta no tiene una invitación pendiente.',
+  pin_required: 'Ingresa tu clave para dar cupo.',
+  not_distributor: 'Este negocio no es un distribuidor.',
+  reference_taken: 'Ya hay una consignación registrada con este comprobante.',
   business_not_active: 'Este punto de venta no está activo.',
   suspended_by_admin:
     'Solo un administrador de la red puede levantar esta suspensión.',

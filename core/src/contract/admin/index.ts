@@ -1,2 +1,3 @@
 export * from './adminContract';
 export * from './auditActions';
+export * from './funding';
