@@ -44,6 +44,7 @@ export function createDevEnvironment(
     PIN_CODE_KEYS: `1:${deriveDevKey('pin-code-key')}`,
     RATE_LIMIT_PER_MINUTE: UNREACHABLE_RATE_LIMIT,
     AUTH_RATE_LIMIT_PER_MINUTE: UNREACHABLE_RATE_LIMIT,
+    MAX_EVENT_LOOP_DELAY_MS: '0',
     LOG_LEVEL: 'warn',
     ...options.overrides,
   };

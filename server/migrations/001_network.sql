@@ -19,6 +19,12 @@ CREATE TRIGGER network_settings_are_immutable
   BEFORE UPDATE OF currency, currency_decimals, time_zone, calling_code OR DELETE ON network
   EXECUTE FUNCTION reject_modification();
 
+-- Lets a server detect a wrong key at start. Id 0 is SECRET_KEY; the others are PIN_CODE_KEYS.
+CREATE TABLE key_fingerprints (
+  key_id integer PRIMARY KEY,
+  fingerprint text NOT NULL
+);
+
 CREATE TYPE business_status AS ENUM ('pending_activation', 'active', 'suspended', 'removed');
 
 CREATE TABLE businesses (

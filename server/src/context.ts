@@ -9,6 +9,7 @@ import { createTaskTracker, type TaskTracker } from './jobs/taskTracker';
 import type { Mailer } from './mail/mailer';
 import { loadNetworkSettings } from './network/networkSettings';
 import type { Provider } from './provider/provider';
+import { verifyKeys } from './security/verifyKeys';
 import type { Settings } from './settings';
 import {
   createChangePublisher,
@@ -45,11 +46,13 @@ export async function openContext(
   const { db, pool } = connectDatabase(settings.database, logger);
   try {
     await migrateDatabase(db);
+    const network = await loadNetworkSettings(db);
+    await verifyKeys(db, settings);
     return {
       ...dependencies,
       db,
       pool,
-      network: await loadNetworkSettings(db),
+      network,
       changes: createChangePublisher(pool, logger),
       walletQueue: new AsyncLock({ maxPending: Infinity }),
       backgroundTasks: createTaskTracker(),

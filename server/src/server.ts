@@ -23,12 +23,13 @@ export async function startServer(
   try {
     const app = await buildApp(context);
     const address = await app.listen(context.settings.listen);
-    const scheduler = startScheduler(context, jobs);
+    const stopScheduler = startScheduler(context, jobs);
     return {
       context,
       port: Number(new URL(address).port),
       async close() {
-        await Promise.all([app.close(), scheduler.stop()]);
+        stopScheduler();
+        await app.close();
         await closeContext(context);
       },
     };

@@ -1,5 +1,6 @@
 import { readdir, readFile } from 'node:fs/promises';
 import { Migrator, sql, type Migration } from 'kysely';
+import { describeError } from '../describeError';
 import { MIGRATIONS_DIRECTORY } from '../paths';
 import type { Database } from './connection';
 
@@ -22,7 +23,10 @@ export async function migrateDatabase(db: Database): Promise<string[]> {
   const migrator = new Migrator({ db, provider: { getMigrations } });
   const { error, results = [] } = await migrator.migrateToLatest();
   if (error) {
-    throw error;
+    throw new Error(
+      `Cannot migrate the database at DATABASE_URL: ${describeError(error)}`,
+      { cause: error },
+    );
   }
   return results.map(result => result.migrationName);
 }

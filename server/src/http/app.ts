@@ -14,6 +14,9 @@ import {
 } from 'fastify-type-provider-zod';
 import { MINUTE_MS, SECOND_MS } from '../clock';
 import type { ServerContext } from '../context';
+import { registerHealthRoutes } from '../operations/health';
+import { registerLoadShedding } from '../operations/loadShedding';
+import { registerMetrics } from '../operations/metrics';
 import { registerApiRoutes } from './apiRoutes';
 import { registerBodyParsers } from './bodyParsers';
 import { sendError } from './errorHandler';
@@ -69,7 +72,8 @@ export async function buildApp(
         retry_after_seconds: Math.ceil(ttl / SECOND_MS),
       }),
   });
-  app.addHook('onRequest', (_request, reply, done) => {
+  app.addHook('onRequest', (request, reply, done) => {
+    reply.header('x-request-id', request.id);
     // Without no-store, a phone's HTTP cache keeps responses on disk after sign-out.
     reply.header('cache-control', 'no-store');
     // Clients correct their own clocks from this header.
@@ -77,11 +81,11 @@ export async function buildApp(
     done();
   });
   app.addHook('onResponse', logResponse);
+  await registerLoadShedding(app, settings);
 
   await registerOpenApi(app);
-  app.get('/health', { config: { rateLimit: false } }, () => ({
-    status: 'ok',
-  }));
+  registerHealthRoutes(app, context);
+  registerMetrics(app, context);
   registerApiRoutes(app, context);
   return app;
 }

@@ -4,6 +4,7 @@ import { checkDueSales } from '../sales/statusChecks';
 import type { Job } from './scheduler';
 
 export const JOBS: readonly Job[] = [
-  { run: checkDueSales, intervalMs: SECOND_MS },
+  // Runs overlap, so that one unanswered status request does not delay other sales.
+  { run: checkDueSales, intervalMs: SECOND_MS, maxConcurrentRuns: 16 },
   { run: sendDueMail, intervalMs: SECOND_MS / 2 },
 ];

@@ -6,40 +6,38 @@ import type { ServerContext } from '../context';
  */
 export interface Job {
   run(context: ServerContext): Promise<unknown>;
-  /** The pause between the end of one run and the start of the next. */
   intervalMs: number;
+  /** A run is skipped while this many are in progress on the server. The default is 1. */
+  maxConcurrentRuns?: number;
 }
 
-interface Scheduler {
-  /** Cancels future runs and waits for the current ones. */
-  stop(): Promise<void>;
-}
+function scheduleJob(context: ServerContext, job: Job): NodeJS.Timeout {
+  const { run, intervalMs, maxConcurrentRuns = 1 } = job;
+  let activeRunCount = 0;
 
-export function startScheduler(
-  context: ServerContext,
-  jobs: readonly Job[],
-): Scheduler {
-  const timers = new Map<Job, NodeJS.Timeout>();
-  let isStopped = false;
-
-  async function runJob(job: Job): Promise<void> {
-    try {
-      await context.backgroundTasks.track(job.run(context));
-    } catch (error) {
-      context.logger.error({ err: error, job: job.run.name }, 'Job failed');
+  async function runJob(): Promise<void> {
+    if (activeRunCount >= maxConcurrentRuns) {
+      return;
     }
-    if (!isStopped) {
-      timers.set(job, setTimeout(runJob, job.intervalMs, job));
+    activeRunCount++;
+    try {
+      await context.backgroundTasks.track(run(context));
+    } catch (error) {
+      context.logger.error({ err: error, job: run.name }, 'Job failed');
+    } finally {
+      activeRunCount--;
     }
   }
 
-  jobs.forEach(runJob);
+  void runJob();
+  return setInterval(runJob, intervalMs);
+}
 
-  return {
-    async stop() {
-      isStopped = true;
-      timers.forEach(timer => clearTimeout(timer));
-      await context.backgroundTasks.waitForAll();
-    },
-  };
+/** Runs each job now and at its interval. Returns a function that cancels future runs. */
+export function startScheduler(
+  context: ServerContext,
+  jobs: readonly Job[],
+): () => void {
+  const timers = jobs.map(job => scheduleJob(context, job));
+  return () => timers.forEach(timer => clearInterval(timer));
 }

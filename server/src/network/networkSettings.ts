@@ -15,7 +15,9 @@ export async function loadNetworkSettings(
 ): Promise<NetworkSettings> {
   const network = await findNetworkSettings(db);
   if (!network) {
-    throw new Error('The database has no network. Run the set-up command.');
+    throw new Error(
+      'The database has no network. Run: npm run set-up-network -w server',
+    );
   }
   return network;
 }

@@ -9,6 +9,8 @@ const MAX_CONNECTIONS = 4096;
 const MAX_RESPONSE_BYTES = 2 * 1024 * 1024;
 // In a burst of 2,000 orders, the last TLS handshake can wait over 10 seconds for CPU.
 const CONNECT_TIMEOUT_MS = 20_000;
+// A GET is safe to repeat, so it is abandoned sooner than an order.
+const MAX_GET_TIMEOUT_MS = 15_000;
 
 const textDecoder = new TextDecoder();
 
@@ -46,6 +48,7 @@ export function createProviderClient(settings: ProviderSettings) {
     authorization: `Bearer ${settings.apiKey}`,
   };
   const postHeaders = { ...getHeaders, 'content-type': 'application/json' };
+  const getTimeoutMs = Math.min(settings.timeoutMs, MAX_GET_TIMEOUT_MS);
   const pool = new Pool(url.origin, {
     connections: MAX_CONNECTIONS,
     maxResponseSize: MAX_RESPONSE_BYTES,
@@ -75,7 +78,7 @@ export function createProviderClient(settings: ProviderSettings) {
           headers: payload ? postHeaders : getHeaders,
           body: payload ? JSON.stringify(payload) : null,
         },
-        settings.timeoutMs,
+        payload ? settings.timeoutMs : getTimeoutMs,
       );
       if (result.status !== 'answered') {
         return result;

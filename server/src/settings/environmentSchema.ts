@@ -102,6 +102,7 @@ export const environmentSchema = z.object({
   AUTH_RATE_LIMIT_PER_MINUTE: createIntegerSchema(1, MAX_RATE_LIMIT).default(
     120,
   ),
+  MAX_EVENT_LOOP_DELAY_MS: createIntegerSchema(0, 60_000).default(1000),
   METRICS_TOKEN: bearerTokenSchema
     .min(
       MIN_METRICS_TOKEN_LENGTH,

@@ -79,6 +79,7 @@ export function loadSettings(env: Environment): Settings {
       requestsPerMinute: values.RATE_LIMIT_PER_MINUTE,
       authRequestsPerMinute: values.AUTH_RATE_LIMIT_PER_MINUTE,
     },
+    maxEventLoopDelayMs: values.MAX_EVENT_LOOP_DELAY_MS,
     metricsToken: values.METRICS_TOKEN ?? null,
     logLevel: values.LOG_LEVEL,
   };

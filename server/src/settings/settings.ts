@@ -39,6 +39,9 @@ export interface Settings {
   saleResponseTimeoutMs: number;
   /** Limits for each client IP address. */
   rateLimits: { requestsPerMinute: number; authRequestsPerMinute: number };
+  /** Requests are refused while the event loop lags by more. 0 never refuses. */
+  maxEventLoopDelayMs: number;
+  /** Null serves no metrics. */
   metricsToken: string | null;
   logLevel: LevelWithSilent;
 }

@@ -10,6 +10,7 @@ import type { Timestamp } from './columns';
 
 export interface NetworkTables {
   network: NetworkSettings & { catalog_version: Generated<number> };
+  key_fingerprints: { key_id: number; fingerprint: string };
   businesses: {
     id: string;
     parent_business_id: string | null;

@@ -1,0 +1,7 @@
+/** One line for a terminal. A refused `localhost` is an AggregateError with an empty message. */
+export function describeError(error: unknown): string {
+  if (error instanceof AggregateError) {
+    return error.errors.map(describeError).join('; ');
+  }
+  return error instanceof Error ? error.message : String(error);
+}
