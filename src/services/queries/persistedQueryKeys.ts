@@ -1,6 +1,6 @@
 import type { QueryKey } from '@tanstack/react-query';
 import { ACCOUNT_QUERY_KEY } from './account';
-import { CATALOG_QUERY_KEY } from './catalog';
+import { CATALOG_QUERY_KEY, MOST_SOLD_QUERY_KEY } from './catalog';
 import { WALLET_QUERY_KEY } from './wallet';
 
 /**
@@ -11,4 +11,5 @@ export const PERSISTED_QUERY_KEYS: readonly QueryKey[] = [
   ACCOUNT_QUERY_KEY,
   WALLET_QUERY_KEY,
   CATALOG_QUERY_KEY,
+  MOST_SOLD_QUERY_KEY,
 ];
