@@ -19,12 +19,11 @@ html {
     sans-serif;
 }
 
-/* The transform makes the body the containing block of fixed elements, such as sheets. */
+/* Containment keeps fixed elements, such as sheets, inside the body. */
 body {
   height: 100%;
   margin: 0;
-  overflow: clip;
-  transform: translateZ(0);
+  contain: paint;
 }
 
 #root {
@@ -79,9 +78,12 @@ textarea {
   }
 
   body {
+    box-sizing: border-box;
     width: 390px;
     height: min(844px, 100vh - 32px);
+    padding: 20px 0 8px;
     border-radius: 32px;
+    background: light-dark(#fff, #0c171c);
     box-shadow: 0 0 0 8px #22303a;
   }
 }

@@ -42,7 +42,8 @@ export function createAppPreviewConfig(
       chunkSizeWarningLimit: Infinity,
       minify: false,
       reportCompressedSize: false,
-      rolldownOptions: { moduleTypes },
+      // Libraries declare "use client", which only server rendering reads.
+      rolldownOptions: { moduleTypes, checks: { moduleLevelDirective: false } },
     },
     server: serverOptions && createServerOptions(serverOptions),
   };

@@ -3,6 +3,7 @@ import Clipboard from '@react-native-clipboard/clipboard';
 import axios from 'axios';
 import { Platform as Device } from 'react-native';
 import { version as appVersion } from '../../../app.json';
+import { assertSecureUrl } from '../../services/http/secureUrl';
 import type { Platform } from '../types';
 import { createBackgroundRefresh } from './backgroundRefresh';
 import { createConnectivity } from './connectivity';
@@ -33,6 +34,8 @@ function getDeviceName(): string {
 export function createNativePlatform(): Platform {
   const isAndroid = Device.OS === 'android';
   const apiUrl = parseApiUrl(API_URL);
+  // NetInfo requests this address itself, without the HTTP client.
+  assertSecureUrl(apiUrl, 'https');
 
   return {
     storage: appStorage,
