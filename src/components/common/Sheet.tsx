@@ -77,7 +77,7 @@ export function Sheet({
       backdropOpacity={1}
       customBackdrop={
         <View
-          onStartShouldSetResponder={() => true}
+          onStartShouldSetResponder={() => !isOpening}
           onResponderRelease={requestClose}
           style={styles.backdrop}
         />
