@@ -1,3 +1,4 @@
 export * from './contract';
+export * from './history';
 export * from './messages';
 export * from './rules';

@@ -30,7 +30,7 @@ CREATE TABLE ledger_entries (
   UNIQUE (wallet_id, wallet_version)
 );
 -- A sale's debit has the sale's id, so these two indexes can leave debits out.
-CREATE INDEX ledger_entries_by_kind ON ledger_entries (wallet_id, kind, wallet_version)
+CREATE INDEX ledger_entries_by_kind ON ledger_entries (wallet_id, kind, created_at)
   WHERE kind <> 'sale';
 CREATE INDEX ledger_entries_by_txn ON ledger_entries (txn_id) WHERE kind <> 'sale';
 

@@ -11,4 +11,10 @@ export { useIsOnline, usePlatform, useRuntime } from './useRuntime';
 export { useAccount, useServices, useSession } from './useSession';
 export { useStore } from './useStore';
 export { createStylesHook, useTheme } from './useTheme';
+export {
+  useCachedTransactions,
+  useTransaction,
+  useTransactions,
+  useTransactionSummary,
+} from './useTransactions';
 export { useWallet } from './useWallet';

@@ -9,6 +9,7 @@ export const ERROR_STATUSES = {
   https_required: 403,
   not_found: 404,
   payload_too_large: 413,
+  export_too_large: 422,
   rate_limited: 429,
   internal_error: 500,
   overloaded: 503,

@@ -8,6 +8,8 @@ export const errorMessages: Record<ErrorCode, string> = {
   https_required: 'The connection is not secure, so nothing was sent.',
   not_found: 'We couldn’t find this record.',
   payload_too_large: 'This is too large to send.',
+  export_too_large:
+    'There are too many transactions for one file. Choose fewer days.',
   rate_limited: 'Too many requests. Wait a moment and try again.',
   internal_error: 'Something went wrong on our side. Try again.',
   overloaded: 'Ramal is very busy right now. Try again in a moment.',

@@ -7,6 +7,8 @@ export const errorMessages: Record<ErrorCode, string> = {
   https_required: 'La conexión no es segura, así que no se envió nada.',
   not_found: 'No encontramos este registro.',
   payload_too_large: 'Es demasiado grande para enviarlo.',
+  export_too_large:
+    'Son demasiados movimientos para un solo archivo. Elige menos días.',
   rate_limited: 'Demasiadas solicitudes. Espera un momento e intenta de nuevo.',
   internal_error: 'Algo falló de nuestro lado. Intenta de nuevo.',
   overloaded: 'Ramal está muy ocupado. Intenta de nuevo en un momento.',

@@ -1,41 +1,58 @@
 import {
-  ApiError,
+  idSchema,
   type Page,
   type Transaction,
   type TransactionQuery,
 } from '@ramal/core';
+import { sql } from 'kysely';
 import { z } from 'zod';
-import type { SessionUser } from '../accounts/sessions';
 import type { Database } from '../database/connection';
 import { createPage, decodeCursor } from '../database/pagination';
-import { assertCanViewBusiness } from '../network/scope';
 import { loadTransactions } from './loadTransactions';
+import { findMatchingEntries, type HistoryContext } from './matchingEntries';
 
-export async function listTransactions(
+const sortKeySchema = z.object({
+  created_at: z.iso.datetime(),
+  wallet_version: z.int(),
+  id: idSchema,
+});
+
+async function addBusinessNames(
   db: Database,
-  user: SessionUser,
-  query: TransactionQuery,
-): Promise<Page<Transaction>> {
-  const businessId = query.business_id ?? user.business_id;
-  if (!businessId) {
-    throw new ApiError('invalid_request', 'business_id is required for admins');
-  }
-  await assertCanViewBusiness(db, user, businessId);
-
-  const walletId = db
-    .selectFrom('wallets')
-    .select('id')
-    .where('business_id', '=', businessId);
-  const beforeVersion = decodeCursor(query.cursor, z.int());
-  const entries = await db
-    .selectFrom('ledger_entries')
-    .select('id')
-    .where('wallet_id', '=', walletId)
-    .where('wallet_version', '<', beforeVersion ?? Number.MAX_SAFE_INTEGER)
-    .orderBy('wallet_version', 'desc')
-    .limit(query.limit + 1)
+  transactions: Transaction[],
+): Promise<Transaction[]> {
+  const businessIds = transactions.map(transaction => transaction.business_id);
+  const businesses = await db
+    .selectFrom('businesses')
+    .select(['id', 'name'])
+    .where('id', '=', sql<string>`ANY(${businessIds})`)
     .execute();
-  const entryIds = entries.map(entry => entry.id);
-  const transactions = await loadTransactions(db, entryIds);
-  return createPage(transactions, query.limit, item => item.wallet_version);
+  const namesById = new Map(businesses.map(({ id, name }) => [id, name]));
+  return transactions.map(transaction => ({
+    ...transaction,
+    business_name: namesById.get(transaction.business_id),
+  }));
+}
+
+/** Lists the whole network unless `query.business_id` is set. Does not check scope. */
+export async function listTransactions(
+  context: HistoryContext,
+  { limit, cursor, ...filters }: TransactionQuery,
+): Promise<Page<Transaction>> {
+  const before = decodeCursor(cursor, sortKeySchema);
+  const sortKeys = await findMatchingEntries(
+    context,
+    filters,
+    limit + 1,
+    before,
+  );
+  const page = createPage(sortKeys, limit, sortKey => sortKey);
+  const entryIds = page.items.map(sortKey => sortKey.id);
+  const transactions = await loadTransactions(context.db, entryIds);
+  return {
+    items: filters.business_id
+      ? transactions
+      : await addBusinessNames(context.db, transactions),
+    next_cursor: page.next_cursor,
+  };
 }

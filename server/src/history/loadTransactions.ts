@@ -23,6 +23,7 @@ async function loadMovements(
   const { rows } = await sql<Omit<Movement, 'type' | 'status'>>`
     SELECT e.id, e.txn_id, w.business_id, e.kind, e.amount_minor, e.balance_after_minor,
       e.wallet_version, e.created_at, t.is_reclaim, s.operator_name, s.category_id,
+      s.input_type, s.target,
       coalesce(s.reference, d.reference COLLATE "C") AS reference,
       coalesce(t.note, a.note, CASE e.kind WHEN 'deposit_reversal' THEN d.reversal_note END) AS note,
       (SELECT name FROM businesses WHERE id =

@@ -1,6 +1,10 @@
 import type { QueryKey } from '@tanstack/react-query';
 import { ACCOUNT_QUERY_KEY } from './account';
 import { CATALOG_QUERY_KEY, MOST_SOLD_QUERY_KEY } from './catalog';
+import {
+  TRANSACTION_SUMMARIES_QUERY_KEY,
+  UNFILTERED_TRANSACTIONS_QUERY_KEY,
+} from './transactions';
 import { WALLET_QUERY_KEY } from './wallet';
 
 /**
@@ -10,6 +14,8 @@ import { WALLET_QUERY_KEY } from './wallet';
 export const PERSISTED_QUERY_KEYS: readonly QueryKey[] = [
   ACCOUNT_QUERY_KEY,
   WALLET_QUERY_KEY,
+  UNFILTERED_TRANSACTIONS_QUERY_KEY,
+  TRANSACTION_SUMMARIES_QUERY_KEY,
   CATALOG_QUERY_KEY,
   MOST_SOLD_QUERY_KEY,
 ];

@@ -1,0 +1,4 @@
+export * from './amounts';
+export * from './filters';
+export * from './labels';
+export * from './timeline';

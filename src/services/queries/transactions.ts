@@ -1,0 +1,190 @@
+import {
+  matchesTransactionFilters,
+  type Account,
+  type Transaction,
+  type TransactionDetailFields,
+  type TransactionFilters,
+  type TransactionRange,
+} from '@ramal/core';
+import {
+  infiniteQueryOptions,
+  queryOptions,
+  type Query,
+  type QueryClient,
+  type QueryKey,
+} from '@tanstack/react-query';
+import type { AppServices } from '../appServices';
+import { ACCOUNT_QUERY_KEY } from './account';
+import {
+  findInPages,
+  isNewerCopy,
+  mergeTransaction,
+  storeInPages,
+  type TransactionPages,
+} from './transactionPages';
+
+export const TRANSACTIONS_QUERY_KEY = ['transactions'] as const;
+const LISTS_QUERY_KEY = [...TRANSACTIONS_QUERY_KEY, 'list'] as const;
+const DETAILS_QUERY_KEY = [...TRANSACTIONS_QUERY_KEY, 'detail'] as const;
+/** The lists without a `business_id`: the user's own business or, for an admin, the network. */
+export const OWN_TRANSACTIONS_QUERY_KEY = [...LISTS_QUERY_KEY, 'own'] as const;
+export const UNFILTERED_TRANSACTIONS_QUERY_KEY = [
+  ...OWN_TRANSACTIONS_QUERY_KEY,
+  'unfiltered',
+] as const;
+export const TRANSACTION_SUMMARIES_QUERY_KEY = [
+  ...TRANSACTIONS_QUERY_KEY,
+  'summary',
+] as const;
+
+const PAGE_SIZE = 50;
+/** A first page that new transactions have grown past this is fetched again. */
+const MAX_FIRST_PAGE_SIZE = 300;
+
+/** The detail fields are absent until the transaction is fetched by its id. */
+export type CachedTransaction = Transaction & Partial<TransactionDetailFields>;
+
+function getListKeyPrefix(filters: TransactionFilters): QueryKey {
+  if (filters.business_id) {
+    return LISTS_QUERY_KEY;
+  }
+  return Object.values(filters).some(Boolean)
+    ? OWN_TRANSACTIONS_QUERY_KEY
+    : UNFILTERED_TRANSACTIONS_QUERY_KEY;
+}
+
+export function getTransactionListQuery(
+  services: AppServices,
+  filters: TransactionFilters = {},
+) {
+  return infiniteQueryOptions({
+    queryKey: [...getListKeyPrefix(filters), filters],
+    queryFn: ({ pageParam }) =>
+      services.transactions.listTransactions({
+        query: { ...filters, limit: PAGE_SIZE, cursor: pageParam },
+      }),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: page => page.next_cursor,
+  });
+}
+
+/** Returns the newest copy of a transaction that any cached list or detail holds. */
+export function findCachedTransaction(
+  queryClient: QueryClient,
+  id: string,
+): CachedTransaction | undefined {
+  return queryClient
+    .getQueriesData<TransactionPages>({ queryKey: LISTS_QUERY_KEY })
+    .flatMap(([, data]) => (data && findInPages(data, id)) ?? [])
+    .reduce<CachedTransaction | undefined>(
+      mergeTransaction,
+      queryClient.getQueryData([...DETAILS_QUERY_KEY, id]),
+    );
+}
+
+export function getTransactionQuery(services: AppServices, id: string) {
+  return queryOptions({
+    queryKey: [...DETAILS_QUERY_KEY, id],
+    async queryFn({ client }): Promise<CachedTransaction> {
+      const detail = await services.transactions.getTransaction({
+        params: { id },
+      });
+      return mergeTransaction(findCachedTransaction(client, id), detail);
+    },
+  });
+}
+
+export function getTransactionSummaryQuery(
+  services: AppServices,
+  range: TransactionRange,
+) {
+  return queryOptions({
+    queryKey: [...TRANSACTION_SUMMARIES_QUERY_KEY, range],
+    queryFn: () =>
+      services.transactions.getTransactionSummary({ query: range }),
+  });
+}
+
+/** Runs `update` now, and again after a fetch in flight, whose response may predate the change. */
+function updateQueries(
+  queryClient: QueryClient,
+  queryKey: QueryKey,
+  update: (query: Query) => void,
+): void {
+  for (const query of queryClient.getQueryCache().findAll({ queryKey })) {
+    update(query);
+    if (query.state.fetchStatus === 'fetching') {
+      Promise.allSettled([query.promise]).then(() => update(query));
+    }
+  }
+}
+
+/** Keeps the query's staleness: one new record does not make the rest of its data current. */
+function replaceData(
+  queryClient: QueryClient,
+  query: Query,
+  data: unknown,
+): void {
+  const { dataUpdatedAt, isInvalidated } = query.state;
+  queryClient.setQueryData(query.queryKey, data, { updatedAt: dataUpdatedAt });
+  if (isInvalidated) {
+    query.invalidate();
+  }
+}
+
+function storeInList(
+  queryClient: QueryClient,
+  query: Query,
+  transaction: Transaction,
+): void {
+  const account = queryClient.getQueryData<Account>(ACCOUNT_QUERY_KEY);
+  const data = queryClient.getQueryData<TransactionPages>(query.queryKey);
+  if (!account || !data) {
+    return;
+  }
+  const filters = query.queryKey.at(-1) as TransactionFilters;
+  const businessId = filters.business_id ?? account.business_id ?? undefined;
+  const nextData = storeInPages(data, transaction, item =>
+    matchesTransactionFilters(
+      item,
+      { ...filters, business_id: businessId },
+      account.network,
+    ),
+  );
+  replaceData(queryClient, query, nextData);
+  if (nextData.pages.some(page => page.items.length > MAX_FIRST_PAGE_SIZE)) {
+    query.invalidate();
+  }
+}
+
+/**
+ * Stores `transaction` in its detail and in every cached list whose filters it matches,
+ * without a request. An older copy never replaces a newer one.
+ */
+export function cacheTransaction(
+  queryClient: QueryClient,
+  transaction: Transaction,
+): void {
+  const cached = findCachedTransaction(queryClient, transaction.id);
+  if (cached && isNewerCopy(cached, transaction)) {
+    return;
+  }
+
+  const detailKey = [...DETAILS_QUERY_KEY, transaction.id];
+  if (!queryClient.getQueryData(detailKey)) {
+    queryClient.setQueryData(detailKey, transaction, { updatedAt: 0 });
+  }
+  updateQueries(queryClient, detailKey, query =>
+    replaceData(
+      queryClient,
+      query,
+      mergeTransaction(queryClient.getQueryData(detailKey), transaction),
+    ),
+  );
+  updateQueries(queryClient, LISTS_QUERY_KEY, query =>
+    storeInList(queryClient, query, transaction),
+  );
+  updateQueries(queryClient, TRANSACTION_SUMMARIES_QUERY_KEY, query =>
+    query.invalidate(),
+  );
+}
