@@ -3,7 +3,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../hooks';
-import { Avatar, ScreenHeader, Touchable } from '../common';
+import { AvatarButton, ScreenHeader } from '../common';
 
 export function HomeGreeting() {
   const { t } = useTranslation();
@@ -16,12 +16,11 @@ export function HomeGreeting() {
       title={t('home.greeting', { name: firstName ?? display_name })}
       subtitle={business?.name ?? t(`app.roles.${role}`)}
       right={
-        <Touchable
-          aria-label={t('home.openProfile')}
+        <AvatarButton
+          name={display_name}
+          label={t('home.openProfile')}
           onPress={() => navigation.navigate('Profile')}
-        >
-          <Avatar name={display_name} />
-        </Touchable>
+        />
       }
     />
   );
