@@ -1,4 +1,4 @@
-import type { Account } from '@ramal/core';
+import type { Account, Locale } from '@ramal/core';
 import type { ServerContext } from '../context';
 import { getBusiness } from '../network/businessQueries';
 
@@ -27,4 +27,17 @@ export async function getAccount(
     ? await getBusiness(db, user.business_id)
     : null;
   return { ...user, business, network };
+}
+
+export async function setAccountLocale(
+  context: ServerContext,
+  userId: string,
+  locale: Locale,
+): Promise<Account> {
+  await context.db
+    .updateTable('users')
+    .set({ locale })
+    .where('id', '=', userId)
+    .execute();
+  return getAccount(context, userId);
 }

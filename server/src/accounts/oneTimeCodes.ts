@@ -2,15 +2,26 @@
 import { randomInt } from 'node:crypto';
 import { INVITATION_CODE_LENGTH, ONE_TIME_CODE_LENGTH } from '@ramal/core';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
+import { sql } from 'kysely';
 import { DAY_MS, MINUTE_MS } from '../clock';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
 import { createKeyedHash } from '../security/keyedHash';
 
-const SHORT_CODE = { length: ONE_TIME_CODE_LENGTH, lifetimeMs: 10 * MINUTE_MS };
+const SHORT_CODE = {
+  length: ONE_TIME_CODE_LENGTH,
+  lifetimeMs: 10 * MINUTE_MS,
+  // What the lockout allows in the code's lifetime. It stops a caller who knows the
+  // password from resetting the lockout's count between guesses.
+  maxFailedCount: 10,
+};
 
 const CODE_FORMATS = {
-  invitation: { length: INVITATION_CODE_LENGTH, lifetimeMs: 7 * DAY_MS },
+  invitation: {
+    length: INVITATION_CODE_LENGTH,
+    lifetimeMs: 7 * DAY_MS,
+    maxFailedCount: Infinity,
+  },
   sign_in: SHORT_CODE,
   password_reset: SHORT_CODE,
   pin_reset: SHORT_CODE,
@@ -43,6 +54,7 @@ export async function issueCode(
   const expiresAt = addMilliseconds(context.clock.now(), lifetimeMs);
   const columns = {
     code_hash: hashCode(context, key, code),
+    failed_count: 0,
     expires_at: expiresAt,
   };
   await db
@@ -55,6 +67,28 @@ export async function issueCode(
   return { code, expiresAt };
 }
 
+/** Returns whether `code` is valid, and locks its row. The caller counts the attempt. */
+export async function checkCode(
+  context: ServerContext,
+  db: Database,
+  key: CodeKey,
+  code: string,
+): Promise<boolean> {
+  const codeHash = hashCode(context, key, code);
+  const stored = await db
+    .updateTable('one_time_codes')
+    .set({ failed_count: sql`failed_count + (code_hash <> ${codeHash})::int` })
+    .where('user_id', '=', key.userId)
+    .where('purpose', '=', key.purpose)
+    .where('expires_at', '>', context.clock.now().toISOString())
+    .returning(['code_hash', 'failed_count'])
+    .executeTakeFirst();
+  return (
+    stored?.code_hash === codeHash &&
+    stored.failed_count <= CODE_FORMATS[key.purpose].maxFailedCount
+  );
+}
+
 /** Uses the code up and returns whether it was valid. The caller counts the attempt. */
 export async function consumeCode(
   context: ServerContext,
@@ -62,12 +96,13 @@ export async function consumeCode(
   key: CodeKey,
   code: string,
 ): Promise<boolean> {
+  if (!(await checkCode(context, db, key, code))) {
+    return false;
+  }
   const { numDeletedRows } = await db
     .deleteFrom('one_time_codes')
     .where('user_id', '=', key.userId)
     .where('purpose', '=', key.purpose)
-    .where('code_hash', '=', hashCode(context, key, code))
-    .where('expires_at', '>', context.clock.now().toISOString())
     .executeTakeFirstOrThrow();
   return numDeletedRows === 1n;
 }

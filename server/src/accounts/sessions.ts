@@ -100,15 +100,31 @@ export async function authenticateToken(
   return user;
 }
 
+/** Returns whether the user had that session. */
 export async function revokeSession(
   { db, changes }: ServerContext,
   userId: string,
   sessionId: string,
-): Promise<void> {
-  await db
+): Promise<boolean> {
+  const { numDeletedRows } = await db
     .deleteFrom('sessions')
     .where('id', '=', sessionId)
     .where('user_id', '=', userId)
-    .execute();
+    .executeTakeFirstOrThrow();
   changes.publish(`user:${userId}`);
+  return numDeletedRows === 1n;
+}
+
+/** Deletes the user's sessions and unused codes. Publish `user:<id>` after the commit. */
+export async function revokeAccess(
+  db: Database,
+  userId: string,
+  { exceptSessionId = null }: { exceptSessionId?: string | null } = {},
+): Promise<void> {
+  await db.deleteFrom('one_time_codes').where('user_id', '=', userId).execute();
+  await db
+    .deleteFrom('sessions')
+    .where('user_id', '=', userId)
+    .where('id', 'is distinct from', exceptSessionId)
+    .execute();
 }

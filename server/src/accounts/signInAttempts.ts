@@ -1,6 +1,7 @@
 import { ApiError } from '@ramal/core';
 import { MINUTE_MS } from '../clock';
 import type { ServerContext } from '../context';
+import type { Database } from '../database/connection';
 import { createKeyedHash } from '../security/keyedHash';
 import {
   assertNotLocked,
@@ -21,56 +22,88 @@ const FAILURE_MESSAGES = {
   wrong_password: 'password is incorrect',
 };
 
-interface SignInAttempt<User> {
+interface SignInAttempt<Result> {
   email: string;
-  /** The user whose password or code matched, if any did. */
-  verifiedUser: User | undefined;
   failureCode: keyof typeof FAILURE_MESSAGES;
+  /** For a step that precedes the final one: its success leaves the count as it is. */
+  isPreliminary?: boolean;
+  /** Resolves with undefined for a wrong password or code. Must query only through `db`. */
+  verify(db: Database): Promise<Result | undefined>;
 }
 
 export function hashEmail({ settings }: ServerContext, email: string): string {
   return createKeyedHash(settings.secretKey, ['email', email]);
 }
 
-/**
- * Counts a checked password or code against its e-mail, and returns the verified user or throws.
- * A locked e-mail gets the same answer whether or not the attempt was correct, so parallel
- * guesses learn nothing beyond the limit, and no row lock is held while a password is hashed.
- */
-export async function recordSignInAttempt<User>(
+/** Serializes the transactions that check or change the credentials of one e-mail. */
+export function lockSignInAttempts(
   context: ServerContext,
-  { email, verifiedUser, failureCode }: SignInAttempt<User>,
-): Promise<User> {
-  const emailHash = hashEmail(context, email);
+  db: Database,
+  email: string,
+) {
   const now = context.clock.now();
+  return db
+    .insertInto('sign_in_attempts')
+    .values({ email_hash: hashEmail(context, email), updated_at: now })
+    .onConflict(conflict =>
+      conflict.column('email_hash').doUpdateSet({ updated_at: now }),
+    )
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
 
-  const counter = await context.db.transaction().execute(async db => {
-    const row = await db
-      .insertInto('sign_in_attempts')
-      .values({ email_hash: emailHash, updated_at: now })
-      .onConflict(conflict =>
-        conflict.column('email_hash').doUpdateSet({ updated_at: now }),
-      )
-      .returning(['failed_count', 'locked_until'])
-      .executeTakeFirstOrThrow();
-    assertNotLocked(SIGN_IN_POLICY, row.locked_until, context.clock.now());
+/**
+ * Counts one password or code against its e-mail, and returns the result of `verify` or throws.
+ * `verify` does not run during a lockout, so parallel guesses learn nothing beyond the limit
+ * and a correct code is not used up.
+ */
+export async function runSignInAttempt<Result>(
+  context: ServerContext,
+  { email, failureCode, isPreliminary, verify }: SignInAttempt<Result>,
+): Promise<Result> {
+  const attempt = await context.db.transaction().execute(async db => {
+    const row = await lockSignInAttempts(context, db, email);
+    const now = context.clock.now();
+    assertNotLocked(SIGN_IN_POLICY, row.locked_until, now);
 
-    const next = countAttempt(SIGN_IN_POLICY, {
+    const result = await verify(db);
+    const isCorrect = result !== undefined;
+    const counter = countAttempt(SIGN_IN_POLICY, {
       previousFailedCount: row.failed_count,
-      isCorrect: verifiedUser !== undefined,
+      isCorrect,
       now,
     });
-    await db
-      .updateTable('sign_in_attempts')
-      .set({ failed_count: next.failedCount, locked_until: next.lockedUntil })
-      .where('email_hash', '=', emailHash)
-      .execute();
-    return next;
+    if (!isCorrect || !isPreliminary) {
+      await db
+        .updateTable('sign_in_attempts')
+        .set({
+          failed_count: counter.failedCount,
+          locked_until: counter.lockedUntil,
+        })
+        .where('email_hash', '=', row.email_hash)
+        .execute();
+    }
+    return { result, counter };
   });
 
-  if (verifiedUser === undefined) {
-    const details = getFailedAttemptDetails(SIGN_IN_POLICY, counter);
+  // Thrown after the commit, so that the failed attempt stays counted.
+  if (attempt.result === undefined) {
+    const details = getFailedAttemptDetails(SIGN_IN_POLICY, attempt.counter);
     throw new ApiError(failureCode, FAILURE_MESSAGES[failureCode], details);
   }
-  return verifiedUser;
+  return attempt.result;
+}
+
+/** Counts a password that was checked beforehand, so that no lock is held while it is hashed. */
+export function recordSignInAttempt<User>(
+  context: ServerContext,
+  {
+    verifiedUser,
+    ...attempt
+  }: Omit<SignInAttempt<User>, 'verify'> & { verifiedUser: User | undefined },
+): Promise<User> {
+  return runSignInAttempt(context, {
+    ...attempt,
+    verify: async () => verifiedUser,
+  });
 }

@@ -12,6 +12,7 @@ import {
   serializerCompiler,
   validatorCompiler,
 } from 'fastify-type-provider-zod';
+import { registerDeletionPage } from '../accounts/deletionPage/routes';
 import { MINUTE_MS, SECOND_MS } from '../clock';
 import type { ServerContext } from '../context';
 import { registerHealthRoutes } from '../operations/health';
@@ -87,5 +88,6 @@ export async function buildApp(
   registerHealthRoutes(app, context);
   registerMetrics(app, context);
   registerApiRoutes(app, context);
+  registerDeletionPage(app, context);
   return app;
 }

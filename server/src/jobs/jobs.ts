@@ -1,4 +1,6 @@
-import { SECOND_MS } from '../clock';
+import { eraseDueAccounts } from '../accounts/erasure';
+import { pruneExpiredCredentials } from '../accounts/pruning';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../clock';
 import { sendDueMail } from '../mail/outbox';
 import { checkDueSales } from '../sales/statusChecks';
 import type { Job } from './scheduler';
@@ -7,4 +9,6 @@ export const JOBS: readonly Job[] = [
   // Runs overlap, so that one unanswered status request does not delay other sales.
   { run: checkDueSales, intervalMs: SECOND_MS, maxConcurrentRuns: 16 },
   { run: sendDueMail, intervalMs: SECOND_MS / 2 },
+  { run: eraseDueAccounts, intervalMs: MINUTE_MS },
+  { run: pruneExpiredCredentials, intervalMs: HOUR_MS },
 ];

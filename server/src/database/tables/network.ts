@@ -64,7 +64,13 @@ export interface NetworkTables {
     user_id: string;
     purpose: string;
     code_hash: string;
+    failed_count: Generated<number>;
     expires_at: Timestamp;
+  };
+  code_requests: {
+    email_hash: string;
+    request_count: number;
+    window_ends_at: Timestamp;
   };
   mail_outbox: {
     id: string;
