@@ -1,24 +1,24 @@
 import { z } from 'zod';
-import { LOCALES } from '../rules';
-import { INVITATION_CODE_LENGTH } from './auth';
+import {
+  deviceFieldsSchema,
+  INVITATION_CODE_LENGTH,
+  tokenSchema,
+} from './auth';
 import {
   createDigitsSchema,
-  createTextSchema,
   emailSchema,
   newPasswordSchema,
   transactionPinSchema,
 } from './fields';
 import { defineRoutes } from './route';
 
-export const activationBodySchema = z.object({
+/** `locale` replaces the language that the inviter chose. */
+export const activationBodySchema = deviceFieldsSchema.extend({
   email: emailSchema,
   code: createDigitsSchema(INVITATION_CODE_LENGTH),
   password: newPasswordSchema,
   pin: transactionPinSchema,
   accept_privacy: z.literal(true),
-  /** Replaces the language that the inviter chose. */
-  locale: z.enum(LOCALES).optional(),
-  device_name: createTextSchema(80).optional(),
 });
 export type ActivationBody = z.output<typeof activationBodySchema>;
 
@@ -29,6 +29,6 @@ export const activationRoutes = defineRoutes({
     summary: 'Accept an invitation and start a session',
     access: 'public',
     body: activationBodySchema,
-    response: z.object({ token: z.string() }),
+    response: tokenSchema,
   },
 });

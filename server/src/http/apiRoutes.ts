@@ -1,11 +1,19 @@
 import { appContract } from '@ramal/core';
+import { adminContract } from '@ramal/core/admin';
 import type { FastifyInstance } from 'fastify';
 import { accountHandlers, authHandlers } from '../accounts/handlers';
+import { balanceRequestHandlers } from '../balanceRequests/handlers';
 import { catalogHandlers } from '../catalog/handlers';
 import type { ServerContext } from '../context';
 import { transactionHandlers } from '../history/handlers';
 import { walletHandlers } from '../ledger/handlers';
+import {
+  activationHandlers,
+  businessHandlers,
+  fundingHandlers,
+} from '../network/handlers';
 import { saleHandlers } from '../sales/handlers';
+import { transferHandlers } from '../transfers/handlers';
 import { registerRoutes } from './registerRoutes';
 
 export function registerApiRoutes(
@@ -13,9 +21,19 @@ export function registerApiRoutes(
   context: ServerContext,
 ): void {
   registerRoutes(app, context, appContract.account, accountHandlers);
+  registerRoutes(app, context, appContract.activation, activationHandlers);
   registerRoutes(app, context, appContract.auth, authHandlers);
+  registerRoutes(
+    app,
+    context,
+    appContract.balanceRequests,
+    balanceRequestHandlers,
+  );
+  registerRoutes(app, context, appContract.businesses, businessHandlers);
   registerRoutes(app, context, appContract.catalog, catalogHandlers);
   registerRoutes(app, context, appContract.sales, saleHandlers);
   registerRoutes(app, context, appContract.transactions, transactionHandlers);
+  registerRoutes(app, context, appContract.transfers, transferHandlers);
   registerRoutes(app, context, appContract.wallet, walletHandlers);
+  registerRoutes(app, context, adminContract.funding, fundingHandlers);
 }

@@ -1,6 +1,7 @@
 import { eraseDueAccounts } from '../accounts/erasure';
 import { pruneExpiredCredentials } from '../accounts/pruning';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../clock';
+import { postDueCommissions } from '../commission/postCommissions';
 import { sendDueMail } from '../mail/outbox';
 import { checkDueSales } from '../sales/statusChecks';
 import type { Job } from './scheduler';
@@ -9,6 +10,7 @@ export const JOBS: readonly Job[] = [
   // Runs overlap, so that one unanswered status request does not delay other sales.
   { run: checkDueSales, intervalMs: SECOND_MS, maxConcurrentRuns: 16 },
   { run: sendDueMail, intervalMs: SECOND_MS / 2 },
+  { run: postDueCommissions, intervalMs: MINUTE_MS },
   { run: eraseDueAccounts, intervalMs: MINUTE_MS },
   { run: pruneExpiredCredentials, intervalMs: HOUR_MS },
 ];
