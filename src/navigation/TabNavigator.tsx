@@ -13,6 +13,7 @@ import type { ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createTabIcon, renderTabBar } from '../components/navigation';
 import { useAccount } from '../hooks';
+import { HistoryScreen } from '../screens/history/HistoryScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { ProfileScreen } from '../screens/profile/ProfileScreen';
 import type { TabParamList } from './types';
@@ -36,6 +37,7 @@ const TAB_ICONS: Record<TabName, LucideIcon> = {
 
 const TAB_SCREENS: Partial<Record<TabName, ComponentType>> = {
   Home: HomeScreen,
+  History: HistoryScreen,
   Profile: ProfileScreen,
 };
 

@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { SignOutReason } from '../services/session/sessionManager';
+import type { HistoryParamList } from './routes/historyRoutes';
 import type { ProfileParamList } from './routes/profileRoutes';
 
 export type AuthParamList = {
@@ -20,6 +21,7 @@ type TabsParamList = { Tabs: NavigatorScreenParams<TabParamList> | undefined };
 
 // prettier-ignore
 export type MainParamList =
+  & HistoryParamList
   & ProfileParamList
   & TabsParamList;
 

@@ -6,6 +6,7 @@ export const MIN_PASSWORD_LENGTH = 10;
 export const MAX_PASSWORD_LENGTH = 200;
 export const TRANSACTION_PIN_LENGTH = 4;
 export const MAX_NOTE_LENGTH = 200;
+export const MAX_SEARCH_LENGTH = 100;
 const DEFAULT_PAGE_SIZE = 30;
 const MAX_PAGE_SIZE = 200;
 
@@ -39,7 +40,7 @@ export function createTextSchema(maxLength: number) {
 }
 
 export const noteSchema = createTextSchema(MAX_NOTE_LENGTH).default('');
-export const searchQuerySchema = createTextSchema(100).optional();
+export const searchQuerySchema = createTextSchema(MAX_SEARCH_LENGTH).optional();
 
 export const emailSchema = z
   .string()

@@ -9,6 +9,10 @@ export const BUSINESS_ROLES = ['distributor', 'seller'] as const;
 /** Roles whose users manage other businesses. */
 export const MANAGER_ROLES = ['admin', 'distributor'] as const;
 
+/** The media type of a downloaded spreadsheet. */
+export const XLSX_CONTENT_TYPE =
+  'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
+
 export interface RouteDefinition {
   method: 'GET' | 'POST' | 'PATCH' | 'DELETE';
   /** Path with `:name` placeholders for the keys of `params`. */

@@ -6,7 +6,7 @@ import type {
   SaleStatus,
   Transaction,
 } from '../contract';
-import type { Locale } from '../rules';
+import { formatAccountNumber, formatPhone, type Locale } from '../rules';
 
 const ENGLISH_LABELS = {
   saleTitles: {
@@ -119,4 +119,17 @@ export function getTransactionLabel(
     return transaction.kind === 'transfer_in' ? reclaimIn : reclaimOut;
   }
   return getLedgerKindLabel(transaction.kind, locale);
+}
+
+/** Groups the digits of a sale's phone or account number. Null for a sale of PINs. */
+export function formatSaleTarget({
+  input_type,
+  target,
+}: Pick<Transaction, 'input_type' | 'target'>): string | null {
+  if (!target) {
+    return null;
+  }
+  return input_type === 'phone'
+    ? formatPhone(target)
+    : formatAccountNumber(target);
 }

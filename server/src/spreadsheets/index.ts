@@ -20,7 +20,7 @@ export {
   type TableRow,
   type TableValues,
 } from './tableReader';
-export { XLSX_CONTENT_TYPE } from './xlsxTemplate';
+export { XLSX_CONTENT_TYPE } from '@ramal/core';
 export {
   createXlsxStream,
   MAX_XLSX_DATA_ROWS,

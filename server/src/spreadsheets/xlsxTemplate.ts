@@ -10,7 +10,6 @@ const RELATIONSHIPS_NAMESPACE = `${SCHEMAS_URI}/officeDocument/2006/relationship
 const CONTENT_TYPE_PREFIX =
   'application/vnd.openxmlformats-officedocument.spreadsheetml';
 
-export const XLSX_CONTENT_TYPE = `${CONTENT_TYPE_PREFIX}.sheet`;
 export const WORKSHEET_PATH = 'xl/worksheets/sheet1.xml';
 export const WORKSHEET_END = '</sheetData></worksheet>';
 

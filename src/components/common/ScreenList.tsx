@@ -13,6 +13,8 @@ type ListProps<Item> = {
   renderItem: (item: Item) => ReactElement;
   /** Search, chips and notices that scroll with the list. */
   header?: ReactNode;
+  /** Shown after the last item, except while more are loading. */
+  footer?: ReactNode;
   /** Shown when there are no items: a skeleton, an error or an empty state. */
   empty?: ReactNode;
   /** Rows take a divider; cards take a gap. */
@@ -31,6 +33,7 @@ function useListProps<Item>({
   getKey,
   renderItem,
   header,
+  footer,
   empty,
   separator = 'divider',
   onRefresh,
@@ -47,7 +50,11 @@ function useListProps<Item>({
       <View style={styles.header}>{header}</View>
     ) : null,
     ListEmptyComponent: <View style={styles.empty}>{empty}</View>,
-    ListFooterComponent: loadingMore ? <SkeletonRows rowCount={2} /> : null,
+    ListFooterComponent: loadingMore ? (
+      <SkeletonRows rowCount={2} />
+    ) : (
+      <View>{footer}</View>
+    ),
     onEndReached: () => onEndReached?.(),
     onEndReachedThreshold: 1,
     testID,

@@ -30,6 +30,7 @@ export function BalanceHero({ wallet, updatedAtMs }: BalanceHeroProps) {
   const lastSyncedText = useLastSyncedText(updatedAtMs);
   // A cached wallet can hold the totals of an earlier day.
   const sales = wallet.today.day === getDay(useNow()) ? wallet.today : NO_SALES;
+  const availableMinor = wallet.balance_minor + wallet.credit_limit_minor;
 
   return (
     <HeroCard>
@@ -40,6 +41,13 @@ export function BalanceHero({ wallet, updatedAtMs }: BalanceHeroProps) {
         <DisplayText color="onHero" testID="home-balance">
           {formatMoney(wallet.balance_minor)}
         </DisplayText>
+        {wallet.credit_limit_minor > 0 && (
+          <AppText variant="label" color="onHero">
+            {t('home.availableWithCredit', {
+              amount: formatMoney(Math.max(availableMinor, 0)),
+            })}
+          </AppText>
+        )}
         <Row gap="sm">
           <Icon icon={RefreshCw} color="onHeroMuted" size={SIZES.iconSmall} />
           <Column fill>

@@ -1,5 +1,6 @@
 export { app } from './app';
 export { auth } from './auth';
 export { common } from './common';
+export { history } from './history';
 export { home } from './home';
 export { profile } from './profile';

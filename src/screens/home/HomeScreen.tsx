@@ -1,15 +1,21 @@
-/** The first tab: the balance and today's sales. */
+/** The first tab: the balance, today's sales, shortcuts and recent activity. */
 
+import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
 import { OfflineBanner, QueryState } from '../../components/app';
 import { Screen, Skeleton } from '../../components/common';
+import { RecentTransactions } from '../../components/history';
 import { BalanceHero } from '../../components/home/BalanceHero';
 import { HomeGreeting } from '../../components/home/HomeGreeting';
+import { HomeShortcuts } from '../../components/home/HomeShortcuts';
 import { useAccount, useWallet } from '../../hooks';
 
 const HERO_HEIGHT = 196;
 
 export function HomeScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
   const queryClient = useQueryClient();
   const { role } = useAccount();
   const walletQuery = useWallet();
@@ -33,6 +39,11 @@ export function HomeScreen() {
           )}
         </QueryState>
       )}
+      <HomeShortcuts />
+      <RecentTransactions
+        title={t('home.recentActivity')}
+        onSeeAll={() => navigation.navigate('Tabs', { screen: 'History' })}
+      />
     </Screen>
   );
 }

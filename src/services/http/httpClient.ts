@@ -6,6 +6,8 @@ import { NoResponseError } from './errors';
 import { assertSecureUrl } from './secureUrl';
 
 const REQUEST_TIMEOUT_MS = 15_000;
+/** The timeout covers the whole body, and an export can be megabytes on a slow link. */
+const DOWNLOAD_TIMEOUT_MS = 180_000;
 
 interface HttpClientOptions {
   platform: Pick<Platform, 'apiUrl' | 'httpAdapter'>;
@@ -42,7 +44,6 @@ export function createHttpClient({
   const instance = axios.create({
     baseURL: platform.apiUrl,
     adapter: platform.httpAdapter,
-    timeout: REQUEST_TIMEOUT_MS,
     allowAbsoluteUrls: false,
     validateStatus: null,
   });
@@ -57,6 +58,7 @@ export function createHttpClient({
         url: request.path,
         params: request.query,
         data: request.body,
+        timeout: request.isDownload ? DOWNLOAD_TIMEOUT_MS : REQUEST_TIMEOUT_MS,
         responseType: request.isDownload ? 'blob' : 'json',
         headers: {
           'Accept-Language': getLanguage(),

@@ -44,13 +44,13 @@ const MAX_FIRST_PAGE_SIZE = 300;
 /** The detail fields are absent until the transaction is fetched by its id. */
 export type CachedTransaction = Transaction & Partial<TransactionDetailFields>;
 
-function getListKeyPrefix(filters: TransactionFilters): QueryKey {
+function getListQueryKey(filters: TransactionFilters): QueryKey {
   if (filters.business_id) {
-    return LISTS_QUERY_KEY;
+    return [...LISTS_QUERY_KEY, filters];
   }
   return Object.values(filters).some(Boolean)
-    ? OWN_TRANSACTIONS_QUERY_KEY
-    : UNFILTERED_TRANSACTIONS_QUERY_KEY;
+    ? [...OWN_TRANSACTIONS_QUERY_KEY, filters]
+    : [...UNFILTERED_TRANSACTIONS_QUERY_KEY, filters];
 }
 
 export function getTransactionListQuery(
@@ -58,7 +58,7 @@ export function getTransactionListQuery(
   filters: TransactionFilters = {},
 ) {
   return infiniteQueryOptions({
-    queryKey: [...getListKeyPrefix(filters), filters],
+    queryKey: getListQueryKey(filters),
     queryFn: ({ pageParam }) =>
       services.transactions.listTransactions({
         query: { ...filters, limit: PAGE_SIZE, cursor: pageParam },
@@ -103,6 +103,28 @@ export function getTransactionSummaryQuery(
     queryFn: () =>
       services.transactions.getTransactionSummary({ query: range }),
   });
+}
+
+/** Refetches the visible summary and the first page of a list, dropping its later pages. */
+export function refreshTransactions(
+  queryClient: QueryClient,
+  filters: TransactionFilters,
+): Promise<unknown> {
+  const queryKey = getListQueryKey(filters);
+  const query = queryClient.getQueryCache().find({ queryKey });
+  const data = queryClient.getQueryData<TransactionPages>(queryKey);
+  if (query && data) {
+    replaceData(queryClient, query, {
+      pages: data.pages.slice(0, 1),
+      pageParams: data.pageParams.slice(0, 1),
+    });
+  }
+  return Promise.all([
+    queryClient.invalidateQueries({ queryKey, exact: true }),
+    queryClient.invalidateQueries({
+      queryKey: TRANSACTION_SUMMARIES_QUERY_KEY,
+    }),
+  ]);
 }
 
 /** Runs `update` now, and again after a fetch in flight, whose response may predate the change. */

@@ -1,0 +1,2 @@
+export { RecentTransactions } from './RecentTransactions';
+export { TransactionRow } from './TransactionRow';
