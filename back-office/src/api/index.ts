@@ -1,0 +1,3 @@
+export { hasErrorCode, isRefusal, NoResponseError } from './errors';
+export { queryClient } from './queryClient';
+export { services } from './services';

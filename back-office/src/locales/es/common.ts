@@ -1,0 +1,58 @@
+import type { common as english } from '../en/common';
+import type { Translation } from '../types';
+
+export const common: Translation<typeof english> = {
+  "back": "Atrás",
+  "cancel": "Cancelar",
+  "close": "Cerrar",
+  "save": "Guardar",
+  "edit": "Editar",
+  "all": "Todos",
+  "seeAll": "Ver todo",
+  "today": "Hoy",
+  "actions": "Acciones",
+  "status": "Estado",
+  "amount": "Valor",
+  "balance": "Saldo",
+  "business": "Negocio",
+  "date": "Fecha",
+  "note": "Nota",
+  "loading": "Cargando",
+  "retry": "Intentar de nuevo",
+  "search": "Buscar",
+  "clearSearch": "Borrar búsqueda",
+  "clearFilters": "Quitar filtros",
+  "fromDay": "Desde",
+  "toDay": "Hasta",
+  "invalidDayRange": "Es anterior a la fecha inicial.",
+  "required": "Completa este campo.",
+  "invalidEmail": "Escribe un correo válido.",
+  "loadFailed": "No pudimos cargar esto",
+  "noResponse": "El servidor no respondió. Revisa tu conexión e intenta de nuevo.",
+  "unexpectedError": "Algo salió mal. Intenta de nuevo.",
+  "refreshFailed": "No pudimos actualizar estos datos; pueden estar desactualizados.",
+  "noMatches": "No hay resultados",
+  "noMatchesHint": "Prueba con otra búsqueda o con menos filtros.",
+  "previousPage": "Anterior",
+  "nextPage": "Siguiente",
+  "pageNumber": "Página {{number}}",
+  "discardQuestion": "¿Descartar lo que escribiste?",
+  "discard": "Descartar",
+  "keepEditing": "Seguir editando",
+  "amountErrors": {
+    "amount_required": "Escribe el valor.",
+    "amount_invalid": "Escribe el valor en números, como 10.000.",
+    "amount_fraction": "El valor tiene más decimales de los que admite la moneda.",
+    "amount_too_large": "Ese valor es demasiado alto.",
+    "amount_zero": "Escribe un valor mayor que cero."
+  },
+  "moneyDialog": {
+    "review": "Revisar",
+    "pin": "Tu clave de transacciones",
+    "wrongPin_one": "Clave incorrecta. Te queda {{count}} intento.",
+    "wrongPin_other": "Clave incorrecta. Te quedan {{count}} intentos.",
+    "pinLocked": "Demasiadas claves incorrectas. Intenta de nuevo en {{time}}.",
+    "inDoubt": "No pudimos confirmar si se aplicó. Confirma de nuevo para saberlo: nunca se aplica dos veces."
+  },
+  "digitLabel": "{{label}}, dígito {{number}}"
+};

@@ -1,0 +1,17 @@
+import { ApiError } from '@ramal/core';
+import { createApiServices } from '../../api/services';
+import { startSession } from '../../api/session';
+
+/** How the session is listed among the admin's devices. */
+export const DEVICE_NAME = 'Back office';
+
+/** Keeps `token` if it is an admin's. Any other role's is revoked and rejected as forbidden. */
+export async function startAdminSession({ token }: { token: string }): Promise<void> {
+  const tokenServices = createApiServices(() => token);
+  const { role } = await tokenServices.account.getAccount();
+  if (role !== 'admin') {
+    await tokenServices.auth.signOut();
+    throw new ApiError('forbidden', `Role ${role} may not use the back office`);
+  }
+  startSession(token);
+}

@@ -1,0 +1,17 @@
+import { defineConfig } from 'vite';
+
+// `base` and `cspNonce` match the constants in server/src/http/backOffice.ts.
+export default defineConfig({
+  base: '/office/',
+  html: { cspNonce: '__CSP_NONCE__' },
+  build: {
+    // The content security policy allows no data: URL for fonts.
+    assetsInlineLimit: 0,
+    chunkSizeWarningLimit: 1200,
+    reportCompressedSize: false,
+    rolldownOptions: {
+      // src/contentSecurity.ts must run before any chunk that defines a schema.
+      output: { strictExecutionOrder: true },
+    },
+  },
+});
