@@ -18,5 +18,8 @@ export default defineConfig({
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
   },
-  projects: [{ name: 'app', testDir: 'test/browser/app' }],
+  projects: [
+    { name: 'app', testDir: 'test/browser/app' },
+    { name: 'back-office', testDir: 'test/browser/back-office' },
+  ],
 });

@@ -10,6 +10,12 @@ export default defineConfig({
     chunkSizeWarningLimit: 1200,
     reportCompressedSize: false,
     rolldownOptions: {
+      onLog(level, log, defaultHandler) {
+        // The libraries' "use client" directives concern only server rendering.
+        if (log.code !== 'MODULE_LEVEL_DIRECTIVE') {
+          defaultHandler(level, log);
+        }
+      },
       // src/contentSecurity.ts must run before any chunk that defines a schema.
       output: { strictExecutionOrder: true },
     },

@@ -18,7 +18,9 @@ import type { ServerContext } from '../context';
 import { registerHealthRoutes } from '../operations/health';
 import { registerLoadShedding } from '../operations/loadShedding';
 import { registerMetrics } from '../operations/metrics';
+import { BACK_OFFICE_BUILD_DIRECTORY } from '../paths';
 import { registerApiRoutes } from './apiRoutes';
+import { registerBackOffice } from './backOffice';
 import { registerBodyParsers } from './bodyParsers';
 import { sendError } from './errorHandler';
 import { registerOpenApi } from './openApi';
@@ -89,5 +91,6 @@ export async function buildApp(
   registerMetrics(app, context);
   registerApiRoutes(app, context);
   registerDeletionPage(app, context);
+  await registerBackOffice(app, BACK_OFFICE_BUILD_DIRECTORY);
   return app;
 }

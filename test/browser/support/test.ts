@@ -7,6 +7,11 @@ import {
 import { createAppPreviewConfig } from '../../../dev/vite/appPreview';
 import { serveBuild } from '../../../dev/vite/webServer';
 import { startTestServer, type TestServer } from '../../support/testServer';
+import {
+  createBackOfficeContext,
+  startTlsRelay,
+  type BackOfficeOptions,
+} from './backOffice';
 import { collectPageErrors } from './pageErrors';
 import { createPhoneContext, type PhoneOptions } from './phone';
 
@@ -14,6 +19,7 @@ interface WorkerFixtures {
   /** The real server with its jobs running, shared by the tests of one worker. */
   server: TestServer;
   appUrl: string;
+  backOfficeOrigin: string;
 }
 
 interface TestFixtures {
@@ -21,6 +27,11 @@ interface TestFixtures {
   pageErrors: string[];
   /** Opens the app on a new phone, signed in when `user` is given. */
   openPhone(user?: { token: string }, options?: PhoneOptions): Promise<Page>;
+  /** Opens the back office in a new browser, signed in when `admin` is given. */
+  openBackOffice(
+    admin?: { token: string },
+    options?: BackOfficeOptions,
+  ): Promise<Page>;
   resetFakes: void;
 }
 
@@ -45,6 +56,15 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
       );
       await provide(preview.url);
       await preview.close();
+    },
+    { scope: 'worker' },
+  ],
+
+  backOfficeOrigin: [
+    async ({ server }, provide) => {
+      const relay = await startTlsRelay(server.url, server.certificates.ca);
+      await provide(relay.origin);
+      await relay.close();
     },
     { scope: 'worker' },
   ],
@@ -82,6 +102,24 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
       collectPageErrors(context, pageErrors);
       const page = await context.newPage();
       await page.goto('/');
+      return page;
+    });
+    await Promise.all(contexts.map(context => context.close()));
+  },
+
+  async openBackOffice({ browser, backOfficeOrigin, pageErrors }, provide) {
+    const contexts: BrowserContext[] = [];
+    await provide(async (admin, options = {}) => {
+      const context = await createBackOfficeContext(
+        browser,
+        backOfficeOrigin,
+        admin?.token,
+        options,
+      );
+      contexts.push(context);
+      collectPageErrors(context, pageErrors);
+      const page = await context.newPage();
+      await page.goto(options.path ?? '/');
       return page;
     });
     await Promise.all(contexts.map(context => context.close()));
