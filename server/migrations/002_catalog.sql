@@ -37,6 +37,10 @@ CREATE TABLE products (
   available boolean GENERATED ALWAYS AS (
     retired_at IS NULL AND coalesce(availability_override, provider_available)
   ) STORED,
+  -- Folded as normalizeSearchText folds a query.
+  search_text text GENERATED ALWAYS AS (lower(regexp_replace(
+    normalize(operator_name || ' ' || name || ' ' || provider_code, NFD), '[\u0300-\u036f]', '', 'g'
+  ))) STORED,
   -- The value of network.catalog_version at the product's last change.
   version bigint NOT NULL,
   updated_at timestamptz NOT NULL,

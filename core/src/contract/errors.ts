@@ -32,6 +32,12 @@ export const ERROR_STATUSES = {
   invalid_amount: 422,
   invalid_quantity: 422,
 
+  invalid_product: 422,
+  provider_code_taken: 409,
+  preview_outdated: 409,
+  discrepancy_already_resolved: 409,
+  resolution_not_applicable: 409,
+
   email_taken: 409,
   email_locked: 409,
   no_invitation: 409,

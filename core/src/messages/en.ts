@@ -35,6 +35,14 @@ export const errorMessages: Record<ErrorCode, string> = {
   invalid_amount: 'This amount is not allowed.',
   invalid_quantity: 'This quantity is not allowed.',
 
+  invalid_product: "Check the product's value, price and numbers.",
+  provider_code_taken:
+    'Another product has this code. Look for it among the retired ones too.',
+  preview_outdated:
+    'Something changed after the preview, so nothing was saved. Review it again.',
+  discrepancy_already_resolved: 'This discrepancy has already been resolved.',
+  resolution_not_applicable: 'This discrepancy cannot be resolved that way.',
+
   email_taken: 'Another account already uses this e-mail.',
   email_locked: 'The login e-mail can’t be changed once the account is active.',
   no_invitation: 'This business has no invitation waiting.',

@@ -35,6 +35,14 @@ export const errorMessages: Record<ErrorCode, string> = {
   invalid_amount: 'Este valor no está permitido.',
   invalid_quantity: 'Esta cantidad no está permitida.',
 
+  invalid_product: 'Revisa el valor, el precio y los números del producto.',
+  provider_code_taken:
+    'Otro producto tiene este código. Búscalo también entre los retirados.',
+  preview_outdated:
+    'Algo cambió después de la vista previa y no se guardó nada. Revísala de nuevo.',
+  discrepancy_already_resolved: 'Esta discrepancia ya fue resuelta.',
+  resolution_not_applicable: 'Esta discrepancia no se puede resolver así.',
+
   email_taken: 'Otra cuenta ya usa este correo.',
   email_locked:
     'El correo de ingreso no se puede cambiar después de activar la cuenta.',

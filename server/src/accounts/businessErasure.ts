@@ -33,6 +33,7 @@ const NOTE_COLUMNS = [
     businessColumns: ['business_id'],
   },
   { table: 'adjustments', column: 'note', businessColumns: ['business_id'] },
+  { table: 'discrepancies', column: 'note', businessColumns: ['business_id'] },
 ];
 
 const ANY_TEXT_PATTERN = '_%';

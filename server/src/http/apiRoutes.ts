@@ -3,6 +3,7 @@ import { adminContract } from '@ramal/core/admin';
 import type { FastifyInstance } from 'fastify';
 import { accountHandlers, authHandlers } from '../accounts/handlers';
 import { balanceRequestHandlers } from '../balanceRequests/handlers';
+import { productHandlers } from '../catalog/adminHandlers';
 import { catalogHandlers } from '../catalog/handlers';
 import type { ServerContext } from '../context';
 import { transactionHandlers } from '../history/handlers';
@@ -31,6 +32,7 @@ export function registerApiRoutes(
   );
   registerRoutes(app, context, appContract.businesses, businessHandlers);
   registerRoutes(app, context, appContract.catalog, catalogHandlers);
+  registerRoutes(app, context, adminContract.products, productHandlers);
   registerRoutes(app, context, appContract.sales, saleHandlers);
   registerRoutes(app, context, appContract.transactions, transactionHandlers);
   registerRoutes(app, context, appContract.transfers, transferHandlers);

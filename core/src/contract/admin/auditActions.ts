@@ -18,6 +18,7 @@ export const AUDIT_ACTIONS = [
   'owner_invited',
   'debt_written_off',
   'discrepancy_resolved',
+  'statement_reconciled',
 
   'product_created',
   'product_updated',

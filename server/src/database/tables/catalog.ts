@@ -16,6 +16,7 @@ export interface CatalogTables {
     availability_override: boolean | null;
     retired_at: Timestamp | null;
     available: ReadOnly<boolean>;
+    search_text: ReadOnly<string>;
     updated_at: Timestamp;
   };
 }

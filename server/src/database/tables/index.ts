@@ -3,10 +3,12 @@ import type { CatalogTables } from './catalog';
 import type { LedgerTables } from './ledger';
 import type { MovementTables } from './movements';
 import type { NetworkTables } from './network';
+import type { ReconciliationTables } from './reconciliation';
 import type { SaleTables } from './sales';
 
 export type Tables = CatalogTables &
   LedgerTables &
   MovementTables &
   NetworkTables &
+  ReconciliationTables &
   SaleTables;
