@@ -7,9 +7,11 @@ import {
 import { buildApp } from './http/app';
 import { JOBS } from './jobs/jobs';
 import { startScheduler, type Job } from './jobs/scheduler';
+import { createSyncHub, getSyncHubJobs, type SyncHub } from './sync/syncHub';
 
 export interface RunningServer {
   context: ServerContext;
+  syncHub: SyncHub;
   port: number;
   /** Stops accepting requests and resolves once the sales in flight have finished. */
   close(): Promise<void>;
@@ -21,11 +23,16 @@ export async function startServer(
 ): Promise<RunningServer> {
   const context = await openContext(dependencies);
   try {
-    const app = await buildApp(context);
+    const syncHub = createSyncHub(context);
+    const app = await buildApp(context, syncHub);
     const address = await app.listen(context.settings.listen);
-    const stopScheduler = startScheduler(context, jobs);
+    const stopScheduler = startScheduler(context, [
+      ...jobs,
+      ...getSyncHubJobs(syncHub),
+    ]);
     return {
       context,
+      syncHub,
       port: Number(new URL(address).port),
       async close() {
         stopScheduler();

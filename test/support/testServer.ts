@@ -72,6 +72,7 @@ export async function startTestServer({
     return {
       url,
       context: server.context,
+      syncHub: server.syncHub,
       createClient: (token?: string) =>
         createApiClient({ url, dispatcher }, token),
       close,

@@ -4,7 +4,9 @@ import { authRoutes } from './auth';
 import { balanceRequestRoutes } from './balanceRequests';
 import { businessRoutes } from './businesses';
 import { catalogRoutes } from './catalog';
+import { notificationRoutes } from './notifications';
 import { saleRoutes } from './sales';
+import { syncRoutes } from './sync';
 import { transactionRoutes } from './transactions';
 import { transferRoutes } from './transfers';
 import { walletRoutes } from './wallet';
@@ -17,7 +19,9 @@ export const appContract = {
   balanceRequests: balanceRequestRoutes,
   businesses: businessRoutes,
   catalog: catalogRoutes,
+  notifications: notificationRoutes,
   sales: saleRoutes,
+  sync: syncRoutes,
   transactions: transactionRoutes,
   transfers: transferRoutes,
   wallet: walletRoutes,

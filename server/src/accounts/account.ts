@@ -1,12 +1,13 @@
 import type { Account, Locale } from '@ramal/core';
 import type { ServerContext } from '../context';
-import { getBusiness } from '../network/businessQueries';
+import { selectBusinesses } from '../network/businessQueries';
 
-export async function getAccount(
+/** `userIds` must not be empty. */
+export async function listAccounts(
   { db, network }: ServerContext,
-  userId: string,
-): Promise<Account> {
-  const user = await db
+  userIds: string[],
+): Promise<Account[]> {
+  const users = await db
     .selectFrom('users')
     .select([
       'id',
@@ -21,12 +22,31 @@ export async function getAccount(
       'created_at',
       'deletion_requested_at',
     ])
-    .where('id', '=', userId)
-    .executeTakeFirstOrThrow();
-  const business = user.business_id
-    ? await getBusiness(db, user.business_id)
-    : null;
-  return { ...user, business, network };
+    .where('id', 'in', userIds)
+    .execute();
+  const businesses = await selectBusinesses(db)
+    .where(
+      'businesses.id',
+      'in',
+      users.map(user => user.business_id),
+    )
+    .execute();
+  return users.map(user => ({
+    ...user,
+    business: businesses.find(({ id }) => id === user.business_id) ?? null,
+    network,
+  }));
+}
+
+export async function getAccount(
+  context: ServerContext,
+  userId: string,
+): Promise<Account> {
+  const [account] = await listAccounts(context, [userId]);
+  if (!account) {
+    throw new Error(`User ${userId} does not exist`);
+  }
+  return account;
 }
 
 export async function setAccountLocale(

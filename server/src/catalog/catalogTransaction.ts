@@ -1,5 +1,9 @@
 import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
+import {
+  loadOperatorStates,
+  recordOutageNotices,
+} from '../notifications/outageNotices';
 
 export interface CatalogTransaction {
   db: Database;
@@ -11,6 +15,7 @@ export interface CatalogTransaction {
 /**
  * Runs `callback` in a transaction that takes the next catalog version, and wakes listeners
  * after the commit. The row lock on `network` makes versions follow commit order.
+ * An outage that `callback` starts or ends is announced in the same commit.
  */
 export async function runCatalogTransaction<Result>(
   context: ServerContext,
@@ -23,7 +28,15 @@ export async function runCatalogTransaction<Result>(
       .returning('catalog_version as version')
       .executeTakeFirstOrThrow();
     const now = context.clock.now();
-    return callback({ db, now, changeColumns: { version, updated_at: now } });
+    const transaction = {
+      db,
+      now,
+      changeColumns: { version, updated_at: now },
+    };
+    const operatorStates = await loadOperatorStates(db);
+    const callbackResult = await callback(transaction);
+    await recordOutageNotices(transaction, operatorStates);
+    return callbackResult;
   });
   context.changes.publish('catalog');
   return result;

@@ -13,7 +13,9 @@ import {
   businessHandlers,
   fundingHandlers,
 } from '../network/handlers';
+import { notificationHandlers } from '../notifications/handlers';
 import { saleHandlers } from '../sales/handlers';
+import { syncHandlers } from '../sync/handlers';
 import { transferHandlers } from '../transfers/handlers';
 import { registerRoutes } from './registerRoutes';
 
@@ -33,7 +35,9 @@ export function registerApiRoutes(
   registerRoutes(app, context, appContract.businesses, businessHandlers);
   registerRoutes(app, context, appContract.catalog, catalogHandlers);
   registerRoutes(app, context, adminContract.products, productHandlers);
+  registerRoutes(app, context, appContract.notifications, notificationHandlers);
   registerRoutes(app, context, appContract.sales, saleHandlers);
+  registerRoutes(app, context, appContract.sync, syncHandlers);
   registerRoutes(app, context, appContract.transactions, transactionHandlers);
   registerRoutes(app, context, appContract.transfers, transferHandlers);
   registerRoutes(app, context, appContract.wallet, walletHandlers);

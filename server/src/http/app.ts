@@ -19,6 +19,8 @@ import { registerHealthRoutes } from '../operations/health';
 import { registerLoadShedding } from '../operations/loadShedding';
 import { registerMetrics } from '../operations/metrics';
 import { BACK_OFFICE_BUILD_DIRECTORY } from '../paths';
+import type { SyncHub } from '../sync/syncHub';
+import { registerSyncSocket } from '../sync/syncSocket';
 import { registerApiRoutes } from './apiRoutes';
 import { registerBackOffice } from './backOffice';
 import { registerBodyParsers } from './bodyParsers';
@@ -43,6 +45,7 @@ const logResponse: onResponseHookHandler = (request, reply, done) => {
 
 export async function buildApp(
   context: ServerContext,
+  syncHub: SyncHub,
 ): Promise<FastifyInstance> {
   const { settings, clock } = context;
   const loggerInstance: FastifyBaseLogger = context.logger;
@@ -86,6 +89,7 @@ export async function buildApp(
   app.addHook('onResponse', logResponse);
   await registerLoadShedding(app, settings);
 
+  await registerSyncSocket(app, context, syncHub);
   await registerOpenApi(app);
   registerHealthRoutes(app, context);
   registerMetrics(app, context);

@@ -1,9 +1,12 @@
 import { eraseDueAccounts } from '../accounts/erasure';
 import { pruneExpiredCredentials } from '../accounts/pruning';
+import { refreshAvailability } from '../catalog/refreshAvailability';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../clock';
 import { postDueCommissions } from '../commission/postCommissions';
 import { sendDueMail } from '../mail/outbox';
+import { pruneNotifications } from '../notifications/pruneNotifications';
 import { checkDueSales } from '../sales/statusChecks';
+import { pruneEvents } from '../sync/pruneEvents';
 import type { Job } from './scheduler';
 
 export const JOBS: readonly Job[] = [
@@ -11,6 +14,9 @@ export const JOBS: readonly Job[] = [
   { run: checkDueSales, intervalMs: SECOND_MS, maxConcurrentRuns: 16 },
   { run: sendDueMail, intervalMs: SECOND_MS / 2 },
   { run: postDueCommissions, intervalMs: MINUTE_MS },
+  { run: refreshAvailability, intervalMs: 10 * SECOND_MS },
+  { run: pruneEvents, intervalMs: HOUR_MS },
+  { run: pruneNotifications, intervalMs: HOUR_MS },
   { run: eraseDueAccounts, intervalMs: MINUTE_MS },
   { run: pruneExpiredCredentials, intervalMs: HOUR_MS },
 ];

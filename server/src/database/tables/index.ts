@@ -5,10 +5,12 @@ import type { MovementTables } from './movements';
 import type { NetworkTables } from './network';
 import type { ReconciliationTables } from './reconciliation';
 import type { SaleTables } from './sales';
+import type { SyncTables } from './sync';
 
 export type Tables = CatalogTables &
   LedgerTables &
   MovementTables &
   NetworkTables &
   ReconciliationTables &
-  SaleTables;
+  SaleTables &
+  SyncTables;

@@ -52,6 +52,8 @@ export interface LedgerTables {
     payload: NotificationContent['payload'];
     related_business_id: string | null;
     read: Generated<boolean>;
+    /** Set on a notice to the whole network. */
+    catalog_version: number | null;
     created_at: Timestamp;
   };
 }
