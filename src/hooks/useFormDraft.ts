@@ -18,10 +18,13 @@ interface FormDraftOptions<Values extends FieldValues> {
   scope?: string;
   /** The fields to store, read on the first render. */
   fields: readonly Exclude<FieldPath<Values>, SecretFieldName>[];
+  /** A draft last edited longer ago than this is ignored. */
+  maxAgeMs?: number;
 }
 
 interface Draft<Values extends FieldValues> {
   scope?: string;
+  savedAtMs: number;
   entries: [FieldPath<Values>, PathValue<Values, FieldPath<Values>>][];
 }
 
@@ -36,7 +39,12 @@ export function useFormDraft<Values extends FieldValues>(
     UseFormReturn<Values>,
     'getValues' | 'getFieldState' | 'setValue' | 'subscribe'
   >,
-  { name, scope, fields: initialFields }: FormDraftOptions<Values>,
+  {
+    name,
+    scope,
+    fields: initialFields,
+    maxAgeMs = Infinity,
+  }: FormDraftOptions<Values>,
 ) {
   const { storage } = useSession();
   const [fields] = useState<readonly FieldPath<Values>[]>(initialFields);
@@ -48,7 +56,12 @@ export function useFormDraft<Values extends FieldValues>(
 
     async function restoreDraft(): Promise<void> {
       const draft = await storage.getItem<Draft<Values>>(storageKey);
-      if (!isActive || !draft || draft.scope !== scope) {
+      if (
+        !isActive ||
+        !draft ||
+        draft.scope !== scope ||
+        Date.now() - draft.savedAtMs > maxAgeMs
+      ) {
         return;
       }
       for (const [field, value] of draft.entries) {
@@ -64,7 +77,9 @@ export function useFormDraft<Values extends FieldValues>(
       if (json !== previousJson) {
         previousJson = json;
         const entries = fields.map(field => [field, getValues(field)]);
-        storage.setItem(storageKey, { scope, entries }).catch(logError);
+        storage
+          .setItem(storageKey, { scope, savedAtMs: Date.now(), entries })
+          .catch(logError);
       }
     }
 
@@ -81,6 +96,7 @@ export function useFormDraft<Values extends FieldValues>(
     fields,
     getFieldState,
     getValues,
+    maxAgeMs,
     scope,
     setValue,
     storage,

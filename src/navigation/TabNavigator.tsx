@@ -16,6 +16,7 @@ import { useAccount } from '../hooks';
 import { HistoryScreen } from '../screens/history/HistoryScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { ProfileScreen } from '../screens/profile/ProfileScreen';
+import { CategoriesScreen } from '../screens/sales/CategoriesScreen';
 import type { TabParamList } from './types';
 
 type TabName = keyof TabParamList;
@@ -38,6 +39,7 @@ const TAB_ICONS: Record<TabName, LucideIcon> = {
 const TAB_SCREENS: Partial<Record<TabName, ComponentType>> = {
   Home: HomeScreen,
   History: HistoryScreen,
+  Sell: CategoriesScreen,
   Profile: ProfileScreen,
 };
 

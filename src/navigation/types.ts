@@ -3,6 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { SignOutReason } from '../services/session/sessionManager';
 import type { HistoryParamList } from './routes/historyRoutes';
 import type { ProfileParamList } from './routes/profileRoutes';
+import type { SaleParamList } from './routes/saleRoutes';
 
 export type AuthParamList = {
   SignIn: { signOutReason?: SignOutReason } | undefined;
@@ -23,6 +24,7 @@ type TabsParamList = { Tabs: NavigatorScreenParams<TabParamList> | undefined };
 export type MainParamList =
   & HistoryParamList
   & ProfileParamList
+  & SaleParamList
   & TabsParamList;
 
 export type AuthScreenProps<Name extends keyof AuthParamList> =

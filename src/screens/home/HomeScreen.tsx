@@ -9,6 +9,7 @@ import { RecentTransactions } from '../../components/history';
 import { BalanceHero } from '../../components/home/BalanceHero';
 import { HomeGreeting } from '../../components/home/HomeGreeting';
 import { HomeShortcuts } from '../../components/home/HomeShortcuts';
+import { SaleOutcomeCards } from '../../components/sales';
 import { useAccount, useWallet } from '../../hooks';
 
 const HERO_HEIGHT = 196;
@@ -39,6 +40,7 @@ export function HomeScreen() {
           )}
         </QueryState>
       )}
+      <SaleOutcomeCards />
       <HomeShortcuts />
       <RecentTransactions
         title={t('home.recentActivity')}

@@ -1,0 +1,19 @@
+/** The balance at the end of a selling screen's header. */
+
+import { useTranslation } from 'react-i18next';
+import { useFormatters, useWallet } from '../../hooks';
+import { Stat } from '../common';
+
+export function HeaderBalance() {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const wallet = useWallet().data;
+  return wallet ? (
+    <Stat
+      align="right"
+      label={t('common.balance')}
+      value={formatMoney(wallet.balance_minor)}
+      testID="header-balance"
+    />
+  ) : null;
+}

@@ -1,0 +1,111 @@
+/** Follows unsettled sales on every signed-in screen. Renders nothing. */
+
+import type { Sale } from '@ramal/core';
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormatters, useNow, useServices } from '../../hooks';
+import { useSaleTracker, useTrackedSales } from '../../hooks/useSaleTracker';
+import { navigationRef } from '../../navigation/navigationRef';
+import { getTransactionQuery } from '../../services/queries/transactions';
+import {
+  isFailed,
+  isSettled,
+  type SaleAttempt,
+} from '../../services/sales/saleOrder';
+import { logError } from '../../utils/logError';
+import { describeOrder, describeOutcome } from '../../utils/saleText';
+import { useSnackbar } from '../common';
+
+/** How long a customer is likely to wait at the counter. */
+const FAST_POLL_DURATION_MS = 2 * 60_000;
+const FAST_POLL_INTERVAL_MS = 3_000;
+const SLOW_POLL_INTERVAL_MS = 30_000;
+
+export function SaleMonitor() {
+  useInterruptedSale();
+  useOutcomeAnnouncements();
+  return useTrackedSales().map(
+    ({ attempt }) =>
+      attempt.status === 'pending' && (
+        <PendingSalePoller key={attempt.id} sale={attempt} />
+      ),
+  );
+}
+
+/** Passes each cached copy of `sale` to the tracker, and polls in case live updates are down. */
+function PendingSalePoller({ sale }: { sale: Sale }) {
+  const tracker = useSaleTracker();
+  const ageMs = useNow().getTime() - Date.parse(sale.created_at);
+  const { data } = useQuery({
+    ...getTransactionQuery(useServices(), sale.id),
+    refetchInterval:
+      ageMs < FAST_POLL_DURATION_MS
+        ? FAST_POLL_INTERVAL_MS
+        : SLOW_POLL_INTERVAL_MS,
+  });
+  useEffect(() => {
+    if (data?.type === 'sale') {
+      tracker.applySale(data).catch(logError);
+    }
+  }, [data, tracker]);
+  return null;
+}
+
+/** Opens the result of the sale that was in doubt when the app last stopped. */
+function useInterruptedSale(): void {
+  const tracker = useSaleTracker();
+  useEffect(() => {
+    async function openResult(): Promise<void> {
+      const clientRequestId = (await tracker.restoration).at(
+        -1,
+      )?.client_request_id;
+      if (
+        clientRequestId &&
+        tracker.findSale(clientRequestId)?.isOutcomeSeen === false
+      ) {
+        navigationRef.navigate('SaleResult', { clientRequestId });
+      }
+    }
+    openResult().catch(logError);
+  }, [tracker]);
+}
+
+function isResultOnScreen({ client_request_id }: SaleAttempt): boolean {
+  const route = navigationRef.getCurrentRoute();
+  return (
+    route?.name === 'SaleResult' &&
+    route.params.clientRequestId === client_request_id
+  );
+}
+
+/** Announces a resolved sale that the seller has left. The server notifies only of pending ones. */
+function useOutcomeAnnouncements(): void {
+  const { t } = useTranslation();
+  const formatters = useFormatters();
+  const showSnackbar = useSnackbar();
+  const { lastResolvedSale } = useSaleTracker();
+
+  const announceOutcome = useEffectEvent((attempt: SaleAttempt) => {
+    const message = t('sale.result.announcement', {
+      outcome: describeOutcome(attempt, t),
+      description: describeOrder(attempt, t, formatters),
+    });
+    if (isFailed(attempt)) {
+      showSnackbar(`${message} ${t('sale.result.notCharged')}`, 'danger');
+    } else {
+      showSnackbar(message);
+    }
+  });
+
+  useEffect(
+    () =>
+      lastResolvedSale.subscribe(() => {
+        const attempt = lastResolvedSale.getValue();
+        if (attempt && isSettled(attempt) && !isResultOnScreen(attempt)) {
+          announceOutcome(attempt);
+        }
+      }),
+    [lastResolvedSale],
+  );
+}

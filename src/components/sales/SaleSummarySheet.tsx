@@ -1,0 +1,148 @@
+/** The last check before a sale, with the number large enough to read back to the customer. */
+
+import {
+  formatSaleTarget,
+  formatSaleTitle,
+  type WalletFunds,
+} from '@ramal/core';
+import { useTranslation } from 'react-i18next';
+import { useErrorMessage, useFormatters, useLocale, useNow } from '../../hooks';
+import type { Checkout } from '../../hooks/useSaleCheckout';
+import { useTrackedSales } from '../../hooks/useSaleTracker';
+import { useCachedTransactions } from '../../hooks/useTransactions';
+import {
+  findRepeatedSale,
+  isSettled,
+  type SaleOrder,
+} from '../../services/sales/saleOrder';
+import {
+  AppText,
+  Card,
+  Column,
+  ConfirmSheet,
+  DisplayText,
+  Notice,
+} from '../common';
+import { PriceRows } from './PriceRows';
+
+type SaleSummarySheetProps = {
+  checkout: Checkout | null;
+  funds: WalletFunds | undefined;
+  disabledReason: string | undefined;
+  onConfirm: () => void;
+  onClose: () => void;
+  onHidden: () => void;
+};
+
+export function SaleSummarySheet({
+  checkout,
+  funds,
+  ...sheetProps
+}: SaleSummarySheetProps) {
+  const { t } = useTranslation();
+  const { formatMoney, formatRelativeTime } = useFormatters();
+  const describeError = useErrorMessage();
+  const now = useNow();
+  // History adds the sales made on the business's other phones.
+  const knownSales = [
+    ...useTrackedSales().map(({ attempt }) => attempt),
+    ...(useCachedTransactions({})?.filter(
+      transaction => transaction.type === 'sale',
+    ) ?? []),
+  ];
+  const { phase, order, previousChargedMinor, error } = checkout ?? {};
+  const repeatedSale = order && findRepeatedSale(order, knownSales, now);
+  const totalMinor = order ? order.amount_minor * order.quantity : 0;
+
+  function getConfirmLabel(): string {
+    if (phase === 'sending') {
+      return t('sale.summary.sending');
+    }
+    if (previousChargedMinor !== undefined) {
+      return t('sale.summary.sellAtNewPrice');
+    }
+    return t(repeatedSale ? 'sale.summary.sellAgain' : 'sale.summary.sell', {
+      amount: formatMoney(totalMinor),
+    });
+  }
+
+  return (
+    <ConfirmSheet
+      {...sheetProps}
+      visible={phase === 'reviewing' || phase === 'sending'}
+      title={t('sale.summary.title')}
+      confirmLabel={getConfirmLabel()}
+      loading={phase === 'sending'}
+      error={
+        error
+          ? t('sale.summary.refused', { reason: describeError(error) })
+          : undefined
+      }
+    >
+      {order && (
+        <>
+          <OrderPanel order={order} />
+          {previousChargedMinor !== undefined && (
+            <Notice
+              tone="warning"
+              message={t('sale.summary.priceChanged', {
+                current: formatMoney(order.charged_minor),
+                previous: formatMoney(previousChargedMinor),
+              })}
+            />
+          )}
+          {repeatedSale && (
+            <Notice
+              tone="warning"
+              message={t(
+                isSettled(repeatedSale)
+                  ? 'sale.summary.repeatSold'
+                  : 'sale.summary.repeatPending',
+                {
+                  relativeTime: formatRelativeTime(
+                    repeatedSale.created_at,
+                    now,
+                  ),
+                },
+              )}
+            />
+          )}
+          <Column gap="sm">
+            <PriceRows
+              price={{
+                chargedMinor: order.charged_minor,
+                earnedMinor: totalMinor - order.charged_minor,
+              }}
+              funds={funds}
+            />
+          </Column>
+        </>
+      )}
+    </ConfirmSheet>
+  );
+}
+
+function OrderPanel({ order }: { order: SaleOrder }) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const product = formatSaleTitle(order, useLocale());
+  const target = formatSaleTarget(order);
+  const [caption, headline] =
+    target === null
+      ? [
+          `${order.operator_name} · ${order.product_name}`,
+          t('sale.pinCount', { count: order.quantity }),
+        ]
+      : [t('sale.summary.productToTarget', { product }), target];
+  return (
+    <Card variant="panel" align="center" gap="xs">
+      <AppText variant="caption" color="muted" align="center">
+        {caption}
+      </AppText>
+      <DisplayText>{headline}</DisplayText>
+      <AppText variant="title">
+        {formatMoney(order.amount_minor * order.quantity)}
+      </AppText>
+    </Card>
+  );
+}

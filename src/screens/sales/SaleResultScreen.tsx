@@ -1,0 +1,71 @@
+/** The result of a sale. A pending one turns into its outcome in place. */
+
+import { useIsFocused } from '@react-navigation/native';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Screen } from '../../components/common';
+import { SaleOutcome } from '../../components/sales';
+import { useSaleTracker, useTrackedSales } from '../../hooks/useSaleTracker';
+import type { MainScreenProps } from '../../navigation/types';
+import { isFailed, type SaleOrder } from '../../services/sales/saleOrder';
+
+export function SaleResultScreen({
+  navigation,
+  route,
+}: MainScreenProps<'SaleResult'>) {
+  const { t } = useTranslation();
+  const { clientRequestId } = route.params;
+  const tracker = useSaleTracker();
+  const isFocused = useIsFocused();
+  const attempt = useTrackedSales().find(
+    sale => sale.attempt.client_request_id === clientRequestId,
+  )?.attempt;
+
+  useEffect(() => {
+    if (isFocused && attempt) {
+      tracker.markOutcomeSeen(attempt.client_request_id);
+    }
+  }, [attempt, isFocused, tracker]);
+
+  function reopenForm({
+    product_id,
+    target,
+    amount_minor,
+    quantity,
+  }: SaleOrder) {
+    navigation.replace('SaleForm', {
+      productId: product_id,
+      prefill: { target, amountMinor: amount_minor, quantity },
+    });
+  }
+
+  return (
+    <Screen
+      testID="sale-result"
+      footer={
+        <>
+          <Button
+            label={t('sale.result.newSale')}
+            onPress={() => navigation.popTo('Tabs', { screen: 'Sell' })}
+          />
+          <Button
+            variant="outline"
+            label={t('app.tabs.Home')}
+            onPress={() => navigation.popTo('Tabs', { screen: 'Home' })}
+          />
+        </>
+      }
+    >
+      {attempt && <SaleOutcome attempt={attempt} />}
+      {attempt && isFailed(attempt) && (
+        <Button
+          variant="link"
+          icon={RotateCcw}
+          label={t('common.retry')}
+          onPress={() => reopenForm(attempt)}
+        />
+      )}
+    </Screen>
+  );
+}
