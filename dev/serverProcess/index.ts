@@ -1,0 +1,2 @@
+export { bundleServer } from './bundleServer';
+export { startServerProcess, type ServerProcess } from './serverProcess';
