@@ -3,6 +3,9 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useState } from 'react';
+import { ActivationScreen } from '../screens/auth/ActivationScreen';
+import { ForgotPasswordScreen } from '../screens/auth/ForgotPasswordScreen';
+import { SignInCodeScreen } from '../screens/auth/SignInCodeScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { createQueryClient } from '../services/session/queryClient';
 import type { SignOutReason } from '../services/session/sessionManager';
@@ -22,6 +25,12 @@ export function AuthNavigator({ signOutReason }: AuthNavigatorProps) {
           component={SignInScreen}
           initialParams={{ signOutReason }}
         />
+        <AuthStack.Screen name="Activation" component={ActivationScreen} />
+        <AuthStack.Screen
+          name="ForgotPassword"
+          component={ForgotPasswordScreen}
+        />
+        <AuthStack.Screen name="SignInCode" component={SignInCodeScreen} />
       </AuthStack.Navigator>
     </QueryClientProvider>
   );

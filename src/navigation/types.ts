@@ -7,6 +7,9 @@ import type { SaleParamList } from './routes/saleRoutes';
 
 export type AuthParamList = {
   SignIn: { signOutReason?: SignOutReason } | undefined;
+  SignInCode: { email: string };
+  ForgotPassword: { email: string };
+  Activation: { email: string };
 };
 
 export type TabParamList = {

@@ -34,6 +34,7 @@ const NOTE_COLUMNS = [
   },
   { table: 'adjustments', column: 'note', businessColumns: ['business_id'] },
   { table: 'discrepancies', column: 'note', businessColumns: ['business_id'] },
+  { table: 'discrepancies', column: 'note', businessColumns: ['business_id'] },
 ];
 
 const ANY_TEXT_PATTERN = '_%';

@@ -34,7 +34,11 @@ async function erasePersonalData(
     .where('id', '=', user.id)
     .execute();
   await revokeAccess(db, user.id);
-  for (const table of ['mail_outbox', 'notifications'] as const) {
+  for (const table of [
+    'mail_outbox',
+    'notice_reads',
+    'notifications',
+  ] as const) {
     await db.deleteFrom(table).where('user_id', '=', user.id).execute();
   }
   const emailHash = hashEmail(context, user.email);

@@ -1,16 +1,22 @@
-/** Signs in with an e-mail and a password. */
+/** Signs in with a password, or asks for a one-time code. */
 
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
   currentPasswordSchema,
   emailSchema,
+  ERASURE_DELAY_DAYS,
   MAX_PASSWORD_LENGTH,
+  normalizeEmail,
 } from '@ramal/core';
-import Lock from 'lucide-react-native/icons/lock';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
+import {
+  AttemptButton,
+  AttemptNotice,
+  EmailField,
+} from '../../components/auth';
 import {
   AppText,
   Button,
@@ -18,36 +24,61 @@ import {
   Notice,
   PasswordField,
   RamalMark,
+  Row,
   Screen,
-  TextField,
+  SegmentedControl,
+  Spacer,
 } from '../../components/common';
 import { SPACING } from '../../config/theme';
-import { useErrorMessage, useFieldProps } from '../../hooks';
-import { useSignIn } from '../../hooks/useSignIn';
+import { useFieldProps, useServices } from '../../hooks';
+import { useAttempt } from '../../hooks/useAttempt';
+import { useStartSession } from '../../hooks/useStartSession';
 import type { AuthScreenProps } from '../../navigation/types';
 
-const formSchema = z.object({
-  email: emailSchema,
-  password: currentPasswordSchema,
-});
+const formSchema = z.discriminatedUnion('method', [
+  z.object({
+    method: z.literal('password'),
+    email: emailSchema,
+    password: currentPasswordSchema,
+  }),
+  z.object({
+    method: z.literal('code'),
+    email: emailSchema,
+    password: z.string(),
+  }),
+]);
 
-export function SignInScreen({ route }: AuthScreenProps<'SignIn'>) {
+type FormValues = z.output<typeof formSchema>;
+
+export function SignInScreen({ navigation, route }: AuthScreenProps<'SignIn'>) {
   const { t } = useTranslation();
-  const describeError = useErrorMessage();
-  const { control, handleSubmit, setFocus } = useForm({
+  const services = useServices();
+  const startSession = useStartSession();
+  const { control, handleSubmit, setFocus, setValue } = useForm<FormValues>({
     resolver: zodResolver(formSchema),
-    defaultValues: { email: '', password: '' },
+    defaultValues: { method: 'password', email: '', password: '' },
   });
-  const emailProps = useFieldProps(control, 'email', () =>
-    t('auth.emailInvalid'),
-  );
+  const method = useWatch({ control, name: 'method' });
+  const emailProps = useFieldProps(control, 'email');
   const passwordProps = useFieldProps(control, 'password', () =>
     t('auth.passwordRequired'),
   );
-  const { signIn, isPending, error, lockoutCountdown } = useSignIn(
-    emailProps.value,
+  const typedEmail = normalizeEmail(emailProps.value);
+
+  const passwordSignIn = useAttempt(
+    ({ email, password }: FormValues) =>
+      startSession(device =>
+        services.auth.signIn({ body: { email, password, ...device } }),
+      ),
+    typedEmail,
   );
-  const submitForm = handleSubmit(signIn);
+  const codeRequest = useAttempt(async ({ email }: FormValues) => {
+    await services.auth.requestSignInCode({ body: { email } });
+    navigation.navigate('SignInCode', { email });
+  }, typedEmail);
+  const usesPassword = method === 'password';
+  const attempt = usesPassword ? passwordSignIn : codeRequest;
+  const submitForm = handleSubmit(attempt.submit);
   const signOutReason = route.params?.signOutReason;
 
   return (
@@ -62,44 +93,72 @@ export function SignInScreen({ route }: AuthScreenProps<'SignIn'>) {
         </Column>
       </Column>
       {signOutReason && (
-        <Notice message={t(`auth.signOutReasons.${signOutReason}`)} />
+        <Notice
+          message={t(`auth.signOutReasons.${signOutReason}`, {
+            days: ERASURE_DELAY_DAYS,
+          })}
+        />
       )}
-      <TextField
+      <SegmentedControl
+        options={[
+          { value: 'password', label: t('auth.password') },
+          { value: 'code', label: t('auth.oneTimeCode') },
+        ]}
+        value={method}
+        onChange={value => setValue('method', value)}
+      />
+      <EmailField
         {...emailProps}
-        label={t('auth.email')}
-        inputMode="email"
-        autoComplete="username"
-        autoCapitalize="none"
-        autoCorrect={false}
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('password')}
-      />
-      <PasswordField
-        {...passwordProps}
-        label={t('auth.password')}
-        maxLength={MAX_PASSWORD_LENGTH}
-        enterKeyHint="go"
-        onSubmitEditing={() => submitForm()}
-      />
-      {error && <Notice tone="danger" message={describeError(error)} />}
-      {lockoutCountdown.isRunning && (
-        <Notice tone="warning" icon={Lock} message={t('auth.lockedOut')} />
-      )}
-      <Button
-        label={t('auth.signIn')}
-        loading={isPending}
-        disabledReason={
-          lockoutCountdown.isRunning
-            ? t('auth.retryIn', { time: lockoutCountdown.text })
-            : undefined
+        enterKeyHint={usesPassword ? 'next' : 'send'}
+        onSubmitEditing={() =>
+          usesPassword ? setFocus('password') : submitForm()
         }
+        hint={usesPassword ? undefined : t('auth.oneTimeCodeHint')}
+      />
+      {usesPassword && (
+        <Column gap="none">
+          <PasswordField
+            {...passwordProps}
+            label={t('auth.password')}
+            maxLength={MAX_PASSWORD_LENGTH}
+            enterKeyHint="go"
+            onSubmitEditing={() => submitForm()}
+          />
+          <Row justify="flex-end" style={styles.forgotPassword}>
+            <Button
+              variant="link"
+              label={t('auth.forgotPassword')}
+              onPress={() =>
+                navigation.navigate('ForgotPassword', { email: typedEmail })
+              }
+            />
+          </Row>
+        </Column>
+      )}
+      <AttemptNotice attempt={attempt} />
+      <AttemptButton
+        attempt={attempt}
+        label={t(usesPassword ? 'auth.signIn' : 'auth.sendCode')}
         onPress={submitForm}
       />
+      <Spacer />
+      <Column gap="none">
+        <AppText variant="caption" color="muted" align="center">
+          {t('auth.invited')}
+        </AppText>
+        <Button
+          variant="link"
+          label={t('auth.activation.title')}
+          onPress={() =>
+            navigation.navigate('Activation', { email: typedEmail })
+          }
+        />
+      </Column>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   introduction: { paddingTop: SPACING.xl, paddingBottom: SPACING.sm },
+  forgotPassword: { marginBottom: -SPACING.md },
 });

@@ -1,28 +1,34 @@
 /** The user's name, role and settings. A tab for sellers, a pushed screen for other roles. */
 
 import { useNavigation } from '@react-navigation/native';
-import LogOut from 'lucide-react-native/icons/log-out';
-import { useState } from 'react';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Lock from 'lucide-react-native/icons/lock';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 import {
+  AppText,
   Avatar,
   Badge,
   Card,
-  ConfirmSheet,
   ListRow,
   MenuRow,
   RowGroup,
   Screen,
   ScreenHeader,
 } from '../../components/common';
-import { useAccount, useRuntime } from '../../hooks';
+import {
+  DeletionRow,
+  LanguageRow,
+  LowBalanceRow,
+  SignOutRow,
+} from '../../components/profile';
+import { useAccount, usePlatform } from '../../hooks';
 
 export function ProfileScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { sessionManager } = useRuntime();
+  const { appVersion } = usePlatform();
   const { display_name, business, email, role } = useAccount();
-  const [isSignOutVisible, setIsSignOutVisible] = useState(false);
 
   return (
     <Screen
@@ -44,19 +50,28 @@ export function ProfileScreen() {
       </Card>
       <RowGroup>
         <MenuRow
-          icon={LogOut}
-          label={t('profile.signOut')}
-          onPress={() => setIsSignOutVisible(true)}
+          icon={KeyRound}
+          label={t('profile.pin.title')}
+          onPress={() => navigation.navigate('ChangePin')}
         />
+        <MenuRow
+          icon={Lock}
+          label={t('profile.security')}
+          onPress={() => navigation.navigate('Security')}
+        />
+        {business && <LowBalanceRow />}
+        <LanguageRow />
+        <MenuRow
+          icon={ShieldCheck}
+          label={t('privacy.title')}
+          onPress={() => navigation.navigate('Privacy')}
+        />
+        <SignOutRow />
+        <DeletionRow />
       </RowGroup>
-      <ConfirmSheet
-        visible={isSignOutVisible}
-        title={t('profile.signOutTitle')}
-        message={t('profile.signOutMessage')}
-        confirmLabel={t('profile.signOut')}
-        onConfirm={() => sessionManager.signOut()}
-        onClose={() => setIsSignOutVisible(false)}
-      />
+      <AppText variant="caption" color="muted" align="center">
+        {t('profile.version', { version: appVersion })}
+      </AppText>
     </Screen>
   );
 }

@@ -12,7 +12,7 @@ import {
 } from './session';
 
 /** Why a session ended, when Sign-in should explain it. */
-export type SignOutReason = 'expired';
+export type SignOutReason = 'expired' | 'deletionRequested';
 
 export type SessionState =
   | { status: 'restoring' }

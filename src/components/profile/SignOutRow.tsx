@@ -1,0 +1,30 @@
+/** The menu row that signs out, with its confirmation. */
+
+import LogOut from 'lucide-react-native/icons/log-out';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRuntime } from '../../hooks';
+import { ConfirmSheet, MenuRow } from '../common';
+
+export function SignOutRow() {
+  const { t } = useTranslation();
+  const { sessionManager } = useRuntime();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  return (
+    <>
+      <MenuRow
+        icon={LogOut}
+        label={t('profile.signOut')}
+        onPress={() => setIsSheetVisible(true)}
+      />
+      <ConfirmSheet
+        visible={isSheetVisible}
+        title={t('profile.signOutTitle')}
+        message={t('profile.signOutMessage')}
+        confirmLabel={t('profile.signOut')}
+        onConfirm={() => sessionManager.signOut()}
+        onClose={() => setIsSheetVisible(false)}
+      />
+    </>
+  );
+}

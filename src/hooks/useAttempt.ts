@@ -1,0 +1,78 @@
+import { ApiError } from '@ramal/core';
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCountdown } from './useCountdown';
+import { useErrorMessage } from './useErrorMessage';
+import { useRuntime } from './useRuntime';
+
+interface Lockout {
+  scope: string | undefined;
+  endsAt: Date;
+  message: string;
+}
+
+export interface AttemptStatus {
+  isPending: boolean;
+  /** Why the last attempt failed, unless a lockout explains it. */
+  errorMessage: string | undefined;
+  /** Set while the server's retry time counts down. */
+  lockout: { message: string; retryText: string } | undefined;
+}
+
+function getErrorDetails(error: unknown) {
+  return error instanceof ApiError ? error.details : {};
+}
+
+/**
+ * Runs a call that the server limits: a password, a code or a request for a code.
+ * A lockout applies only while `scope`, such as the typed e-mail, stays the same.
+ */
+export function useAttempt<Input = void>(
+  sendAttempt: (input: Input) => Promise<unknown>,
+  scope?: string,
+): AttemptStatus & { submit(input: Input): void } {
+  const { t } = useTranslation();
+  const { clock } = useRuntime();
+  const describeError = useErrorMessage();
+  const [lockout, setLockout] = useState<Lockout | null>(null);
+  const countdown = useCountdown(
+    lockout && lockout.scope === scope ? lockout.endsAt : null,
+  );
+
+  const { mutate, isPending, error } = useMutation({
+    mutationFn: sendAttempt,
+    // The input is a credential, so the mutation cache must not keep it.
+    gcTime: 0,
+    onError(cause) {
+      const { retry_after_seconds, attempts_left } = getErrorDetails(cause);
+      if (retry_after_seconds !== undefined) {
+        setLockout({
+          scope,
+          endsAt: clock.toServerTime(Date.now() + retry_after_seconds * 1000),
+          message:
+            attempts_left === 0 ? t('auth.lockedOut') : describeError(cause),
+        });
+      }
+    },
+  });
+  const isLockoutError =
+    getErrorDetails(error).retry_after_seconds !== undefined;
+
+  return {
+    submit(input) {
+      if (!isPending && !countdown.isRunning) {
+        mutate(input);
+      }
+    },
+    isPending,
+    errorMessage: error && !isLockoutError ? describeError(error) : undefined,
+    lockout:
+      lockout && countdown.isRunning
+        ? {
+            message: lockout.message,
+            retryText: t('auth.retryIn', { time: countdown.text }),
+          }
+        : undefined,
+  };
+}

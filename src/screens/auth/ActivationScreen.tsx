@@ -1,0 +1,124 @@
+/** Accepts an invitation: its code, a password, a transaction PIN and the privacy notice. */
+
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  AttemptButton,
+  AttemptNotice,
+  InvitationCodeStep,
+  NewPasswordStep,
+  NewPinPad,
+  StepScreen,
+} from '../../components/auth';
+import { CheckboxRow, Spacer } from '../../components/common';
+import { PrivacyNotice } from '../../components/profile';
+import { useServices } from '../../hooks';
+import { useAttempt } from '../../hooks/useAttempt';
+import { useStartSession } from '../../hooks/useStartSession';
+import { useSteps } from '../../hooks/useSteps';
+import type { AuthScreenProps } from '../../navigation/types';
+
+export function ActivationScreen({ route }: AuthScreenProps<'Activation'>) {
+  const { t } = useTranslation();
+  const services = useServices();
+  const startSession = useStartSession();
+  const { step, progress, showNextStep } = useSteps([
+    'code',
+    'password',
+    'pin',
+    'privacy',
+  ]);
+  const [fields, setFields] = useState({
+    email: route.params.email,
+    code: '',
+    password: '',
+    pin: '',
+  });
+  const [isAccepted, setIsAccepted] = useState(false);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const flowProps = { title: t('auth.activation.title'), progress };
+
+  const activation = useAttempt(() =>
+    startSession(device =>
+      services.activation.activateAccount({
+        body: { ...fields, ...device, accept_privacy: true },
+      }),
+    ),
+  );
+
+  function completeStep(stepFields: Partial<typeof fields>) {
+    setFields({ ...fields, ...stepFields });
+    showNextStep();
+  }
+
+  function submitActivation() {
+    setIsSubmitted(true);
+    if (isAccepted) {
+      activation.submit();
+    }
+  }
+
+  switch (step) {
+    case 'code':
+      return (
+        <InvitationCodeStep
+          {...flowProps}
+          initialValues={fields}
+          onVerified={completeStep}
+        />
+      );
+    case 'password':
+      return (
+        <NewPasswordStep
+          {...flowProps}
+          message={t('auth.activation.passwordMessage', {
+            email: fields.email,
+          })}
+          initialPassword={fields.password}
+          submitLabel={t('common.continue')}
+          submitPassword={async password => completeStep({ password })}
+        />
+      );
+    case 'pin':
+      return (
+        <StepScreen
+          {...flowProps}
+          heading={t('auth.newPin.heading')}
+          message={t('auth.newPin.message')}
+        >
+          <Spacer />
+          <NewPinPad onComplete={pin => completeStep({ pin })} />
+        </StepScreen>
+      );
+    default:
+      return (
+        <StepScreen
+          {...flowProps}
+          heading={t('privacy.noticeTitle')}
+          message={t('privacy.introduction')}
+          footer={
+            <>
+              <AttemptNotice attempt={activation} />
+              <CheckboxRow
+                label={t('auth.activation.acceptPrivacy')}
+                value={isAccepted}
+                onChange={setIsAccepted}
+                error={
+                  isSubmitted && !isAccepted
+                    ? t('auth.activation.privacyRequired')
+                    : undefined
+                }
+              />
+              <AttemptButton
+                attempt={activation}
+                label={t('auth.activation.submit')}
+                onPress={submitActivation}
+              />
+            </>
+          }
+        >
+          <PrivacyNotice />
+        </StepScreen>
+      );
+  }
+}
