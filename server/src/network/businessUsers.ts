@@ -1,3 +1,4 @@
+import { LIVE_USER_STATUSES } from '../accounts/users';
 import type { ServerContext } from '../context';
 import { appendEvent } from '../ledger/events';
 import type { WalletTransaction } from '../ledger/walletTransaction';
@@ -17,7 +18,7 @@ export async function removeBusinessUsers(
     .updateTable('users')
     .set({ status: 'removed', password_hash: null, pin_hash: null })
     .where('business_id', '=', businessId)
-    .where('status', 'in', ['invited', 'active', 'deletion_requested'])
+    .where('status', 'in', LIVE_USER_STATUSES)
     .returning(['id', 'deletion_requested_at'])
     .execute();
 
@@ -59,7 +60,10 @@ export async function replaceOwner(
   const contact = { contact_name: owner.display_name, phone: owner.phone };
   await transaction.db
     .updateTable('businesses')
-    .set({ ...contact, search_text: buildSearchText({ ...business, ...contact }) })
+    .set({
+      ...contact,
+      search_text: buildSearchText({ ...business, ...contact }),
+    })
     .where('id', '=', business.id)
     .execute();
   await appendEvent(transaction, business.id, 'business', business.id);
