@@ -2,7 +2,10 @@ import type { NetworkSettings } from '@ramal/core';
 import { connectDatabase } from '../server/src/database/connection';
 import { migrateDatabase } from '../server/src/database/migrate';
 import { createLogger } from '../server/src/logger';
-import { insertNetworkSettings } from '../server/src/network/networkSettings';
+import {
+  findNetworkSettings,
+  insertNetworkSettings,
+} from '../server/src/network/networkSettings';
 import { createPoolConfig } from '../server/src/settings';
 
 export const COLOMBIAN_NETWORK: NetworkSettings = {
@@ -19,16 +22,20 @@ export const MEXICAN_NETWORK: NetworkSettings = {
   calling_code: '52',
 };
 
-/** Migrates an empty database and sets up its network. */
+/** Migrates the database, and sets up `network` unless it already has one. */
 export async function initializeDatabase(
   databaseUrl: string,
   network: NetworkSettings,
-): Promise<void> {
+): Promise<{ isNew: boolean }> {
   const config = createPoolConfig(databaseUrl, 1);
   const { db } = connectDatabase(config, createLogger('warn'));
   try {
     await migrateDatabase(db);
-    await insertNetworkSettings(db, network);
+    const isNew = !(await findNetworkSettings(db));
+    if (isNew) {
+      await insertNetworkSettings(db, network);
+    }
+    return { isNew };
   } finally {
     await db.destroy();
   }

@@ -1,5 +1,4 @@
 /** E-mailed codes. A user holds one code per purpose, and only its keyed hash is stored. */
-import { randomInt } from 'node:crypto';
 import { INVITATION_CODE_LENGTH, ONE_TIME_CODE_LENGTH } from '@ramal/core';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { sql } from 'kysely';
@@ -7,6 +6,7 @@ import { DAY_MS, MINUTE_MS } from '../clock';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
 import { createKeyedHash } from '../security/keyedHash';
+import { createRandomDigits } from '../security/randomDigits';
 
 const SHORT_CODE = {
   length: ONE_TIME_CODE_LENGTH,
@@ -50,7 +50,7 @@ export async function issueCode(
   key: CodeKey,
 ): Promise<{ code: string; expiresAt: Date }> {
   const { length, lifetimeMs } = CODE_FORMATS[key.purpose];
-  const code = String(randomInt(10 ** length)).padStart(length, '0');
+  const code = createRandomDigits(length);
   const expiresAt = addMilliseconds(context.clock.now(), lifetimeMs);
   const columns = {
     code_hash: hashCode(context, key, code),

@@ -1,0 +1,136 @@
+/** Replays 30 days of trading up to the present. */
+import { addDays, getDayStart, getNetworkDay, type Product } from '@ramal/core';
+import { HOUR_MS, MINUTE_MS } from '../../server/src/clock';
+import { postDueCommissions } from '../../server/src/commission/postCommissions';
+import type { SeededBusiness } from './seedAccounts';
+import {
+  pickProduct,
+  recordDeposit,
+  sellProduct,
+  transferToShop,
+} from './seedOperations';
+import type { SeedServer } from './seedServer';
+
+export const HISTORY_DAY_COUNT = 30;
+const DEPOSIT_INTERVAL_DAYS = 7;
+const OPENING_TIME_MS = 7 * HOUR_MS;
+const CLOSING_TIME_MS = 21 * HOUR_MS;
+/** Above the highest face value in the catalog. */
+const REFILL_THRESHOLD_MINOR = 200_000;
+const REFILL_AMOUNTS = [200_000, 300_000, 500_000];
+const REQUEST_NOTES = [
+  'Ya consigné, comprobante 4471.',
+  'El efectivo está listo para recoger.',
+];
+
+/** Returns one day's sales in time order. */
+function planSales(
+  { random }: SeedServer,
+  businesses: SeededBusiness[],
+  dayStartMs: number,
+) {
+  return businesses
+    .flatMap(business => {
+      const saleCount = Math.round(
+        business.sample.salesPerDay * (0.5 + random.nextFraction()),
+      );
+      return Array.from({ length: saleCount }, () => ({
+        business,
+        timeMs:
+          dayStartMs + random.nextInteger(OPENING_TIME_MS, CLOSING_TIME_MS),
+      }));
+    })
+    .sort((first, second) => first.timeMs - second.timeMs);
+}
+
+async function getBalance(business: SeededBusiness): Promise<number> {
+  return (await business.api.wallet.getWallet()).balance_minor;
+}
+
+async function applyFinalState(
+  { random, clock }: SeedServer,
+  shop: SeededBusiness,
+  products: Product[],
+): Promise<void> {
+  const { parent, sample } = shop;
+  if (!parent || !sample.finalState) {
+    return;
+  }
+  clock.advance(MINUTE_MS);
+  const remainingMinor = random.nextInteger(10, 90) * 100;
+  await transferToShop(parent, shop, remainingMinor - (await getBalance(shop)));
+
+  if (sample.finalState === 'requesting') {
+    await shop.api.balanceRequests.createBalanceRequest({
+      body: {
+        amount_minor: random.nextInteger(2, 10) * 10_000,
+        note: random.pickItem(REQUEST_NOTES),
+      },
+    });
+  } else if (sample.finalState === 'suspended') {
+    await parent.api.businesses.updateBusiness({
+      params: { id: shop.id },
+      body: { status: 'suspended' },
+    });
+  } else if (sample.finalState === 'owing') {
+    const costlierProducts = products.filter(
+      product => product.face_value_minor === 30_000,
+    );
+    await sellProduct(random, shop, random.pickItem(costlierProducts));
+  }
+}
+
+export async function seedHistory(
+  server: SeedServer,
+  businesses: SeededBusiness[],
+  products: Product[],
+): Promise<void> {
+  const { clock, context, random } = server;
+  const timeZone = context.network.time_zone;
+  const endMs = Date.now() - 10 * MINUTE_MS;
+  const lastDay = getNetworkDay(new Date(endMs), timeZone);
+
+  for (let dayIndex = 0; dayIndex <= HISTORY_DAY_COUNT; dayIndex++) {
+    const dayStart = getDayStart(
+      addDays(lastDay, dayIndex - HISTORY_DAY_COUNT),
+      timeZone,
+    );
+    clock.set(dayStart);
+    await postDueCommissions(context);
+
+    if (dayIndex % DEPOSIT_INTERVAL_DAYS === 0) {
+      clock.advance(OPENING_TIME_MS);
+      for (const distributor of businesses.filter(
+        business => !business.parent,
+      )) {
+        const shopCount = businesses.filter(
+          business => business.parent === distributor,
+        ).length;
+        await recordDeposit(server, distributor, shopCount * 900_000);
+      }
+    }
+
+    const sales = planSales(server, businesses, dayStart.getTime());
+    for (const { business, timeMs } of sales.filter(
+      sale => sale.timeMs < endMs,
+    )) {
+      clock.set(new Date(timeMs));
+      if (
+        business.parent &&
+        (await getBalance(business)) < REFILL_THRESHOLD_MINOR
+      ) {
+        await transferToShop(
+          business.parent,
+          business,
+          random.pickItem(REFILL_AMOUNTS),
+        );
+      }
+      await sellProduct(random, business, pickProduct(random, products));
+    }
+  }
+
+  clock.set(new Date(endMs));
+  for (const business of businesses) {
+    await applyFinalState(server, business, products);
+  }
+}
