@@ -82,3 +82,16 @@ it('refuses a request for another host name', async () => {
   response.resume();
   expect(response.statusCode).toBe(403);
 });
+
+it('serves the statement with a line for each delivery', async () => {
+  const order = buildOrder();
+  await createTestAdapter({
+    url: provider.url,
+    ca: certificates.ca,
+  }).placeOrder(order);
+  const response = await fetch(`${devConsole.url}/statement.csv`);
+  expect((await response.text()).trim().split('\r\n')).toEqual([
+    'reference,date,amount,status',
+    `${order.reference},${provider.deliveries[0].delivered_at.toISOString()},${order.amountMinor},delivered`,
+  ]);
+});

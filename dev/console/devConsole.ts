@@ -9,6 +9,7 @@ import {
 import { z } from 'zod';
 import { LOOPBACK_ADDRESS, type LoopbackServer } from '../loopback';
 import type { ReceivedMail } from '../mail';
+import { COLOMBIAN_NETWORK } from '../networks';
 import { PROVIDER_MODES, type Delivery, type FakeProvider } from '../provider';
 import { MODE_BEHAVIORS } from '../provider/modes';
 
@@ -122,6 +123,9 @@ export async function startDevConsole({
     { schema: { querystring: listQuerySchema } },
     ({ query }) =>
       takeLast(provider.deliveries, query.last).map(serializeDelivery),
+  );
+  app.get('/statement.csv', (_request, reply) =>
+    reply.type('text/csv').send(provider.getStatement(COLOMBIAN_NETWORK)),
   );
   app.get('/mail', { schema: { querystring: listQuerySchema } }, ({ query }) =>
     takeLast(mailbox, query.last).map(serializeMail),

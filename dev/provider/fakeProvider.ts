@@ -1,4 +1,5 @@
 import { createServer, type Server } from 'node:https';
+import type { CurrencySettings } from '@ramal/core';
 import type { Certificates } from '../certificates';
 import { DEV_PROVIDER_API_KEY } from '../environment';
 import { Inbox } from '../inbox';
@@ -7,6 +8,7 @@ import type { ModeChooser, ModeSelection, ProviderMode } from './modes';
 import { OrderProcessor } from './orderProcessor';
 import { OrderStore, type Delivery, type ReceivedOrder } from './orderStore';
 import { createRequestHandler } from './requestHandler';
+import { formatStatement } from './statement';
 
 interface FakeProviderOptions {
   certificates: Certificates;
@@ -36,6 +38,8 @@ export interface FakeProvider extends LoopbackServer {
   /** Settles one pending or stalled order as `mode` would. */
   settleOrder(reference: string, mode: ProviderMode): void;
   reverseOrder(reference: string): void;
+  /** Every delivery so far, as the CSV that the back office reconciles. */
+  getStatement(currency: CurrencySettings): string;
   /** While true, order status, product and account requests get HTTP 503. */
   setStatusOutage(hasOutage: boolean): void;
   listProducts(): { product_code: string; available: boolean }[];
@@ -128,6 +132,7 @@ export async function startFakeProvider(
     settleOrder: (reference, mode) =>
       processor.settleHeldOrder(reference, mode),
     reverseOrder: reference => store.reverseOrder(reference),
+    getStatement: currency => formatStatement(store, currency),
     setStatusOutage(hasOutage) {
       hasStatusOutage = hasOutage;
     },

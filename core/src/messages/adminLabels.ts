@@ -24,6 +24,13 @@ export const PRODUCT_FIELD_LABELS: Labels<ProductField> = {
   retired: { en: 'Retired', es: 'Retirado' },
 };
 
+export const CATEGORY_LABELS: Labels<ProductFields['category_id']> = {
+  airtime: { en: 'Airtime', es: 'Recargas' },
+  tv: { en: 'Digital TV', es: 'TV digital' },
+  pins: { en: 'Entertainment PINs', es: 'Pines digitales' },
+  other: { en: 'Other', es: 'Otros' },
+};
+
 export const INPUT_TYPE_LABELS: Labels<ProductFields['input_type']> = {
   phone: { en: 'Phone', es: 'Celular' },
   account: { en: 'Account', es: 'Cuenta' },
@@ -34,7 +41,9 @@ export const INPUT_TYPE_LABELS: Labels<ProductFields['input_type']> = {
 export const AVAILABILITY_OVERRIDES = { automatic: null, on: true, off: false };
 export type AvailabilityMode = keyof typeof AVAILABILITY_OVERRIDES;
 
-export function getAvailabilityMode(override: boolean | null): AvailabilityMode {
+export function getAvailabilityMode(
+  override: boolean | null,
+): AvailabilityMode {
   if (override === null) {
     return 'automatic';
   }

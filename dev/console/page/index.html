@@ -70,6 +70,8 @@
           <h2>Deliveries</h2>
           <p class="muted">
             The latest 20, newest first. Amounts are in minor units.
+            <a href="/statement.csv" download>Download the statement</a> to
+            reconcile it in the back office.
           </p>
           <div
             id="deliveries"

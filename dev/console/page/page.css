@@ -190,3 +190,7 @@ pre {
   font: inherit;
   white-space: pre-wrap;
 }
+
+a {
+  color: var(--link);
+}

@@ -1,6 +1,8 @@
-import type { productRoutes } from '@ramal/core/admin';
+import type { catalogFileRoutes, productRoutes } from '@ramal/core/admin';
 import type { Handlers } from '../http/handlers';
 import { createProduct, updateProduct } from './editProducts';
+import { exportCatalog } from './exportCatalog';
+import { importCatalog, previewCatalogImport } from './importCatalog';
 import { listProducts } from './listProducts';
 import { listOperators, switchOperator } from './operators';
 
@@ -15,4 +17,12 @@ export const productHandlers: Handlers<typeof productRoutes> = {
   }),
   switchOperator: ({ context, user, body }) =>
     switchOperator(context, user.id, body),
+};
+
+export const catalogFileHandlers: Handlers<typeof catalogFileRoutes> = {
+  previewCatalogImport: ({ context, body }) =>
+    previewCatalogImport(context, body),
+  importCatalog: ({ context, user, query, body }) =>
+    importCatalog(context, user.id, body, query.fingerprint),
+  exportCatalog: ({ context, query }) => exportCatalog(context, query.locale),
 };

@@ -77,7 +77,7 @@ export function updateProduct(
       .selectFrom('products')
       .select(ADMIN_PRODUCT_COLUMNS)
       .where('id', '=', productId)
-      .executeTakeFirstOrThrow(createNotFoundError);
+      .executeTakeFirstOrThrow(() => createNotFoundError());
     const previousFields = toProductFields(product);
     const fields = { ...previousFields, ...changes };
     const changedFields = listChangedFields(previousFields, fields);

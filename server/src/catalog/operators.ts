@@ -45,6 +45,6 @@ export function switchOperator(
     });
     return selectOperators(transaction.db)
       .where('operator_name', '=', operator_name)
-      .executeTakeFirstOrThrow(createNotFoundError);
+      .executeTakeFirstOrThrow(() => createNotFoundError());
   });
 }

@@ -3,7 +3,7 @@ import { adminContract } from '@ramal/core/admin';
 import type { FastifyInstance } from 'fastify';
 import { accountHandlers, authHandlers } from '../accounts/handlers';
 import { balanceRequestHandlers } from '../balanceRequests/handlers';
-import { productHandlers } from '../catalog/adminHandlers';
+import { catalogFileHandlers, productHandlers } from '../catalog/adminHandlers';
 import { catalogHandlers } from '../catalog/handlers';
 import type { ServerContext } from '../context';
 import { transactionHandlers } from '../history/handlers';
@@ -14,6 +14,10 @@ import {
   fundingHandlers,
 } from '../network/handlers';
 import { notificationHandlers } from '../notifications/handlers';
+import {
+  discrepancyHandlers,
+  reconciliationHandlers,
+} from '../reconciliation/handlers';
 import { saleHandlers } from '../sales/handlers';
 import { syncHandlers } from '../sync/handlers';
 import { transferHandlers } from '../transfers/handlers';
@@ -36,6 +40,19 @@ export function registerApiRoutes(
   registerRoutes(app, context, appContract.catalog, catalogHandlers);
   registerRoutes(app, context, adminContract.products, productHandlers);
   registerRoutes(app, context, appContract.notifications, notificationHandlers);
+  registerRoutes(app, context, adminContract.catalogFiles, catalogFileHandlers);
+  registerRoutes(
+    app,
+    context,
+    adminContract.discrepancies,
+    discrepancyHandlers,
+  );
+  registerRoutes(
+    app,
+    context,
+    adminContract.reconciliations,
+    reconciliationHandlers,
+  );
   registerRoutes(app, context, appContract.sales, saleHandlers);
   registerRoutes(app, context, appContract.sync, syncHandlers);
   registerRoutes(app, context, appContract.transactions, transactionHandlers);

@@ -4,12 +4,11 @@ import {
   type RouteDefinition,
   type RouteGroup,
 } from '@ramal/core';
+import { MAX_UPLOAD_BYTES } from '@ramal/core/admin';
 import type { FastifyInstance, FastifyRequest, FastifySchema } from 'fastify';
 import { authenticateToken, type SessionUser } from '../accounts/sessions';
 import type { ServerContext } from '../context';
 import type { FileDownload, Handlers } from './handlers';
-
-const MAX_UPLOAD_BYTES = 20 * 1024 * 1024;
 
 declare module 'fastify' {
   interface FastifyRequest {

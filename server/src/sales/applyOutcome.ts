@@ -4,6 +4,7 @@ import { addMilliseconds } from 'date-fns/addMilliseconds';
 import type { ServerContext } from '../context';
 import { prepareStatement } from '../database/preparedStatement';
 import type { OrderOutcome, StatusOutcome } from '../provider/provider';
+import { recordContradiction } from '../reconciliation/openDiscrepancies';
 import { encryptPinCodes } from './pinCodes';
 import {
   getSale,
@@ -75,7 +76,10 @@ async function scheduleNextCheck(
   return getSale(db, sale.id);
 }
 
-/** Returns the sale as it now stands. A sale that has already settled is left unchanged. */
+/**
+ * Returns the sale as it now stands. A sale that has already settled is left unchanged,
+ * and an answer that contradicts it opens a discrepancy.
+ */
 export async function applyOutcome(
   context: ServerContext,
   sale: UnsettledSale,
@@ -89,7 +93,9 @@ export async function applyOutcome(
   }
   const ageMs = getSaleAgeMs(sale, requestedAt);
   const settlement = decideSettlement(sale, outcome, ageMs);
-  return settlement
-    ? settleSale(context, sale, settlement, shouldNotify)
-    : scheduleNextCheck(context, sale, requestedAt);
+  const currentSale = settlement
+    ? await settleSale(context, sale, settlement, shouldNotify)
+    : await scheduleNextCheck(context, sale, requestedAt);
+  await recordContradiction(context, currentSale, outcome, ageMs);
+  return currentSale;
 }

@@ -1,6 +1,8 @@
+import { MAX_UPLOAD_BYTES } from '@ramal/core/admin';
+
 const MEBIBYTE = 1024 * 1024;
 
-export const MAX_IMPORT_FILE_BYTES = 32 * MEBIBYTE;
+export const MAX_IMPORT_FILE_BYTES = MAX_UPLOAD_BYTES;
 export const MAX_IMPORT_ROWS = 200_000;
 
 /** Reading stops at this many problems. */

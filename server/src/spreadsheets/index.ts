@@ -13,7 +13,7 @@ export { createDayParser, type DateOrder } from './dayParser';
 export { MAX_IMPORT_FILE_BYTES, MAX_IMPORT_ROWS } from './importLimits';
 export type { Cell } from './sheet';
 export type { TableColumn, TableColumns } from './tableHeader';
-export type { TableProblem } from './tableProblems';
+export { limitProblems, type TableProblem } from './tableProblems';
 export {
   readTable,
   type Table,

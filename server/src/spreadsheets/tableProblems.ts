@@ -1,4 +1,5 @@
 import type { TableProblemCode } from '@ramal/core';
+import { MAX_IMPORT_PROBLEMS } from './importLimits';
 
 /** `row` and `column` are null when the problem is not confined to one. */
 export type TableProblem = {
@@ -29,6 +30,22 @@ export function createProblem(
     code,
     value: value?.toString().slice(0, MAX_PROBLEM_VALUE_LENGTH) ?? null,
   };
+}
+
+/** Sorts `problems` by row and replaces those past the limit with one `too_many_problems`. */
+export function limitProblems<Problem extends Pick<TableProblem, 'row'>>(
+  problems: Problem[],
+): (Problem | TableProblem)[] {
+  const sortedProblems = [...problems].sort(
+    (left, right) => (left.row ?? Infinity) - (right.row ?? Infinity),
+  );
+  if (problems.length <= MAX_IMPORT_PROBLEMS) {
+    return sortedProblems;
+  }
+  return [
+    ...sortedProblems.slice(0, MAX_IMPORT_PROBLEMS),
+    createProblem('too_many_problems', { value: MAX_IMPORT_PROBLEMS }),
+  ];
 }
 
 /** Aborts reading. `readTable` catches it and returns its `problem`. */

@@ -10,7 +10,7 @@ import {
 } from './tableHeader';
 import { locateTable, type LocatedTable } from './tableLocator';
 import {
-  createProblem,
+  limitProblems,
   TableFileError,
   type TableProblem,
 } from './tableProblems';
@@ -77,13 +77,7 @@ async function readDataRows<Columns extends TableColumns>(
       throw new TableFileError('too_many_rows', { value: maxRows });
     }
     if (problems.length > MAX_IMPORT_PROBLEMS) {
-      const limitProblem = createProblem('too_many_problems', {
-        value: MAX_IMPORT_PROBLEMS,
-      });
-      return {
-        rows,
-        problems: [...problems.slice(0, MAX_IMPORT_PROBLEMS), limitProblem],
-      };
+      return { rows, problems: limitProblems(problems) };
     }
   }
   if (rows.length === 0 && problems.length === 0) {

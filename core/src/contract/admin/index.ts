@@ -8,3 +8,4 @@ export * from './discrepancies';
 export * from './reconciliations';
 export * from './uploads';
 export * from '../../messages/adminLabels';
+export * from '../../messages/productFields';

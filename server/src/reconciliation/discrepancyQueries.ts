@@ -1,0 +1,64 @@
+import { idSchema, type Page } from '@ramal/core';
+import type { Discrepancy, DiscrepancyQuery } from '@ramal/core/admin';
+import { sql } from 'kysely';
+import { z } from 'zod';
+import type { Database } from '../database/connection';
+import { createPage, decodeCursor } from '../database/pagination';
+import { createNotFoundError } from '../network/scope';
+
+const sortKeySchema = z.tuple([z.iso.datetime(), idSchema]);
+
+export function selectDiscrepancies(db: Database) {
+  return db
+    .selectFrom('discrepancies as d')
+    .innerJoin('sales', 'sales.id', 'd.sale_id')
+    .innerJoin('businesses', 'businesses.id', 'd.business_id')
+    .innerJoin('wallets', 'wallets.business_id', 'd.business_id')
+    .leftJoin('users', 'users.id', 'd.resolved_by')
+    .selectAll('d')
+    .select([
+      'sales.reference',
+      'sales.operator_name',
+      'sales.product_name',
+      'businesses.name as business_name',
+      'wallets.balance_minor',
+      'users.display_name as resolved_by_name',
+    ]);
+}
+
+export function getDiscrepancy(
+  db: Database,
+  discrepancyId: string,
+): Promise<Discrepancy> {
+  return selectDiscrepancies(db)
+    .where('d.id', '=', discrepancyId)
+    .executeTakeFirstOrThrow(() => createNotFoundError());
+}
+
+export async function listDiscrepancies(
+  db: Database,
+  { status, sale_id, cursor, limit }: DiscrepancyQuery,
+): Promise<Page<Discrepancy>> {
+  let query = selectDiscrepancies(db)
+    .orderBy('d.created_at', 'desc')
+    .orderBy('d.id', 'desc')
+    .limit(limit + 1);
+  if (status) {
+    query = query.where(
+      'd.resolved_at',
+      status === 'open' ? 'is' : 'is not',
+      null,
+    );
+  }
+  if (sale_id) {
+    query = query.where('d.sale_id', '=', sale_id);
+  }
+  const lastKey = decodeCursor(cursor, sortKeySchema);
+  if (lastKey) {
+    query = query.where(
+      sql<boolean>`(d.created_at, d.id) < (${sql.join(lastKey)})`,
+    );
+  }
+  const rows = await query.execute();
+  return createPage(rows, limit, row => [row.created_at, row.id]);
+}

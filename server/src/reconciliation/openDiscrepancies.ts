@@ -1,0 +1,85 @@
+/** Opening a discrepancy records a contradiction and moves no balance. */
+import type { Sale } from '@ramal/core';
+import type { DiscrepancySource } from '@ramal/core/admin';
+import { sql, type RawBuilder } from 'kysely';
+import type { ServerContext } from '../context';
+import type { Database } from '../database/connection';
+import type { OrderOutcome, StatusOutcome } from '../provider/provider';
+import { NOT_FOUND_GRACE_MS } from '../sales/schedule';
+
+/**
+ * `reports` selects `sale_id` and `provider_value_minor`. Skips the sales that agree with
+ * their report or already have a discrepancy, and returns how many it opened.
+ *
+ * `due_minor` prices the provider's value at the sale's own rate, flooring the discount, and
+ * never exceeds the charge that the seller confirmed.
+ */
+export async function openDiscrepancies(
+  { db, now }: { db: Database; now: Date },
+  source: DiscrepancySource,
+  reports: RawBuilder<unknown>,
+): Promise<number> {
+  const result = await sql`
+    INSERT INTO discrepancies (sale_id, business_id, source, sale_value_minor,
+      provider_value_minor, amount_minor, created_at)
+    SELECT s.id, s.business_id, ${source}, s.amount_minor * s.delivered_quantity,
+      r.provider_value_minor, abs(s.charged_minor - s.refunded_minor - due_minor), ${now}
+    FROM (${reports}) r
+    JOIN sales s ON s.id = r.sale_id
+    CROSS JOIN LATERAL (
+      SELECT least(coalesce(r.provider_value_minor, 0), s.amount_minor * s.quantity) AS value_minor,
+        (s.amount_minor * s.quantity)::numeric AS ordered_minor
+    ) face
+    CROSS JOIN LATERAL (
+      SELECT value_minor - div(value_minor * (ordered_minor - s.charged_minor), ordered_minor)
+        AS due_minor
+    ) price
+    WHERE s.amount_minor * s.delivered_quantity <> coalesce(r.provider_value_minor, 0)
+    -- A fixed order keeps two concurrent runs from deadlocking on the unique index.
+    ORDER BY s.id
+    ON CONFLICT (sale_id) DO NOTHING`.execute(db);
+  return Number(result.numAffectedRows);
+}
+
+/** Null means that the provider has no such order; undefined, that the answer proves nothing. */
+function getReportedQuantity(
+  outcome: OrderOutcome | StatusOutcome,
+  ageMs: number,
+): number | null | undefined {
+  switch (outcome.status) {
+    case 'delivered':
+      return outcome.deliveredQuantity;
+    case 'failed':
+    case 'reversed':
+      return 0;
+    case 'not_found':
+      return ageMs >= NOT_FOUND_GRACE_MS ? null : undefined;
+    case 'not_sent':
+    case 'pending':
+    case 'unknown':
+      return undefined;
+  }
+}
+
+/** Runs after every provider answer, so it queries only when `outcome` contradicts `sale`. */
+export async function recordContradiction(
+  { db, clock }: ServerContext,
+  sale: Sale,
+  outcome: OrderOutcome | StatusOutcome,
+  ageMs: number,
+): Promise<void> {
+  const quantity = getReportedQuantity(outcome, ageMs);
+  if (
+    sale.status === 'pending' ||
+    quantity === undefined ||
+    (quantity ?? 0) === sale.delivered_quantity
+  ) {
+    return;
+  }
+  const valueMinor = quantity === null ? null : quantity * sale.amount_minor;
+  await openDiscrepancies(
+    { db, now: clock.now() },
+    'provider_answer',
+    sql`SELECT ${sale.id}::uuid AS sale_id, ${valueMinor}::bigint AS provider_value_minor`,
+  );
+}

@@ -1,0 +1,163 @@
+import { ApiError } from '@ramal/core';
+import {
+  listApplicableResolutions,
+  type Discrepancy,
+  type Resolution,
+  type ResolveDiscrepancyBody,
+} from '@ramal/core/admin';
+import type { SessionUser } from '../accounts/sessions';
+import { verifyTransactionPin } from '../accounts/transactionPin';
+import { recordAuditEntry } from '../audit/auditLog';
+import type { ServerContext } from '../context';
+import type { Database } from '../database/connection';
+import {
+  claimClientRequest,
+  executeOnce,
+  type ClientRequest,
+} from '../ledger/clientRequests';
+import { notifyBusiness } from '../ledger/events';
+import { postLedgerEntry } from '../ledger/postLedgerEntry';
+import {
+  runWalletTransaction,
+  type WalletTransaction,
+} from '../ledger/walletTransaction';
+import { createNotFoundError } from '../network/scope';
+import { getDiscrepancy } from './discrepancyQueries';
+import { refundSale } from './refundSale';
+
+/** The seller, and the distributor whose commission a refund takes back. */
+async function listAffectedBusinessIds(
+  db: Database,
+  discrepancyId: string,
+): Promise<string[]> {
+  const { business_id, distributor_id } = await db
+    .selectFrom('discrepancies')
+    .innerJoin('sales', 'sales.id', 'discrepancies.sale_id')
+    .select(['sales.business_id', 'sales.distributor_id'])
+    .where('discrepancies.id', '=', discrepancyId)
+    .executeTakeFirstOrThrow(() => createNotFoundError());
+  return distributor_id ? [business_id, distributor_id] : [business_id];
+}
+
+async function assertCanResolve(
+  db: Database,
+  discrepancy: Discrepancy,
+  resolution: Resolution,
+): Promise<void> {
+  if (discrepancy.resolution) {
+    throw new ApiError(
+      'discrepancy_already_resolved',
+      `Discrepancy ${discrepancy.id} has resolution ${discrepancy.resolution}`,
+    );
+  }
+  const resolutions = listApplicableResolutions(discrepancy);
+  if (!resolutions.includes(resolution)) {
+    throw new ApiError(
+      'resolution_not_applicable',
+      `resolution must be one of: ${resolutions.join(', ')}`,
+      { field: 'resolution' },
+    );
+  }
+  const { status } = await db
+    .selectFrom('businesses')
+    .select('status')
+    .where('id', '=', discrepancy.business_id)
+    .executeTakeFirstOrThrow();
+  if (status === 'removed' && resolution !== 'write_off') {
+    throw new ApiError(
+      'business_not_active',
+      `Business ${discrepancy.business_id} is removed, so resolution must be write_off`,
+    );
+  }
+}
+
+/** The product was delivered, so the charge may exceed the business's balance and credit. */
+async function chargeBusiness(
+  transaction: WalletTransaction,
+  { id, business_id, amount_minor, reference }: Discrepancy,
+  actorUserId: string,
+  note: string,
+): Promise<void> {
+  await transaction.db
+    .insertInto('adjustments')
+    .values({
+      id,
+      business_id,
+      amount_minor: -amount_minor,
+      reason: 'discrepancy',
+      note: note ? `${reference}: ${note}` : reference,
+      created_by: actorUserId,
+      created_at: transaction.now,
+    })
+    .execute();
+  const entryId = await postLedgerEntry(transaction, {
+    businessId: business_id,
+    txnId: id,
+    kind: 'adjustment',
+    amountMinor: -amount_minor,
+  });
+  await notifyBusiness(transaction, business_id, {
+    type: 'balance_adjusted',
+    payload: { transaction_id: entryId, amount_minor: -amount_minor },
+  });
+}
+
+async function applyResolution(
+  transaction: WalletTransaction,
+  discrepancyId: string,
+  actorUserId: string,
+  { resolution, note }: ResolveDiscrepancyBody,
+): Promise<void> {
+  const { db, now } = transaction;
+  const discrepancy = await getDiscrepancy(db, discrepancyId);
+  await assertCanResolve(db, discrepancy, resolution);
+
+  if (resolution === 'charge') {
+    await chargeBusiness(transaction, discrepancy, actorUserId, note);
+  } else if (resolution === 'refund') {
+    await refundSale(transaction, discrepancy);
+  }
+  await db
+    .updateTable('discrepancies')
+    .set({ resolution, note, resolved_by: actorUserId, resolved_at: now })
+    .where('id', '=', discrepancyId)
+    .execute();
+  const { business_id, reference, amount_minor } = discrepancy;
+  await recordAuditEntry(transaction, {
+    actorUserId,
+    action: 'discrepancy_resolved',
+    businessId: business_id,
+    subjectId: discrepancyId,
+    details: { reference, resolution, amount_minor },
+  });
+}
+
+export function resolveDiscrepancy(
+  context: ServerContext,
+  user: SessionUser,
+  discrepancyId: string,
+  body: ResolveDiscrepancyBody,
+): Promise<Discrepancy> {
+  const { db } = context;
+  const request: ClientRequest = {
+    user,
+    clientRequestId: body.client_request_id,
+    operation: 'discrepancy_resolution',
+  };
+  const replayCheck = {
+    loadResult: (recordId: string) => getDiscrepancy(db, recordId),
+    matchesRequest: (original: Discrepancy) =>
+      original.id === discrepancyId &&
+      original.resolution === body.resolution &&
+      original.note === body.note,
+  };
+  return executeOnce(db, request, replayCheck, async () => {
+    const businessIds = await listAffectedBusinessIds(db, discrepancyId);
+    await verifyTransactionPin(context, user.id, body.pin);
+    return runWalletTransaction(context, businessIds, async transaction => {
+      await claimClientRequest(transaction.db, request, discrepancyId);
+      await applyResolution(transaction, discrepancyId, user.id, body);
+      return getDiscrepancy(transaction.db, discrepancyId);
+    });
+  });
+}
