@@ -5,8 +5,12 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SIZES } from '../../config/theme';
-import { useFormatters, useTransactionSummary } from '../../hooks';
-import { OfflineBanner } from '../app';
+import {
+  useFormatters,
+  useIsOnline,
+  useLastSyncedText,
+  useTransactionSummary,
+} from '../../hooks';
 import {
   AppText,
   Card,
@@ -80,7 +84,14 @@ function BalanceBreakdown({ summary }: SummaryProps) {
 export function TillSummary({ range, rangeLabel }: TillSummaryProps) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
-  const { data: summary, isError, refetch } = useTransactionSummary(range);
+  const {
+    data: summary,
+    dataUpdatedAt,
+    isError,
+    refetch,
+  } = useTransactionSummary(range);
+  const lastSyncedText = useLastSyncedText(dataUpdatedAt);
+  const isOnline = useIsOnline();
   const [isOpen, setIsOpen] = useState(false);
   const title = `${t('history.summary.title')} · ${rangeLabel}`;
 
@@ -95,6 +106,18 @@ export function TillSummary({ range, rangeLabel }: TillSummaryProps) {
       <Skeleton height={STRIP_HEIGHT} />
     );
   }
+
+  // A saved summary can be older than the saved rows, so it shows its own time.
+  const totals = (
+    <>
+      <SalesTotals summary={summary} />
+      {(isError || !isOnline) && (
+        <AppText variant="caption" color="muted">
+          {lastSyncedText}
+        </AppText>
+      )}
+    </>
+  );
 
   return (
     <Column>
@@ -111,13 +134,10 @@ export function TillSummary({ range, rangeLabel }: TillSummaryProps) {
           </Column>
           <Icon icon={ChevronRight} color="primary" size={SIZES.iconSmall} />
         </Row>
-        <SalesTotals summary={summary} />
+        {totals}
       </Card>
       <Sheet visible={isOpen} title={title} onClose={() => setIsOpen(false)}>
-        <OfflineBanner />
-        <Card variant="panel">
-          <SalesTotals summary={summary} />
-        </Card>
+        <Card variant="panel">{totals}</Card>
         {summary.pending_count > 0 && (
           <Notice
             tone="warning"

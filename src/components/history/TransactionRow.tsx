@@ -52,13 +52,14 @@ export const TransactionRow = memo(
     const { formatMoney, formatTime } = useFormatters();
     const isSale = transaction.type === 'sale';
     const changeMinor = getBalanceChange(transaction);
-    const subtitleParts = [
-      transaction.business_name,
+    const description = [
       isSale
         ? describeSale(transaction, t)
         : describeMovement(transaction, locale),
       dayText ?? formatTime(transaction.created_at).replaceAll(' ', '\u00a0'),
-    ];
+    ]
+      .filter(Boolean)
+      .join(' · ');
 
     return (
       <ListRow
@@ -68,7 +69,9 @@ export const TransactionRow = memo(
             ? formatSaleTitle(transaction, locale)
             : getTransactionLabel(transaction, locale)
         }
-        subtitle={subtitleParts.filter(Boolean).join(' · ')}
+        subtitle={[transaction.business_name, description]
+          .filter(Boolean)
+          .join('\n')}
         value={formatMoney(changeMinor, { showSign: true })}
         valueColor={changeMinor > 0 ? 'success' : 'text'}
         detail={isSale && <SaleStatusBadge status={transaction.status} />}

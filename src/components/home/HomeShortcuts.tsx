@@ -6,6 +6,7 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Store from 'lucide-react-native/icons/store';
 import Zap from 'lucide-react-native/icons/zap';
 import { useTranslation } from 'react-i18next';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useAccount } from '../../hooks';
 import { Grid, ShortcutCard } from '../common';
 
@@ -21,11 +22,15 @@ const SHORTCUT_TABS: Record<Role, (keyof typeof SHORTCUT_APPEARANCE)[]> = {
   admin: ['History', 'Businesses'],
 };
 
+/** In a narrower column the title does not fit beside the icon. */
+const MIN_INLINE_COLUMN_WIDTH = 175;
+
 export function HomeShortcuts() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const tabs = SHORTCUT_TABS[useAccount().role];
-  const isNarrow = tabs.length > 2;
+  const isNarrow =
+    useSafeAreaFrame().width / tabs.length < MIN_INLINE_COLUMN_WIDTH;
 
   return (
     <Grid columnCount={tabs.length} gap={isNarrow ? 'sm' : 'md'}>

@@ -96,7 +96,7 @@ export const history: Translation<typeof english> = {
     earned: 'Ganancia',
     balanceAfter: 'Saldo después',
     balanceAfterCharge: 'Saldo después del cobro',
-    providerReference: 'Referencia del operador',
+    providerReference: 'Ref. del operador',
     soldBy: 'Vendido por',
     madeBy: 'Hecho por',
     from: 'De',

@@ -5,32 +5,32 @@ import Copy from 'lucide-react-native/icons/copy';
 import { useTranslation } from 'react-i18next';
 import { OfflineBanner, QueryState } from '../../components/app';
 import {
+  Button,
   IconButton,
   Screen,
   ScreenHeader,
-  useSnackbar,
 } from '../../components/common';
 import { TransactionFields } from '../../components/history/TransactionFields';
 import { TransactionHero } from '../../components/history/TransactionHero';
 import { TransactionTimeline } from '../../components/history/TransactionTimeline';
-import { useLocale, usePlatform, useTransaction } from '../../hooks';
+import { PinCodeCards } from '../../components/sales';
+import { useAccount, useLocale, useTransaction } from '../../hooks';
+import { useTextActions } from '../../hooks/useTextActions';
+import { useTransactionActions } from '../../hooks/useTransactionActions';
 import type { MainScreenProps } from '../../navigation/types';
+import { hasPinCodes } from '../../services/sales/saleOrder';
 
 export function TransactionDetailScreen({
   navigation,
   route,
 }: MainScreenProps<'TransactionDetail'>) {
   const { t } = useTranslation();
-  const { clipboard } = usePlatform();
+  const { business_id } = useAccount();
+  const { copyText } = useTextActions();
   const locale = useLocale();
-  const showSnackbar = useSnackbar();
   const query = useTransaction(route.params.transactionId);
   const reference = query.data?.reference ?? undefined;
-
-  function copyReference(text: string) {
-    clipboard.copyText(text);
-    showSnackbar(t('common.copied'));
-  }
+  const actions = useTransactionActions(query.data);
 
   return (
     <Screen
@@ -48,11 +48,15 @@ export function TransactionDetailScreen({
               <IconButton
                 icon={Copy}
                 label={t('history.detail.copyReference')}
-                onPress={() => copyReference(reference)}
+                onPress={() => copyText(reference)}
               />
             ) : null
           }
         />
+      }
+      footer={
+        actions.length > 0 &&
+        actions.map(action => <Button key={action.label} {...action} />)
       }
       onRefresh={query.refetch}
       testID="transaction-detail"
@@ -62,6 +66,11 @@ export function TransactionDetailScreen({
         {transaction => (
           <>
             <TransactionHero transaction={transaction} />
+            {transaction.type === 'sale' &&
+              hasPinCodes(transaction) &&
+              transaction.business_id === business_id && (
+                <PinCodeCards sale={transaction} />
+              )}
             <TransactionFields transaction={transaction} />
             <TransactionTimeline transaction={transaction} />
           </>
