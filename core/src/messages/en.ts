@@ -48,6 +48,14 @@ export const errorMessages: Record<ErrorCode, string> = {
   no_invitation: 'This business has no invitation waiting.',
   pin_required: 'Enter your PIN to grant credit.',
   not_distributor: 'This business is not a distributor.',
+  already_reversed: 'This deposit has already been reversed.',
+  exceeds_debt: 'This is more than the business owes.',
+  parent_is_descendant:
+    'A distributor can’t be moved under itself or one of its own businesses.',
+  parent_unchanged:
+    'The business is already there. Choose another distributor.',
+  moved_concurrently:
+    'Someone has just moved this business. Check where it is now.',
   reference_taken: 'A deposit with this bank slip is already recorded.',
   business_not_active: 'This business is not active.',
   suspended_by_admin: 'Only a network admin can lift this suspension.',

@@ -49,6 +49,13 @@ export const errorMessages: Record<ErrorCode, string> = {
   no_invitation: 'Este punto de venta no tiene una invitación pendiente.',
   pin_required: 'Ingresa tu clave para dar cupo.',
   not_distributor: 'Este negocio no es un distribuidor.',
+  already_reversed: 'Esta consignación ya fue reversada.',
+  exceeds_debt: 'El valor es mayor que la deuda del negocio.',
+  parent_is_descendant:
+    'Un distribuidor no puede quedar bajo sí mismo ni bajo uno de sus negocios.',
+  parent_unchanged: 'El negocio ya está ahí. Elige otro distribuidor.',
+  moved_concurrently:
+    'Alguien acaba de trasladar este negocio. Revisa dónde quedó.',
   reference_taken: 'Ya hay una consignación registrada con este comprobante.',
   business_not_active: 'Este punto de venta no está activo.',
   suspended_by_admin:

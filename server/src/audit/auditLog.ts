@@ -4,6 +4,7 @@ import type { Database } from '../database/connection';
 import type { Tables } from '../database/tables';
 
 interface AuditEntry {
+  id?: string;
   /** Null for a server command or a background job. */
   actorUserId: string | null;
   action: AuditAction;
@@ -21,7 +22,7 @@ export async function recordAuditEntry(
   await db
     .insertInto('audit_log')
     .values({
-      id: createUuid(),
+      id: entry.id ?? createUuid(),
       actor_user_id: entry.actorUserId,
       action: entry.action,
       business_id: entry.businessId,

@@ -18,6 +18,11 @@ import {
   discrepancyHandlers,
   reconciliationHandlers,
 } from '../reconciliation/handlers';
+import { auditLogHandlers } from '../audit/handlers';
+import { businessAdministrationHandlers } from '../network/administration/handlers';
+import { deletionRequestHandlers } from '../accounts/deletionRequests';
+import { depositHandlers } from '../deposits/handlers';
+import { overviewHandlers } from '../overview/handlers';
 import { saleHandlers } from '../sales/handlers';
 import { syncHandlers } from '../sync/handlers';
 import { transferHandlers } from '../transfers/handlers';
@@ -59,4 +64,19 @@ export function registerApiRoutes(
   registerRoutes(app, context, appContract.transfers, transferHandlers);
   registerRoutes(app, context, appContract.wallet, walletHandlers);
   registerRoutes(app, context, adminContract.funding, fundingHandlers);
+  registerRoutes(app, context, adminContract.auditLog, auditLogHandlers);
+  registerRoutes(
+    app,
+    context,
+    adminContract.businessAdministration,
+    businessAdministrationHandlers,
+  );
+  registerRoutes(
+    app,
+    context,
+    adminContract.deletionRequests,
+    deletionRequestHandlers,
+  );
+  registerRoutes(app, context, adminContract.deposits, depositHandlers);
+  registerRoutes(app, context, adminContract.overview, overviewHandlers);
 }

@@ -13,6 +13,8 @@ export interface ClientRequest {
     | 'deposit'
     | 'deposit_reversal'
     | 'debt_write_off'
+    | 'business_move'
+    | 'owner_invitation'
     | 'discrepancy_resolution';
 }
 

@@ -3,6 +3,7 @@ import { calculateCommission, type Sale } from '@ramal/core';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import type { ServerContext } from '../context';
 import { prepareStatement } from '../database/preparedStatement';
+import { reportEmptyAccount } from '../overview/providerAccount';
 import type { OrderOutcome, StatusOutcome } from '../provider/provider';
 import { recordContradiction } from '../reconciliation/openDiscrepancies';
 import { encryptPinCodes } from './pinCodes';
@@ -90,6 +91,9 @@ export async function applyOutcome(
       { saleId: sale.id, ...outcome },
       'Provider call failed',
     );
+  }
+  if (outcome.status === 'failed' && outcome.reason === 'account_empty') {
+    await reportEmptyAccount(context, sale.amount_minor * sale.quantity);
   }
   const ageMs = getSaleAgeMs(sale, requestedAt);
   const settlement = decideSettlement(sale, outcome, ageMs);

@@ -5,6 +5,7 @@ import type {
   NetworkSettings,
   Role,
 } from '@ramal/core';
+import type { AuditAction } from '@ramal/core/admin';
 import type { Generated } from 'kysely';
 import type { Timestamp } from './columns';
 
@@ -83,7 +84,7 @@ export interface NetworkTables {
   audit_log: {
     id: string;
     actor_user_id: string | null;
-    action: string;
+    action: AuditAction;
     business_id: string | null;
     subject_id: string | null;
     details: Record<string, string | number | boolean | null | string[]>;

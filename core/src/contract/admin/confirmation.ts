@@ -1,0 +1,9 @@
+import { z } from 'zod';
+import { idSchema, transactionPinSchema } from '../fields';
+
+/** Sent with each action that moves money or hands over control of it. */
+export const confirmationSchema = z.object({
+  client_request_id: idSchema,
+  pin: transactionPinSchema,
+});
+export type Confirmation = z.output<typeof confirmationSchema>;
