@@ -19,6 +19,8 @@ const clock = createAdjustableClock(
 );
 process.on('message', time => clock.set(timeSchema.parse(time)));
 process.on('disconnect', () => process.exit(1));
+// Ctrl-C reaches the whole process group, and the simulation still needs its servers for the checks.
+process.on('SIGINT', () => undefined);
 
 await startServer(
   { ...createDependencies(loadSettings(process.env)), clock },

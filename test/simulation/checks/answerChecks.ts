@@ -1,0 +1,90 @@
+/** Compares what clients were told with what the database holds. */
+import { sql } from 'kysely';
+import type { MoneyRecord, RequestHistory } from '../moneyRequests';
+import type { Report } from '../report';
+import type { Simulation } from '../simulation';
+
+type StoredRecord = MoneyRecord & Record<string, unknown>;
+
+/** Selects every record that an operation has created. */
+const RECORD_QUERIES = {
+  sale: 'SELECT * FROM sales',
+  transfer: `SELECT * FROM transfers t
+    WHERE NOT EXISTS (SELECT FROM balance_requests WHERE transfer_id = t.id)`,
+  approval: "SELECT * FROM balance_requests WHERE status = 'approved'",
+  // The opening balances are deposits too, with other references.
+  deposit: `SELECT id, business_id, amount_minor, reference, created_at FROM deposits
+    WHERE reference LIKE 'SLIP-%'`,
+};
+
+const SETTLEMENT_FIELDS = [
+  'status',
+  'delivered_quantity',
+  'refunded_minor',
+  'provider_ref',
+  'failure_reason',
+  'settled_at',
+  'version',
+];
+
+function listChangedFields(
+  result: MoneyRecord,
+  record: StoredRecord,
+): string[] {
+  const isPending = 'status' in result && result.status === 'pending';
+  const mutableFields = isPending ? SETTLEMENT_FIELDS : [];
+  return Object.entries(result)
+    .filter(([field, value]) => field in record && record[field] !== value)
+    .map(([field]) => field)
+    .filter(field => !mutableFields.includes(field));
+}
+
+function checkHistory(
+  report: Report,
+  { results, isVoided }: RequestHistory,
+  recordsById: Map<string, StoredRecord>,
+): void {
+  if (isVoided && results.length > 0) {
+    report.addViolation('a voided id has no record', results);
+  }
+  if (new Set(results.map(result => result.id)).size > 1) {
+    report.addViolation('a request id has one record', results);
+  }
+  for (const result of results) {
+    const record = recordsById.get(result.id);
+    if (!record || listChangedFields(result, record).length > 0) {
+      report.addViolation('every answer still holds', { result, record });
+    }
+  }
+}
+
+export async function checkAnswers({
+  context,
+  report,
+  requestHistories,
+}: Simulation): Promise<void> {
+  for (const [operation, query] of Object.entries(RECORD_QUERIES)) {
+    const { rows } = await sql.raw<StoredRecord>(query).execute(context.db);
+    const recordsById = new Map(rows.map(row => [row.id, row]));
+    const histories = requestHistories.filter(
+      ({ request }) => request.operation === operation,
+    );
+    histories.forEach(history => checkHistory(report, history, recordsById));
+
+    // Clients retry until they know the outcome, so they have seen every valid record.
+    const answeredIds = new Set(
+      histories.flatMap(({ results }) => results.map(result => result.id)),
+    );
+    for (const row of rows.filter(({ id }) => !answeredIds.has(id))) {
+      report.addViolation('a refused or voided request has no record', {
+        operation,
+        row,
+      });
+    }
+    report.incrementCount(`records: ${operation}`, rows.length);
+  }
+  report.incrementCount(
+    'voided ids',
+    requestHistories.filter(history => history.isVoided).length,
+  );
+}
