@@ -3,6 +3,7 @@
 import { SaleMonitor } from '../components/sales';
 import { MainStack } from './MainStack';
 import { historyRoutes } from './routes/historyRoutes';
+import { networkRoutes } from './routes/networkRoutes';
 import { profileRoutes } from './routes/profileRoutes';
 import { saleRoutes } from './routes/saleRoutes';
 import { TabNavigator } from './TabNavigator';
@@ -13,6 +14,7 @@ export function MainNavigator() {
       <MainStack.Navigator screenOptions={{ headerShown: false }}>
         <MainStack.Screen name="Tabs" component={TabNavigator} />
         {historyRoutes}
+        {networkRoutes}
         {profileRoutes}
         {saleRoutes}
       </MainStack.Navigator>

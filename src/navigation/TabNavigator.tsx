@@ -13,9 +13,12 @@ import type { ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createTabIcon, renderTabBar } from '../components/navigation';
 import { useAccount } from '../hooks';
+import { useOpenRequestTotals } from '../hooks/useBalanceRequests';
+import { BusinessesScreen } from '../screens/businesses/BusinessesScreen';
 import { HistoryScreen } from '../screens/history/HistoryScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { ProfileScreen } from '../screens/profile/ProfileScreen';
+import { RequestsScreen } from '../screens/requests/RequestsScreen';
 import { CategoriesScreen } from '../screens/sales/CategoriesScreen';
 import type { TabParamList } from './types';
 
@@ -36,10 +39,12 @@ const TAB_ICONS: Record<TabName, LucideIcon> = {
   Profile: UserRound,
 };
 
-const TAB_SCREENS: Partial<Record<TabName, ComponentType>> = {
+const TAB_SCREENS: Record<TabName, ComponentType> = {
   Home: HomeScreen,
   History: HistoryScreen,
   Sell: CategoriesScreen,
+  Requests: RequestsScreen,
+  Businesses: BusinessesScreen,
   Profile: ProfileScreen,
 };
 
@@ -48,22 +53,21 @@ const Tab = createBottomTabNavigator<TabParamList>();
 export function TabNavigator() {
   const { t } = useTranslation();
   const { role } = useAccount();
+  const openRequestCount = useOpenRequestTotals()?.request_count;
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
-      {TAB_NAMES[role].map(
-        name =>
-          TAB_SCREENS[name] && (
-            <Tab.Screen
-              key={name}
-              name={name}
-              component={TAB_SCREENS[name]}
-              options={{
-                title: t(`app.tabs.${name}`),
-                tabBarIcon: createTabIcon(TAB_ICONS[name]),
-              }}
-            />
-          ),
-      )}
+      {TAB_NAMES[role].map(name => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={TAB_SCREENS[name]}
+          options={{
+            title: t(`app.tabs.${name}`),
+            tabBarIcon: createTabIcon(TAB_ICONS[name]),
+            tabBarBadge: name === 'Requests' ? openRequestCount : undefined,
+          }}
+        />
+      ))}
     </Tab.Navigator>
   );
 }

@@ -1,7 +1,10 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { BusinessFilterName } from '../components/businesses';
+import type { RequestView } from '../services/queries/balanceRequests';
 import type { SignOutReason } from '../services/session/sessionManager';
 import type { HistoryParamList } from './routes/historyRoutes';
+import type { NetworkParamList } from './routes/networkRoutes';
 import type { ProfileParamList } from './routes/profileRoutes';
 import type { SaleParamList } from './routes/saleRoutes';
 
@@ -16,8 +19,8 @@ export type TabParamList = {
   Home: undefined;
   History: undefined;
   Sell: undefined;
-  Requests: undefined;
-  Businesses: undefined;
+  Requests: { view: RequestView } | undefined;
+  Businesses: { filterName: BusinessFilterName } | undefined;
   Profile: undefined;
 };
 
@@ -26,6 +29,7 @@ type TabsParamList = { Tabs: NavigatorScreenParams<TabParamList> | undefined };
 // prettier-ignore
 export type MainParamList =
   & HistoryParamList
+  & NetworkParamList
   & ProfileParamList
   & SaleParamList
   & TabsParamList;

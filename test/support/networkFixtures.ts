@@ -4,7 +4,7 @@ import type { CreateTransferBody } from '@ramal/core';
 import type { CreateDistributorBody } from '@ramal/core/admin';
 import type { ApiClient } from '../../dev/apiClient';
 import { getTestLogin } from '../../dev/testLogins';
-import { sendDueMail } from '../../server/src/mail/outbox';
+import { createWrongDigits, deliverMail } from './mail';
 import type { TestServer } from './testServer';
 
 type BusinessOptions = Parameters<TestServer['createShop']>[0];
@@ -13,7 +13,7 @@ type Caller = { api: ApiClient };
 
 const { password, pin } = getTestLogin('seller');
 
-export const WRONG_PIN = pin === '0000' ? '1111' : '0000';
+export const WRONG_PIN = createWrongDigits(pin);
 
 /** A top-level distributor, by default holding 100,000, and one shop under it. */
 export async function createBranch(
@@ -101,11 +101,7 @@ export function deleteBusiness({ api }: Caller, { businessId }: Party) {
 
 /** Sends the queued mail and returns the next invitation to `email`, with its code. */
 export async function receiveInvitation(server: TestServer, email: string) {
-  const outbox = server.db.selectFrom('mail_outbox').select('id');
-  const now = server.clock.now().toISOString();
-  while (await outbox.where('next_attempt_at', '<=', now).executeTakeFirst()) {
-    await sendDueMail(server.context);
-  }
+  await deliverMail(server);
   const mail = await server.smtp.waitForMail({ to: email });
   return { mail, code: mail.text.match(/^\d{8}$/m)?.[0] ?? '' };
 }

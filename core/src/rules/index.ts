@@ -1,5 +1,6 @@
 export * from './amountInput';
 export * from './calendar';
+export * from './credit';
 export * from './dateFormat';
 export * from './locale';
 export * from './money';

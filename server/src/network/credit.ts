@@ -14,14 +14,6 @@ import { getBusinessState } from './businessState';
 export const CREDIT_EXPOSURE_SUM = sql<number>`coalesce(
   sum(greatest(businesses.credit_limit_minor, -wallets.balance_minor)), 0)`;
 
-/** Debt counts even after the limit is lowered, so spent credit cannot be granted again. */
-export function getCreditExposure(
-  creditLimitMinor: number,
-  balanceMinor: number,
-): number {
-  return Math.max(creditLimitMinor, -balanceMinor);
-}
-
 /**
  * Refuses to let a distributor's exposure grow past its allowance. Call it before writing the
  * change. The other children need no lock, because a sale never raises a child's exposure.

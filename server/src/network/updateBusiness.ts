@@ -1,4 +1,9 @@
-import { ApiError, type Business, type UpdateBusinessBody } from '@ramal/core';
+import {
+  ApiError,
+  getCreditExposure,
+  type Business,
+  type UpdateBusinessBody,
+} from '@ramal/core';
 import type { SessionUser } from '../accounts/sessions';
 import type { ServerContext } from '../context';
 import { notifyBusiness } from '../ledger/events';
@@ -19,7 +24,6 @@ import {
 import {
   assertWithinAllowance,
   createPinRequiredError,
-  getCreditExposure,
   verifyPinForCredit,
 } from './credit';
 import { updateDetails, updateLoginEmail } from './updateDetails';
@@ -35,11 +39,17 @@ async function suspendBusiness(change: BusinessChange): Promise<void> {
   assertActivated(business);
   const suspendedBy = user.role === 'admin' ? 'admin' : 'distributor';
   // An admin's suspension replaces a distributor's, and never the other way round.
-  if (business.suspended_by === 'admin' || business.suspended_by === suspendedBy) {
+  if (
+    business.suspended_by === 'admin' ||
+    business.suspended_by === suspendedBy
+  ) {
     return;
   }
 
-  await updateColumns(change, { status: 'suspended', suspended_by: suspendedBy });
+  await updateColumns(change, {
+    status: 'suspended',
+    suspended_by: suspendedBy,
+  });
   await auditChange(change, 'business_suspended');
   if (business.status === 'active') {
     await notifyBusiness(transaction, business.id, {

@@ -1,2 +1,3 @@
 export { OfflineBanner } from './OfflineBanner';
+export { PagedList } from './PagedList';
 export { QueryState } from './QueryState';

@@ -4,9 +4,11 @@ import type { Wallet } from '@ramal/core';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
 import { SIZES } from '../../config/theme';
-import { useFormatters, useLastSyncedText, useNow } from '../../hooks';
+import { useFormatters, useLastSyncedText } from '../../hooks';
+import { useTodaySalesText } from '../../hooks/useTodaySalesText';
 import {
   AppText,
+  Button,
   Column,
   DisplayText,
   Divider,
@@ -14,29 +16,34 @@ import {
   Icon,
   Row,
   Stat,
+  type Action,
 } from '../common';
 
 type BalanceHeroProps = {
-  wallet: Wallet;
-  /** The wallet query's `dataUpdatedAt`. */
+  label: string;
+  wallet: Pick<Wallet, 'balance_minor' | 'credit_limit_minor' | 'today'>;
+  /** The query's `dataUpdatedAt`. */
   updatedAtMs: number;
+  action?: Action;
 };
 
-const NO_SALES = { sale_count: 0, face_value_minor: 0 };
-
-export function BalanceHero({ wallet, updatedAtMs }: BalanceHeroProps) {
+export function BalanceHero({
+  label,
+  wallet,
+  updatedAtMs,
+  action,
+}: BalanceHeroProps) {
   const { t } = useTranslation();
-  const { formatMoney, formatCount, getDay } = useFormatters();
+  const { formatMoney } = useFormatters();
   const lastSyncedText = useLastSyncedText(updatedAtMs);
-  // A cached wallet can hold the totals of an earlier day.
-  const sales = wallet.today.day === getDay(useNow()) ? wallet.today : NO_SALES;
+  const todaySalesText = useTodaySalesText(wallet.today);
   const availableMinor = wallet.balance_minor + wallet.credit_limit_minor;
 
   return (
     <HeroCard>
       <Column>
         <AppText variant="caption" color="onHeroMuted">
-          {t('common.balance')}
+          {label}
         </AppText>
         <DisplayText color="onHero" testID="home-balance">
           {formatMoney(wallet.balance_minor)}
@@ -58,15 +65,10 @@ export function BalanceHero({ wallet, updatedAtMs }: BalanceHeroProps) {
         </Row>
       </Column>
       <Divider onHero />
-      <Stat
-        onHero
-        label={t('home.soldToday')}
-        value={t('home.salesTotal', {
-          count: sales.sale_count,
-          saleCount: formatCount(sales.sale_count),
-          total: formatMoney(sales.face_value_minor),
-        })}
-      />
+      <Row wrap justify="space-between">
+        <Stat onHero label={t('home.soldToday')} value={todaySalesText} />
+        {action && <Button variant="accent" {...action} />}
+      </Row>
     </HeroCard>
   );
 }

@@ -1,6 +1,11 @@
 /** The menu row that changes the account's language. The app switches before the server answers. */
 
-import { LOCALES, type Account, type Locale } from '@ramal/core';
+import {
+  LANGUAGE_NAMES,
+  LOCALES,
+  type Account,
+  type Locale,
+} from '@ramal/core';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import Languages from 'lucide-react-native/icons/languages';
 import { useState } from 'react';
@@ -8,9 +13,6 @@ import { useTranslation } from 'react-i18next';
 import { useLocale, useServices } from '../../hooks';
 import { ACCOUNT_QUERY_KEY } from '../../services/queries/account';
 import { MenuRow, OptionSheet, useSnackbar } from '../common';
-
-/** Each in its own language, so that anyone can find theirs. */
-const LANGUAGE_NAMES: Record<Locale, string> = { en: 'English', es: 'Español' };
 
 export function LanguageRow() {
   const { t } = useTranslation();

@@ -1,9 +1,13 @@
 export { app } from './app';
 export { auth } from './auth';
+export { businesses } from './businesses';
 export { catalog } from './catalog';
 export { common } from './common';
 export { history } from './history';
 export { home } from './home';
+export { network } from './network';
+export { pinCodes, receipt, sale } from './sale';
 export { privacy } from './privacy';
 export { profile } from './profile';
-export { pinCodes, receipt, sale } from './sale';
+export { requests } from './requests';
+export { transfers } from './transfers';

@@ -3,23 +3,23 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { OfflineBanner, QueryState } from '../../components/app';
-import { Screen, Skeleton } from '../../components/common';
+import { OfflineBanner } from '../../components/app';
+import { Screen } from '../../components/common';
 import { RecentTransactions } from '../../components/history';
-import { BalanceHero } from '../../components/home/BalanceHero';
 import { HomeGreeting } from '../../components/home/HomeGreeting';
+import { HomeHero } from '../../components/home/HomeHero';
 import { HomeShortcuts } from '../../components/home/HomeShortcuts';
+import { NetworkOverview } from '../../components/home/NetworkOverview';
+import { PinLockNotice, SuspensionNotice } from '../../components/network';
 import { SaleOutcomeCards } from '../../components/sales';
-import { useAccount, useWallet } from '../../hooks';
-
-const HERO_HEIGHT = 196;
+import { TransferNotices } from '../../components/transfers';
+import { useAccount } from '../../hooks';
 
 export function HomeScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const queryClient = useQueryClient();
   const { role } = useAccount();
-  const walletQuery = useWallet();
 
   return (
     <Screen
@@ -27,21 +27,13 @@ export function HomeScreen() {
       onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
     >
       <OfflineBanner />
-      {role !== 'admin' && (
-        <QueryState
-          query={walletQuery}
-          skeleton={<Skeleton height={HERO_HEIGHT} />}
-        >
-          {wallet => (
-            <BalanceHero
-              wallet={wallet}
-              updatedAtMs={walletQuery.dataUpdatedAt}
-            />
-          )}
-        </QueryState>
-      )}
+      <SuspensionNotice />
+      <PinLockNotice />
+      <HomeHero />
+      <TransferNotices />
       <SaleOutcomeCards />
       <HomeShortcuts />
+      {role !== 'seller' && <NetworkOverview />}
       <RecentTransactions
         title={t('home.recentActivity')}
         onSeeAll={() => navigation.navigate('Tabs', { screen: 'History' })}

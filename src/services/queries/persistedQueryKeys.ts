@@ -1,5 +1,7 @@
 import type { QueryKey } from '@tanstack/react-query';
 import { ACCOUNT_QUERY_KEY } from './account';
+import { BALANCE_REQUESTS_QUERY_KEY } from './balanceRequests';
+import { PERSISTED_BUSINESS_QUERY_KEYS } from './businesses';
 import { CATALOG_QUERY_KEY, MOST_SOLD_QUERY_KEY } from './catalog';
 import {
   TRANSACTION_SUMMARIES_QUERY_KEY,
@@ -18,4 +20,6 @@ export const PERSISTED_QUERY_KEYS: readonly QueryKey[] = [
   TRANSACTION_SUMMARIES_QUERY_KEY,
   CATALOG_QUERY_KEY,
   MOST_SOLD_QUERY_KEY,
+  BALANCE_REQUESTS_QUERY_KEY,
+  ...PERSISTED_BUSINESS_QUERY_KEYS,
 ];

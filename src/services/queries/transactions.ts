@@ -15,6 +15,7 @@ import {
 } from '@tanstack/react-query';
 import type { AppServices } from '../appServices';
 import { ACCOUNT_QUERY_KEY } from './account';
+import { replaceData, updateQueries } from './patchQueries';
 import {
   findInPages,
   isNewerCopy,
@@ -127,31 +128,15 @@ export function refreshTransactions(
   ]);
 }
 
-/** Runs `update` now, and again after a fetch in flight, whose response may predate the change. */
-function updateQueries(
+/** Refetches a managed business's unfiltered list if it is on screen, and otherwise marks it stale. */
+export function invalidateBusinessTransactions(
   queryClient: QueryClient,
-  queryKey: QueryKey,
-  update: (query: Query) => void,
+  businessId: string,
 ): void {
-  for (const query of queryClient.getQueryCache().findAll({ queryKey })) {
-    update(query);
-    if (query.state.fetchStatus === 'fetching') {
-      Promise.allSettled([query.promise]).then(() => update(query));
-    }
-  }
-}
-
-/** Keeps the query's staleness: one new record does not make the rest of its data current. */
-function replaceData(
-  queryClient: QueryClient,
-  query: Query,
-  data: unknown,
-): void {
-  const { dataUpdatedAt, isInvalidated } = query.state;
-  queryClient.setQueryData(query.queryKey, data, { updatedAt: dataUpdatedAt });
-  if (isInvalidated) {
-    query.invalidate();
-  }
+  void queryClient.invalidateQueries({
+    queryKey: getListQueryKey({ business_id: businessId }),
+    exact: true,
+  });
 }
 
 function storeInList(

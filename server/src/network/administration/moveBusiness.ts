@@ -2,7 +2,7 @@
  * A business moves with its balance, debt, credit limit and children. Commission that
  * has accrued stays with the previous distributor, because accruals are keyed by distributor.
  */
-import { ApiError, type Business } from '@ramal/core';
+import { ApiError, getCreditExposure, type Business } from '@ramal/core';
 import type { MoveBusinessBody } from '@ramal/core/admin';
 import { sql } from 'kysely';
 import { v7 as createUuid } from 'uuid';
@@ -31,7 +31,7 @@ import {
   getBusinessState,
   type BusinessState,
 } from '../businessState';
-import { assertWithinAllowance, getCreditExposure } from '../credit';
+import { assertWithinAllowance } from '../credit';
 import { listAncestors } from './businessDetail';
 
 /** A move's only record is its audit entry, whose subject is the new parent. */

@@ -1,0 +1,3 @@
+export { BalanceChangeRows } from './BalanceChangeRows';
+export { TransferForm } from './TransferForm';
+export { TransferNotices } from './TransferNotices';

@@ -1,0 +1,90 @@
+import type { Business } from '@ramal/core';
+import { useIsFocused } from '@react-navigation/native';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type QueryState,
+} from '@tanstack/react-query';
+import {
+  cacheChangedBusiness,
+  findCachedBusiness,
+  getBusinessListQuery,
+  getBusinessQuery,
+  getDailySalesQuery,
+  getNetworkSummaryQuery,
+  type BusinessFilters,
+} from '../services/queries/businesses';
+import { useAccount, useServices } from './useSession';
+import { useWallet } from './useWallet';
+
+const INVALID_DATA_REFETCH_DELAY_MS = 3_000;
+
+/** Fetches only while the screen is focused, and once for a burst of changes to the businesses. */
+function useAggregateOptions() {
+  return {
+    enabled: useIsFocused(),
+    refetchInterval: ({
+      state,
+    }: {
+      state: Pick<QueryState, 'isInvalidated' | 'status'>;
+    }) =>
+      state.isInvalidated &&
+      state.status === 'success' &&
+      INVALID_DATA_REFETCH_DELAY_MS,
+  };
+}
+
+export function useBusinesses(filters: BusinessFilters) {
+  return useInfiniteQuery({
+    ...getBusinessListQuery(useServices(), filters),
+    ...useAggregateOptions(),
+    placeholderData: keepPreviousData,
+  });
+}
+
+/** Starts from the copy in a cached list, if there is one. */
+export function useBusiness(id: string, { enabled = true } = {}) {
+  const queryClient = useQueryClient();
+  return useQuery({
+    ...getBusinessQuery(useServices(), id),
+    initialData: () => findCachedBusiness(queryClient, id),
+    initialDataUpdatedAt: 0,
+    enabled,
+  });
+}
+
+export function useDailySales(businessId: string) {
+  return useQuery({
+    ...getDailySalesQuery(useServices(), businessId),
+    ...useAggregateOptions(),
+  });
+}
+
+export function useNetworkSummary() {
+  return useQuery({
+    ...getNetworkSummaryQuery(useServices()),
+    ...useAggregateOptions(),
+  });
+}
+
+/** The balance on the parent's side of a transfer: the user's own, unless the user is an admin. */
+export function useParentBalance(parentId: string): number | undefined {
+  const isOwnBusiness = useAccount().business_id === parentId;
+  const wallet = useWallet().data;
+  const parent = useBusiness(parentId, { enabled: !isOwnBusiness }).data;
+  return (isOwnBusiness ? wallet : parent)?.balance_minor;
+}
+
+/** Runs a call that answers with the changed business, and caches that answer. */
+export function useBusinessMutation<Input = void>(
+  sendChange: (input: Input) => Promise<Business>,
+) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: sendChange,
+    onSuccess: business => cacheChangedBusiness(queryClient, business),
+  });
+}

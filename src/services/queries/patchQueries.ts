@@ -1,0 +1,53 @@
+/** Applies a changed record to cached queries without a request. */
+import {
+  replaceEqualDeep,
+  type Query,
+  type QueryClient,
+  type QueryKey,
+} from '@tanstack/react-query';
+
+/** Runs `update` now, and again after a fetch in flight, whose response may predate the change. */
+export function updateQueries(
+  queryClient: QueryClient,
+  queryKey: QueryKey,
+  update: (query: Query) => void,
+): void {
+  for (const query of queryClient.getQueryCache().findAll({ queryKey })) {
+    update(query);
+    if (query.state.fetchStatus === 'fetching') {
+      Promise.allSettled([query.promise]).then(() => update(query));
+    }
+  }
+}
+
+/** Keeps the query's staleness: one new record does not make the rest of its data current. */
+export function replaceData(
+  queryClient: QueryClient,
+  query: Query,
+  data: unknown,
+): void {
+  const { dataUpdatedAt, isInvalidated } = query.state;
+  queryClient.setQueryData(query.queryKey, data, { updatedAt: dataUpdatedAt });
+  if (isInvalidated) {
+    query.invalidate();
+  }
+}
+
+/** Transforms the data of every query under `queryKey` that has any. */
+export function patchQueries<Data>(
+  queryClient: QueryClient,
+  queryKey: QueryKey,
+  transform: (data: Data) => Data,
+): void {
+  updateQueries(queryClient, queryKey, query => {
+    const data = queryClient.getQueryData<Data>(query.queryKey);
+    if (data === undefined) {
+      return;
+    }
+    // A write restarts the query's refetch timer, so unchanged data is not written.
+    const nextData = replaceEqualDeep(data, transform(data));
+    if (nextData !== data) {
+      replaceData(queryClient, query, nextData);
+    }
+  });
+}
