@@ -1,169 +1,100 @@
 /**
- * Turns History's filters into SQL. Sales and each other kind of ledger entry get a
- * query of their own, so that each one reads an index in time order.
+ * Finds the ledger entries that match History's filters. Sales and each other kind of
+ * entry get a subquery of their own, so that each one reads an index in time order.
  */
-import {
-  addDays,
-  getDayStart,
-  parseTransactionSearch,
-  type NetworkSettings,
-  type SaleStatus,
-  type TransactionFilters,
-  type TransactionRange,
-  type TransactionSearch,
-  type TransactionSortKey,
+import type {
+  TransactionFilters,
+  TransactionSortKey,
+  TransactionType,
 } from '@ramal/core';
-import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { ServerContext } from '../context';
+import type { Database } from '../database/connection';
+import { matchMovements, matchSales } from './filterConditions';
 import { MOVEMENT_TYPES } from './loadTransactions';
 
 export type HistoryContext = Pick<ServerContext, 'db' | 'network'>;
 
-type Condition = RawBuilder<SqlBool>;
-type OptionalCondition = Condition | '' | null | undefined;
-
-const SALE_STATUS_CONDITIONS: Record<SaleStatus, Condition> = {
-  pending: sql`sales.settled_at IS NULL`,
-  succeeded: sql`sales.status = 'succeeded'`,
-  refunded: sql`sales.status = 'refunded'`,
-};
-
-const NEWEST_FIRST = sql`ORDER BY created_at DESC, wallet_version DESC, id DESC`;
-
-export function matchAll(conditions: OptionalCondition[]): Condition {
-  return sql`(${sql.join([sql`true`, ...conditions.filter(Boolean)], sql` AND `)})`;
+interface EntrySource {
+  type: TransactionType;
+  /** `FROM table WHERE condition` */
+  clauses: RawBuilder<unknown>;
+  /** The first column of the table's index for one business. */
+  ownerColumn: string;
 }
 
-function matchAny(conditions: OptionalCondition[]): Condition {
-  return sql`(${sql.join([sql`false`, ...conditions.filter(Boolean)], sql` OR `)})`;
+const NEWEST_FIRST = sql`created_at DESC, wallet_version DESC, id DESC`;
+
+/** Queried first instead of joined, so that the planner knows how many entries the wallet has. */
+async function getWalletId(db: Database, businessId: string): Promise<string> {
+  const wallet = await db
+    .selectFrom('wallets')
+    .select('id')
+    .where('business_id', '=', businessId)
+    .executeTakeFirstOrThrow();
+  return wallet.id;
 }
 
-export function matchWallet(businessId: string): Condition {
-  return sql`wallet_id = (SELECT id FROM wallets WHERE business_id = ${businessId})`;
-}
-
-function matchDays(
-  column: string,
-  { from, to }: TransactionRange,
-  timeZone: string,
-): Condition {
-  return matchAll([
-    from && sql`${sql.ref(column)} >= ${getDayStart(from, timeZone)}`,
-    to && sql`${sql.ref(column)} < ${getDayStart(addDays(to, 1), timeZone)}`,
-  ]);
-}
-
-function matchSaleSearch({
-  saleReference,
-  targetPrefixes,
-  targetSuffix,
-}: TransactionSearch): Condition {
-  return matchAny([
-    saleReference && sql`sales.reference = ${saleReference}`,
-    targetSuffix && sql`right(sales.target, 4) = ${targetSuffix}`,
-    ...targetPrefixes.map(
-      (prefix): Condition => sql`sales.target LIKE ${`${prefix}%`}`,
-    ),
-  ]);
-}
-
-function matchMovementSearch(
-  type: string,
-  search: TransactionSearch,
-): Condition {
-  switch (type) {
-    case 'refund':
-      return sql`txn_id IN (SELECT id FROM sales WHERE ${matchSaleSearch(search)})`;
-    case 'deposit':
-      return sql`txn_id IN (SELECT id FROM deposits WHERE
-        ltrim(upper(regexp_replace(reference, '[^0-9A-Za-z]', '', 'g')), '0') = ${search.slipReference})`;
-    default:
-      return sql`false`;
-  }
-}
-
-/** The condition on the `sales` table for every filter except `type`. */
-export function matchSales(
+async function listSources(
+  { db, network }: HistoryContext,
   filters: TransactionFilters,
-  network: NetworkSettings,
-): Condition {
-  const { business_id, status, q } = filters;
-  return matchAll([
-    business_id && sql`sales.business_id = ${business_id}`,
-    matchDays('sales.created_at', filters, network.time_zone),
-    status && SALE_STATUS_CONDITIONS[status],
-    q && matchSaleSearch(parseTransactionSearch(q, network.calling_code)),
-  ]);
-}
-
-/** Returns one `table WHERE condition` fragment for each source that `filters` can match. */
-function listSources(filters: TransactionFilters, network: NetworkSettings) {
-  const { business_id, status, q } = filters;
-  const includesType = (type: string) => !filters.type || filters.type === type;
-  const sources = includesType('sale')
-    ? [sql`sales WHERE ${matchSales(filters, network)}`]
-    : [];
-  if (status && status !== 'succeeded') {
-    return sources;
-  }
-  for (const [kind, type] of Object.entries(MOVEMENT_TYPES)) {
-    if (includesType(type)) {
-      const condition = matchAll([
-        sql`kind = ${sql.lit(kind)}`,
-        business_id && matchWallet(business_id),
-        matchDays('created_at', filters, network.time_zone),
-        q &&
-          matchMovementSearch(
-            type,
-            parseTransactionSearch(q, network.calling_code),
-          ),
-      ]);
-      sources.push(sql`ledger_entries WHERE ${condition}`);
-    }
-  }
-  return sources;
+): Promise<EntrySource[]> {
+  const walletId =
+    filters.business_id && (await getWalletId(db, filters.business_id));
+  const sources: EntrySource[] = [
+    {
+      type: 'sale',
+      clauses: sql`FROM sales WHERE ${matchSales(filters, network)}`,
+      ownerColumn: 'business_id',
+    },
+    ...Object.entries(MOVEMENT_TYPES).map(([kind, type]) => ({
+      type,
+      clauses: sql`FROM ledger_entries
+        WHERE kind = ${sql.lit(kind)} AND ${matchMovements(type, walletId, filters, network)}`,
+      ownerColumn: 'wallet_id',
+    })),
+  ];
+  return sources.filter(({ type }) => !filters.type || type === filters.type);
 }
 
 /** Returns the keys of the newest `limit` matching entries that are older than `before`. */
 export async function findMatchingEntries(
-  { db, network }: HistoryContext,
+  context: HistoryContext,
   filters: TransactionFilters,
   limit: number,
   before?: TransactionSortKey,
 ): Promise<TransactionSortKey[]> {
   // The first comparison bounds the index scan; the second resolves equal times.
   const isOlder = before
-    ? sql`created_at <= ${before.created_at} AND (created_at, wallet_version, id)
-        < (${before.created_at}, ${before.wallet_version}, ${before.id})`
+    ? sql`created_at <= ${before.created_at} AND (created_at <> ${before.created_at}
+        OR (wallet_version, id) < (${before.wallet_version}, ${before.id}))`
     : sql`true`;
-  const queries = listSources(filters, network).map(
-    source => sql`(SELECT created_at, wallet_version, id FROM ${source} AND ${isOlder}
-      ${NEWEST_FIRST} LIMIT ${limit})`,
-  );
-  if (queries.length === 0) {
-    return [];
-  }
+  const sources = await listSources(context, filters);
+  const queries = sources.map(({ clauses, ownerColumn }) => {
+    const order = filters.business_id
+      ? sql`${sql.ref(ownerColumn)} DESC, ${NEWEST_FIRST}`
+      : NEWEST_FIRST;
+    return sql`(SELECT created_at, wallet_version, id ${clauses} AND ${isOlder}
+      ORDER BY ${order} LIMIT ${limit})`;
+  });
   const { rows } = await sql<TransactionSortKey>`
     SELECT * FROM (${sql.join(queries, sql` UNION ALL `)}) AS entries
-    ${NEWEST_FIRST} LIMIT ${limit}`.execute(db);
+    ORDER BY ${NEWEST_FIRST} LIMIT ${limit}`.execute(context.db);
   return rows;
 }
 
 /** Counts the matching entries, stopping at `limit`. */
 export async function countMatchingEntries(
-  { db, network }: HistoryContext,
+  context: HistoryContext,
   filters: TransactionFilters,
   limit: number,
 ): Promise<number> {
-  const queries = listSources(filters, network).map(
-    source => sql`SELECT 1 FROM ${source}`,
-  );
-  if (queries.length === 0) {
-    return 0;
-  }
-  const { rows } = await sql<{ count: number }>`
-    SELECT count(*) FROM (${sql.join(queries, sql` UNION ALL `)} LIMIT ${limit}) AS entries`.execute(
-    db,
-  );
-  return rows[0]?.count ?? 0;
+  const sources = await listSources(context, filters);
+  const queries = sources.map(({ clauses }) => sql`SELECT 1 ${clauses}`);
+  const entries = sql`(${sql.join(queries, sql` UNION ALL `)} LIMIT ${limit})`;
+  const { count } = await context.db
+    .selectFrom(entries.as('entries'))
+    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .executeTakeFirstOrThrow();
+  return count;
 }

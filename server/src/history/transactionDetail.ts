@@ -8,7 +8,7 @@ import type { SessionUser } from '../accounts/sessions';
 import type { Database } from '../database/connection';
 import { assertCanViewBusiness, createNotFoundError } from '../network/scope';
 import { loadTransactions } from './loadTransactions';
-import { matchWallet } from './matchingEntries';
+import { matchWallet } from './filterConditions';
 
 function getRecordId(transaction: Transaction): string {
   return transaction.type === 'sale' ? transaction.id : transaction.txn_id;

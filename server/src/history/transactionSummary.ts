@@ -1,11 +1,7 @@
 import type { TransactionRange, TransactionSummary } from '@ramal/core';
 import { sql } from 'kysely';
-import {
-  matchAll,
-  matchSales,
-  matchWallet,
-  type HistoryContext,
-} from './matchingEntries';
+import { matchAll, matchSales, matchWallet } from './filterConditions';
+import type { HistoryContext } from './matchingEntries';
 
 /**
  * Sums a range from the daily totals in one statement, so every figure is from the same
