@@ -14,7 +14,7 @@ const SERVER_COUNT = 2;
 const ERROR_LEVEL_PATTERN = /^{"level":[56]0,/;
 /** The only errors that the injected faults may cause in a server's log. */
 const EXPECTED_ERROR_PATTERN =
-  /57P01|ECONNRESET|EPIPE|Connection terminated|not queryable|Provider request GET/;
+  /57P01|ECONNRESET|EPIPE|Connection terminated|not queryable|Provider request GET|Provider account is empty/;
 
 interface ClusterOptions {
   bundleFile: string;

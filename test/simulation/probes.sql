@@ -18,6 +18,20 @@ END $$;
 CREATE TRIGGER probe_debit AFTER INSERT ON ledger_entries
   FOR EACH ROW WHEN (NEW.kind = 'sale') EXECUTE FUNCTION probe_debit();
 
+-- The seller's parent at settlement, which earns the commission.
+CREATE TABLE probed_settlements (sale_id uuid NOT NULL, parent_id uuid);
+
+CREATE FUNCTION probe_settlement() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  INSERT INTO probed_settlements
+  SELECT NEW.id, parent_business_id FROM businesses WHERE id = NEW.business_id;
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER probe_settlement AFTER UPDATE ON sales
+  FOR EACH ROW WHEN (OLD.settled_at IS NULL AND NEW.settled_at IS NOT NULL)
+  EXECUTE FUNCTION probe_settlement();
+
 -- One row for each change that raises a distributor's credit exposure.
 CREATE TABLE probed_credit_grants (
   business_id uuid NOT NULL,

@@ -1,7 +1,12 @@
-/** The phase after the faults, in which the servers must finish all outstanding work. */
+/** The phase after the faults, in which all outstanding work must finish. */
 import { setTimeout as sleep } from 'node:timers/promises';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
+import type { Random } from '../../dev/random';
 import { DAY_MS, MINUTE_MS } from '../../server/src/clock';
+import {
+  checkSaleStatus,
+  resolveDiscrepancy,
+} from './operations/reconciliation';
 import type { Simulation } from './simulation';
 
 const POLL_INTERVAL_MS = 300;
@@ -11,7 +16,7 @@ const TIMEOUT_MS = MINUTE_MS;
 async function advanceClockUntilEmpty(
   { cluster, context }: Simulation,
   stepMs: number,
-  query: ReturnType<typeof sql>,
+  query: RawBuilder<unknown>,
 ): Promise<void> {
   const deadlineMs = performance.now() + TIMEOUT_MS;
   while (
@@ -23,20 +28,60 @@ async function advanceClockUntilEmpty(
   }
 }
 
-export async function waitForRecovery(simulation: Simulation): Promise<void> {
+/** The admin checks each sale that the provider's log contradicts, then resolves every discrepancy. */
+async function reconcileSales(
+  simulation: Simulation,
+  random: Random,
+): Promise<void> {
+  const { context, provider, reversedOrders } = simulation;
+  const deliveredOrders = new Set(
+    provider.deliveries
+      .map(delivery => delivery.reference)
+      .filter(reference => !reversedOrders.has(reference)),
+  );
+  const sales = await context.db
+    .selectFrom('sales')
+    .select(['id', 'reference', 'status'])
+    .execute();
+  for (const { id, reference, status } of sales) {
+    if (deliveredOrders.has(reference) !== (status === 'succeeded')) {
+      await checkSaleStatus(simulation, random, id);
+    }
+  }
+
+  const openQuery = context.db
+    .selectFrom('discrepancies')
+    .select('id')
+    .where('resolved_at', 'is', null)
+    .limit(1);
+  while (
+    (await openQuery.executeTakeFirst()) &&
+    !simulation.report.hasViolations()
+  ) {
+    await resolveDiscrepancy(simulation, random);
+  }
+}
+
+export async function runRecovery(
+  simulation: Simulation,
+  random: Random,
+): Promise<void> {
   const { provider, heldOrders } = simulation;
   provider.setModeChooser(null);
   provider.setStatusOutage(false);
 
+  const unsettledSales = sql`SELECT id FROM sales WHERE settled_at IS NULL`;
   await advanceClockUntilEmpty(
     simulation,
     5 * MINUTE_MS,
-    sql`SELECT FROM sales WHERE settled_at IS NULL AND reference <> ALL(${[...heldOrders]})`,
+    sql`${unsettledSales} AND reference <> ALL(${[...heldOrders]})`,
   );
   // The provider never settles the orders that it still holds, so they take the 24-hour refund.
+  await advanceClockUntilEmpty(simulation, DAY_MS, unsettledSales);
+  await reconcileSales(simulation, random);
   await advanceClockUntilEmpty(
     simulation,
     DAY_MS,
-    sql`SELECT FROM sales WHERE settled_at IS NULL UNION ALL SELECT FROM commission_accruals`,
+    sql`SELECT day FROM commission_accruals`,
   );
 }

@@ -10,6 +10,10 @@ export class Report {
     this.counts[name] = (this.counts[name] ?? 0) + increment;
   }
 
+  hasViolations(): boolean {
+    return Object.keys(this.violations).length > 0;
+  }
+
   addViolation(invariant: string, example: unknown): void {
     const examples = (this.violations[invariant] ??= []);
     if (examples.length < MAX_EXAMPLES_PER_INVARIANT) {

@@ -1,14 +1,13 @@
-import { sql } from 'kysely';
 import { createRandom } from '../../dev/random';
-import { DAY_MS } from '../../server/src/clock';
-import { checkAnswers } from './checks/answerChecks';
+import { checkAnswers, checkMoves } from './checks/answerChecks';
 import { checkDatabase } from './checks/databaseChecks';
 import { checkProviderLogs } from './checks/providerChecks';
 import { createModeChooser, injectFaults, killServer } from './faults';
 import { OPERATIONS } from './operations';
-import { waitForRecovery } from './recovery';
+import { countOutcomes } from './outcomeCounts';
+import { runRecovery } from './recovery';
 import { Report } from './report';
-import { START_TIME, startSimulation, type Simulation } from './simulation';
+import { startSimulation, type Simulation } from './simulation';
 import { pickWeightedItem } from './weights';
 
 const CLIENT_COUNT = 24;
@@ -34,12 +33,14 @@ async function runWorkload(
       Math.floor(((index + 0.5) * operationCount) / killCount),
     ),
   );
-  const shouldStop = () =>
-    signal?.aborted || Object.keys(report.violations).length > 0;
   let nextIndex = 0;
 
   async function runClient(): Promise<void> {
-    while (nextIndex < operationCount && !shouldStop()) {
+    while (
+      nextIndex < operationCount &&
+      !signal?.aborted &&
+      !report.hasViolations()
+    ) {
       const index = nextIndex++;
       onProgress?.(nextIndex);
       if (killIndexes.has(index)) {
@@ -65,38 +66,19 @@ async function runWorkload(
   );
 }
 
-async function countOutcomes({ context, report }: Simulation): Promise<void> {
-  const { rows } = await sql<{ outcome: string; sale_count: number }>`
-    SELECT count(*) AS sale_count, CASE
-      WHEN failure_reason = 'timeout' AND settled_at >= created_at + interval '24 hours'
-        THEN 'refunded after 24 hours'
-      WHEN delivered_quantity BETWEEN 1 AND quantity - 1 THEN 'partly delivered'
-      ELSE concat_ws(', ', status, failure_reason)
-    END AS outcome
-    FROM sales GROUP BY outcome`.execute(context.db);
-  rows.forEach(row =>
-    report.incrementCount(`sales: ${row.outcome}`, row.sale_count),
-  );
-
-  const elapsedMs = context.clock.now().getTime() - Date.parse(START_TIME);
-  report.incrementCount('simulated days', Math.floor(elapsedMs / DAY_MS));
-}
-
 export async function runSimulation(
   options: SimulationOptions,
 ): Promise<Report> {
   const report = new Report();
+  const random = createRandom(options.seed);
   const cleanups: (() => Promise<void>)[] = [];
   try {
-    const simulation = await startSimulation(
-      report,
-      createRandom(options.seed),
-      cleanups,
-    );
+    const simulation = await startSimulation(report, random, cleanups);
     await runWorkload(simulation, options);
-    await waitForRecovery(simulation);
+    await runRecovery(simulation, random);
     await checkDatabase(simulation);
     await checkAnswers(simulation);
+    await checkMoves(simulation);
     await checkProviderLogs(simulation);
     await countOutcomes(simulation);
     return report;

@@ -48,6 +48,7 @@ export interface Simulation {
   sales: Sale[];
   /** The references of the orders that the provider has not settled. */
   heldOrders: Set<string>;
+  reversedOrders: Set<string>;
 }
 
 /** An operation or a fault. */
@@ -111,5 +112,6 @@ export async function startSimulation(
     requestHistories: [],
     sales: [],
     heldOrders: new Set(),
+    reversedOrders: new Set(),
   };
 }

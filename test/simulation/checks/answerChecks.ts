@@ -15,6 +15,10 @@ const RECORD_QUERIES = {
   // The opening balances are deposits too, with other references.
   deposit: `SELECT id, business_id, amount_minor, reference, created_at FROM deposits
     WHERE reference LIKE 'SLIP-%'`,
+  deposit_reversal: 'SELECT * FROM deposits WHERE reversed_at IS NOT NULL',
+  debt_write_off: "SELECT * FROM adjustments WHERE reason = 'debt_write_off'",
+  discrepancy_resolution:
+    'SELECT * FROM discrepancies WHERE resolved_at IS NOT NULL',
 };
 
 const SETTLEMENT_FIELDS = [
@@ -31,8 +35,11 @@ function listChangedFields(
   result: MoneyRecord,
   record: StoredRecord,
 ): string[] {
-  const isPending = 'status' in result && result.status === 'pending';
-  const mutableFields = isPending ? SETTLEMENT_FIELDS : [];
+  const status = 'status' in result && result.status;
+  const wasReversed =
+    status === 'succeeded' && record.failure_reason === 'reversed';
+  const mutableFields =
+    status === 'pending' || wasReversed ? SETTLEMENT_FIELDS : [];
   return Object.entries(result)
     .filter(([field, value]) => field in record && record[field] !== value)
     .map(([field]) => field)
@@ -87,4 +94,28 @@ export async function checkAnswers({
     'voided ids',
     requestHistories.filter(history => history.isVoided).length,
   );
+}
+
+/** A move answers with the business as it now stands, so only the number of moves is comparable. */
+export async function checkMoves({
+  context,
+  report,
+  requestHistories,
+}: Simulation): Promise<void> {
+  const moves = await context.db
+    .selectFrom('audit_log')
+    .select('id')
+    .where('action', '=', 'business_moved')
+    .execute();
+  const acceptedCount = requestHistories.filter(
+    ({ request, results }) =>
+      request.operation === 'business_move' && results.length > 0,
+  ).length;
+  if (moves.length !== acceptedCount) {
+    report.addViolation('each accepted move is applied once', {
+      acceptedCount,
+      appliedCount: moves.length,
+    });
+  }
+  report.incrementCount('records: business_move', moves.length);
 }

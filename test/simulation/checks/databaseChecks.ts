@@ -63,6 +63,10 @@ const VIOLATION_QUERIES: Record<string, string> = {
   'no transfer overdraws': `
     SELECT * FROM ledger_entries WHERE kind = 'transfer_out' AND balance_after_minor < 0`,
 
+  'no write-off exceeds the debt': `
+    SELECT * FROM ledger_entries
+    WHERE kind = 'adjustment' AND amount_minor > 0 AND balance_after_minor > 0`,
+
   'granted credit stays within the allowance': `
     SELECT * FROM probed_credit_grants WHERE exposure_minor > allowance_minor`,
 
@@ -107,9 +111,9 @@ const VIOLATION_QUERIES: Record<string, string> = {
   'posted commission equals a recount': selectDifference(
     `SELECT business_id, sum(amount_minor) FROM commissions
      GROUP BY 1 HAVING sum(amount_minor) <> 0`,
-    `SELECT distributor_id, sum(amount_minor * delivered_quantity * commission_bps / 10000)
-     FROM sales
-     WHERE distributor_id IS NOT NULL AND amount_minor * delivered_quantity * commission_bps >= 10000
+    `SELECT parent_id, sum(amount_minor * delivered_quantity * commission_bps / 10000)
+     FROM sales JOIN probed_settlements ON sale_id = id
+     WHERE parent_id IS NOT NULL AND amount_minor * delivered_quantity * commission_bps >= 10000
      GROUP BY 1`,
   ),
 

@@ -1,17 +1,40 @@
 /** Compares the sales with the provider's own logs. */
-import { DAY_MS } from '../../../server/src/clock';
+import { sql } from 'kysely';
 import type { Simulation } from '../simulation';
 
-export async function checkProviderLogs({
-  context,
-  provider,
-  report,
-}: Simulation): Promise<void> {
-  const sales = await context.db.selectFrom('sales').selectAll().execute();
-  const unorderedSales = new Map(sales.map(sale => [sale.reference, sale]));
+interface ChargedSale {
+  reference: string;
+  target: string | null;
+  amount_minor: number;
+  quantity: number;
+  charged_minor: number;
+  /** What the ledger took for the sale, after refunds and a discrepancy's charge. */
+  paid_minor: number;
+  was_refunded_after_24_hours: boolean | null;
+  has_discrepancy: boolean;
+  resolution: string | null;
+}
+
+const CHARGED_SALES_QUERY = sql<ChargedSale>`
+  WITH totals AS (SELECT txn_id, sum(amount_minor) AS amount_minor FROM ledger_entries GROUP BY 1)
+  SELECT s.reference, s.target, s.amount_minor, s.quantity, s.charged_minor, d.resolution,
+    -sale_total.amount_minor - coalesce(adjustment.amount_minor, 0) AS paid_minor,
+    s.failure_reason = 'timeout' AND s.settled_at >= s.created_at + interval '24 hours'
+      AS was_refunded_after_24_hours,
+    d.id IS NOT NULL AS has_discrepancy
+  FROM sales s
+  LEFT JOIN totals sale_total ON sale_total.txn_id = s.id
+  LEFT JOIN discrepancies d ON d.sale_id = s.id
+  LEFT JOIN totals adjustment ON adjustment.txn_id = d.id`;
+
+function checkOrders(
+  { provider, report }: Simulation,
+  sales: ChargedSale[],
+): void {
+  const unmatchedSales = new Map(sales.map(sale => [sale.reference, sale]));
   for (const order of provider.orders) {
-    const sale = unorderedSales.get(order.reference);
-    unorderedSales.delete(order.reference);
+    const sale = unmatchedSales.get(order.reference);
+    unmatchedSales.delete(order.reference);
     if (
       sale?.target !== order.target ||
       sale.amount_minor !== order.amount_minor ||
@@ -23,20 +46,42 @@ export async function checkProviderLogs({
       );
     }
   }
+}
 
-  const deliveries = new Map(
-    provider.deliveries.map(delivery => [delivery.reference, delivery]),
+function checkDeliveries(
+  { provider, report, reversedOrders }: Simulation,
+  sales: ChargedSale[],
+): void {
+  const deliveredQuantities = new Map(
+    provider.deliveries
+      .filter(({ reference }) => !reversedOrders.has(reference))
+      .map(delivery => [delivery.reference, delivery.delivered_quantity]),
   );
   for (const sale of sales) {
-    const delivery = deliveries.get(sale.reference);
-    const ageMs =
-      Date.parse(sale.settled_at ?? '') - Date.parse(sale.created_at);
-    const hasTimedOut = sale.failure_reason === 'timeout' && ageMs >= DAY_MS;
+    const deliveredQuantity = deliveredQuantities.get(sale.reference) ?? 0;
+    const expectedMinor =
+      (sale.charged_minor / sale.quantity) * deliveredQuantity;
+    if (sale.paid_minor !== expectedMinor && sale.resolution !== 'write_off') {
+      report.addViolation('charges match the delivery log', {
+        sale,
+        deliveredQuantity,
+      });
+    }
     if (
-      sale.delivered_quantity !== (delivery?.delivered_quantity ?? 0) &&
-      !hasTimedOut
+      sale.has_discrepancy &&
+      !sale.was_refunded_after_24_hours &&
+      !reversedOrders.has(sale.reference)
     ) {
-      report.addViolation('charges match the delivery log', { sale, delivery });
+      report.addViolation(
+        'only a reversal or a 24-hour refund leads to a discrepancy',
+        { sale, deliveredQuantity },
+      );
     }
   }
+}
+
+export async function checkProviderLogs(simulation: Simulation): Promise<void> {
+  const { rows } = await CHARGED_SALES_QUERY.execute(simulation.context.db);
+  checkOrders(simulation, rows);
+  checkDeliveries(simulation, rows);
 }

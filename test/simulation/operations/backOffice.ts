@@ -45,3 +45,78 @@ export const changePrice: Action = async (simulation, random) => {
     .orderBy('id')
     .execute();
 };
+
+export const reverseDeposit: Action = (simulation, random) => {
+  const { network, requestHistories } = simulation;
+  const deposit = requestHistories.findLast(
+    ({ request }) => request.operation === 'deposit',
+  )?.results[0];
+  if (!deposit) {
+    return;
+  }
+  return submitMoneyRequest(simulation, random, {
+    operation: 'deposit_reversal',
+    actor: network.admin,
+    expectedRefusals: ['already_reversed'],
+    send: (api, client_request_id) =>
+      api.deposits.reverseDeposit({
+        params: { id: deposit.id },
+        body: { client_request_id, pin: network.admin.pin },
+      }),
+  });
+};
+
+export const writeOffDebt: Action = (simulation, random) => {
+  const { admin, businesses } = simulation.network;
+  const params = { id: random.pickItem(businesses).businessId };
+  const body = { amount_minor: random.nextInteger(1, 10_000), pin: admin.pin };
+  return submitMoneyRequest(simulation, random, {
+    operation: 'debt_write_off',
+    actor: admin,
+    expectedRefusals: ['exceeds_debt', 'has_unsettled_sales'],
+    send: (api, client_request_id) =>
+      api.businessAdministration.writeOffDebt({
+        params,
+        body: { ...body, client_request_id },
+      }),
+  });
+};
+
+/** Clients learn the new parent only afterwards, so the requests in flight use the old one. */
+export const moveShop: Action = async (simulation, random) => {
+  const { admin, distributors, shops } = simulation.network;
+  const params = { id: random.pickItem(shops).businessId };
+  const body = {
+    parent_business_id: random.pickItem(distributors).businessId,
+    pin: admin.pin,
+  };
+  await submitMoneyRequest(simulation, random, {
+    operation: 'business_move',
+    actor: admin,
+    expectedRefusals: [
+      'credit_allowance_exceeded',
+      'moved_concurrently',
+      'parent_unchanged',
+    ],
+    send: (api, client_request_id) =>
+      api.businessAdministration.moveBusiness({
+        params,
+        body: { ...body, client_request_id },
+      }),
+  });
+
+  // All shops, because a late copy of a refused move may have moved another one.
+  const rows = await simulation.context.db
+    .selectFrom('businesses')
+    .select(['id', 'parent_business_id'])
+    .execute();
+  for (const { id, parent_business_id } of rows) {
+    const shop = shops.find(({ businessId }) => businessId === id);
+    const parent = distributors.find(
+      ({ businessId }) => businessId === parent_business_id,
+    );
+    if (shop && parent) {
+      shop.parent = parent;
+    }
+  }
+};

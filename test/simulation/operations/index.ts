@@ -1,13 +1,24 @@
 import { replayOldRequest } from '../moneyRequests';
 import type { Action } from '../simulation';
 import type { WeightedItems } from '../weights';
-import { changePrice, recordDeposit } from './backOffice';
+import {
+  changePrice,
+  moveShop,
+  recordDeposit,
+  reverseDeposit,
+  writeOffDebt,
+} from './backOffice';
 import {
   changeCreditLimit,
   requestBalance,
   suspendBusiness,
   transferOrReclaimBalance,
 } from './distribution';
+import {
+  checkPendingSale,
+  resolveDiscrepancy,
+  reverseAndCheckSale,
+} from './reconciliation';
 import { revealPinCodes, sellProduct } from './selling';
 
 /** Funding roughly equals spending, which keeps wallets near their limits. */
@@ -20,5 +31,11 @@ export const OPERATIONS: WeightedItems<Action> = [
   [8, changeCreditLimit],
   [3, suspendBusiness],
   [5, recordDeposit],
+  [1, reverseDeposit],
+  [4, writeOffDebt],
+  [2, moveShop],
   [1, changePrice],
+  [3, checkPendingSale],
+  [2, reverseAndCheckSale],
+  [3, resolveDiscrepancy],
 ];
