@@ -1,3 +1,4 @@
+import { SYNC_CLOSE_CODES } from '@ramal/core';
 import { describe, expect, test } from 'vitest';
 import { repeatRequest } from '../../../test/support/attempts';
 import {
@@ -6,6 +7,7 @@ import {
   readMailedCode,
 } from '../../../test/support/mail';
 import { setUpTestServer } from '../../../test/support/setUpTestServer';
+import { subscribeToSync } from '../../../test/support/syncSocket';
 
 const NEW_PASSWORD = 'una contraseña nueva';
 const NEW_PIN = '9051';
@@ -48,6 +50,13 @@ describe('resetting a password', () => {
       .createClient(token)
       .account.listDevices({ query: {} });
     expect(devices.items).toMatchObject([{ is_current: true }]);
+  });
+
+  test("closes another device's live connection", async () => {
+    const shop = await server.createShop();
+    const { closeCode } = await subscribeToSync(server, shop);
+    await resetPassword(shop.email, await receiveResetCode(shop.email));
+    expect(await closeCode).toBe(SYNC_CLOSE_CODES.unauthorized);
   });
 
   test('uses the code up', async () => {

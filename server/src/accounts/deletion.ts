@@ -2,6 +2,7 @@
 import { ApiError, ERASURE_DELAY_DAYS, type Instant } from '@ramal/core';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { recordAuditEntry } from '../audit/auditLog';
+import { cancelOpenRequest } from '../balanceRequests/decideRequest';
 import { DAY_MS } from '../clock';
 import type { ServerContext } from '../context';
 import { appendEvent, notifyBusiness } from '../ledger/events';
@@ -62,6 +63,7 @@ export function requestDeletion(
     await queueAccountMail(context, db, user, 'deletion_requested');
     if (business && user.status !== 'removed') {
       await appendEvent(transaction, business.id, 'business', business.id);
+      await cancelOpenRequest(transaction, business.id, userId);
       await notifyDistributor(transaction);
     }
     return getErasureDueTime(now);

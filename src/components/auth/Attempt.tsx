@@ -8,6 +8,7 @@ type AttemptNoticeProps = { attempt: AttemptStatus };
 
 type AttemptButtonProps = AttemptNoticeProps & {
   label: string;
+  disabledReason?: string;
   onPress: () => void;
 };
 
@@ -20,12 +21,16 @@ export function AttemptNotice({
   return errorMessage ? <Notice tone="danger" message={errorMessage} /> : null;
 }
 
-export function AttemptButton({ attempt, ...buttonProps }: AttemptButtonProps) {
+export function AttemptButton({
+  attempt,
+  disabledReason,
+  ...buttonProps
+}: AttemptButtonProps) {
   return (
     <Button
       {...buttonProps}
       loading={attempt.isPending}
-      disabledReason={attempt.lockout?.retryText}
+      disabledReason={attempt.lockout?.retryText ?? disabledReason}
     />
   );
 }

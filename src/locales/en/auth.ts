@@ -63,7 +63,7 @@ export const auth = {
       'It lasts 7 days. If you don’t have it, ask your distributor to send it again.',
     passwordMessage: 'You’ll use it with {{email}} to sign in.',
     acceptPrivacy: 'I have read and accept the privacy notice',
-    privacyRequired: 'Accept the notice to activate your account.',
+    privacyRequired: 'Tick the box at the end of the notice.',
     submit: 'Activate account',
   },
 } as const;

@@ -68,7 +68,7 @@ export const auth: Translation<typeof english> = {
       'Dura 7 días. Si no lo tienes, pídele a tu distribuidor que lo envíe de nuevo.',
     passwordMessage: 'La vas a usar con {{email}} para ingresar.',
     acceptPrivacy: 'Leí y acepto el aviso de privacidad',
-    privacyRequired: 'Acepta el aviso para activar tu cuenta.',
+    privacyRequired: 'Marca la casilla al final del aviso.',
     submit: 'Activar cuenta',
   },
 };

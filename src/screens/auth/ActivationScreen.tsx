@@ -35,27 +35,21 @@ export function ActivationScreen({ route }: AuthScreenProps<'Activation'>) {
     pin: '',
   });
   const [isAccepted, setIsAccepted] = useState(false);
-  const [isSubmitted, setIsSubmitted] = useState(false);
   const flowProps = { title: t('auth.activation.title'), progress };
 
   const activation = useAttempt(() =>
-    startSession(device =>
-      services.activation.activateAccount({
-        body: { ...fields, ...device, accept_privacy: true },
-      }),
+    startSession(
+      device =>
+        services.activation.activateAccount({
+          body: { ...fields, ...device, accept_privacy: true },
+        }),
+      { email: fields.email, password: fields.password },
     ),
   );
 
   function completeStep(stepFields: Partial<typeof fields>) {
     setFields({ ...fields, ...stepFields });
     showNextStep();
-  }
-
-  function submitActivation() {
-    setIsSubmitted(true);
-    if (isAccepted) {
-      activation.submit();
-    }
   }
 
   switch (step) {
@@ -99,25 +93,23 @@ export function ActivationScreen({ route }: AuthScreenProps<'Activation'>) {
           footer={
             <>
               <AttemptNotice attempt={activation} />
-              <CheckboxRow
-                label={t('auth.activation.acceptPrivacy')}
-                value={isAccepted}
-                onChange={setIsAccepted}
-                error={
-                  isSubmitted && !isAccepted
-                    ? t('auth.activation.privacyRequired')
-                    : undefined
-                }
-              />
               <AttemptButton
                 attempt={activation}
                 label={t('auth.activation.submit')}
-                onPress={submitActivation}
+                disabledReason={
+                  isAccepted ? undefined : t('auth.activation.privacyRequired')
+                }
+                onPress={activation.submit}
               />
             </>
           }
         >
           <PrivacyNotice />
+          <CheckboxRow
+            label={t('auth.activation.acceptPrivacy')}
+            value={isAccepted}
+            onChange={setIsAccepted}
+          />
         </StepScreen>
       );
   }

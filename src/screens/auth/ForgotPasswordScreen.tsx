@@ -50,10 +50,12 @@ export function ForgotPasswordScreen({
   }
 
   function resetPassword(password: string) {
-    return startSession(device =>
-      auth.resetPassword({
-        body: { email, code: verifiedCode, password, ...device },
-      }),
+    return startSession(
+      device =>
+        auth.resetPassword({
+          body: { email, code: verifiedCode, password, ...device },
+        }),
+      { email, password },
     );
   }
 
