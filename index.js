@@ -3,8 +3,10 @@ import { AppRegistry } from 'react-native';
 import { App } from './App';
 import { name as appName } from './app.json';
 import { createNativePlatform } from './src/platform/native';
+import { registerBackgroundTasks } from './src/services';
 
 const platform = createNativePlatform();
+registerBackgroundTasks(platform);
 
 function NativeApp() {
   return <App platform={platform} />;

@@ -33,6 +33,8 @@ export const device = {
     'notificationPermission',
     'undetermined',
   ),
+  /** The press that launches the app after the next reload. */
+  launchPress: createSetting<NotificationData | null>('launchPress', null),
   banner: createStore<Banner | null>(null),
   copiedTexts: [] as string[],
   sharedTexts: [] as string[],

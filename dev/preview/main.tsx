@@ -1,11 +1,13 @@
 import { createRoot } from 'react-dom/client';
 import { App } from '../../App';
+import { registerBackgroundTasks } from '../../src/services';
 import { DeviceControls } from './DeviceControls';
 import { device } from './deviceState';
 import { createPreviewPlatform } from './previewPlatform';
 import { SystemBanner } from './SystemBanner';
 
 const platform = createPreviewPlatform();
+registerBackgroundTasks(platform);
 
 window.device = device;
 

@@ -35,6 +35,11 @@ export const notifier: Notifier = {
     device.banner.setValue(null);
   },
   subscribeToPresses(listener) {
+    const launchPress = device.launchPress.getValue();
+    if (launchPress) {
+      device.launchPress.setValue(null);
+      listener(launchPress);
+    }
     device.pressListeners.add(listener);
     return () => device.pressListeners.delete(listener);
   },

@@ -1,5 +1,6 @@
 import { version as appVersion } from '../../app.json';
 import type { Platform } from '../../src/platform';
+import { createSocketPushChannel } from '../../src/platform/socketPushChannel';
 import { backgroundRefresh, createForegroundService } from './backgroundWork';
 import { DateInput } from './DateInput';
 import { notifier } from './notifier';
@@ -28,6 +29,10 @@ export function createPreviewPlatform(): Platform {
     appVersion,
     apiUrl: API_URL,
     httpAdapter,
-    openSocket,
+    pushChannel: createSocketPushChannel({
+      apiUrl: API_URL,
+      openSocket,
+      getPermission: notifier.getPermission,
+    }),
   };
 }

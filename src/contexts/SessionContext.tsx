@@ -8,7 +8,6 @@ import { AccountErrorScreen } from '../screens/auth/AccountErrorScreen';
 import { LaunchScreen } from '../screens/auth/LaunchScreen';
 import type { Session } from '../services';
 import { getAccountQuery } from '../services/queries/account';
-import { getCatalogQuery } from '../services/queries/catalog';
 import { logError } from '../utils/logError';
 
 export const SessionContext = createContext<Session | null>(null);
@@ -23,16 +22,6 @@ export function SessionProvider({ session, children }: SessionProviderProps) {
     error,
     refetch,
   } = useQuery(getAccountQuery(services), queryClient);
-
-  // Loaded before any screen needs it, so that it is available offline.
-  useQuery(
-    {
-      ...getCatalogQuery(services),
-      enabled: Boolean(account?.business_id),
-      notifyOnChangeProps: [],
-    },
-    queryClient,
-  );
 
   useEffect(() => {
     // Timers stop in the background, so a scheduled save would not run.

@@ -5,8 +5,17 @@ export { useFieldProps } from './useFieldProps';
 export { useFormatters } from './useFormatters';
 export { useFormDraft } from './useFormDraft';
 export { useLastSyncedText } from './useLastSyncedText';
+export { useLiveUpdates } from './useLiveUpdates';
 export { useLocale } from './useLocale';
+export {
+  useNotificationCenter,
+  useNotifications,
+  useUnreadCount,
+  useWatchedRecord,
+} from './useNotifications';
+export { useNotificationSettings } from './useNotificationSettings';
 export { useNow } from './useNow';
+export { useOpenNotification } from './useOpenNotification';
 export { useIsOnline, usePlatform, useRuntime } from './useRuntime';
 export { useAccount, useServices, useSession } from './useSession';
 export { useStore } from './useStore';

@@ -5,6 +5,7 @@ import type { RequestView } from '../services/queries/balanceRequests';
 import type { SignOutReason } from '../services/session/sessionManager';
 import type { HistoryParamList } from './routes/historyRoutes';
 import type { NetworkParamList } from './routes/networkRoutes';
+import type { NotificationParamList } from './routes/notificationRoutes';
 import type { ProfileParamList } from './routes/profileRoutes';
 import type { SaleParamList } from './routes/saleRoutes';
 
@@ -30,6 +31,7 @@ type TabsParamList = { Tabs: NavigatorScreenParams<TabParamList> | undefined };
 export type MainParamList =
   & HistoryParamList
   & NetworkParamList
+  & NotificationParamList
   & ProfileParamList
   & SaleParamList
   & TabsParamList;

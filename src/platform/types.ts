@@ -1,3 +1,4 @@
+import type { SyncBatch, SyncSubscription } from '@ramal/core';
 import type { AxiosAdapter } from 'axios';
 import type { ComponentType } from 'react';
 
@@ -108,6 +109,22 @@ export interface Notifier {
   subscribeToPresses(listener: (data: NotificationData) => void): Unsubscribe;
 }
 
+export interface PushHandler {
+  /** Called for each connection, so that it resumes from the current cursor. */
+  getSubscription(): SyncSubscription;
+  /** Each event of a batch has a type and the changed record. A heartbeat is an empty batch. */
+  onBatch(batch: SyncBatch): void;
+  /** A connection could not be established, or its token was rejected. The channel retries. */
+  onConnectionFailure(): void;
+}
+
+/** Delivers the server's changes as they commit. */
+export interface PushChannel {
+  subscribe(handler: PushHandler): Unsubscribe;
+  /** Whether notifications may be shown. Changes are delivered either way. */
+  getPermission(): Promise<NotificationPermission>;
+}
+
 /** Periodic work that the system schedules, at most every 15 minutes. */
 export interface BackgroundRefresh {
   /**
@@ -153,5 +170,5 @@ export interface Platform {
   /** The API's `https://` address, with no trailing slash. */
   apiUrl: string;
   httpAdapter: AxiosAdapter;
-  openSocket(url: string): WebSocket;
+  pushChannel: PushChannel;
 }

@@ -18,6 +18,14 @@ type TimeOptions = { showSeconds?: boolean };
 const MINUTE_MS = 60_000;
 const MINUTES_PER_HOUR = 60;
 const HOURS_PER_DAY = 24;
+const DAYS_PER_WEEK = 7;
+
+function getElapsedTime(instant: Instant, now: Date) {
+  const minutes = Math.floor(
+    (now.getTime() - new Date(instant).getTime()) / MINUTE_MS,
+  );
+  return { minutes, hours: Math.floor(minutes / MINUTES_PER_HOUR) };
+}
 
 export function createFormatters(
   network: NetworkSettings,
@@ -50,10 +58,7 @@ export function createFormatters(
 
   /** Formats `just now`, `6 min ago`, `3 h ago`, `yesterday` or `on Jan 7`, to follow a verb. */
   function formatRelativeTime(instant: Instant, now: Date): string {
-    const minutes = Math.floor(
-      (now.getTime() - new Date(instant).getTime()) / MINUTE_MS,
-    );
-    const hours = Math.floor(minutes / MINUTES_PER_HOUR);
+    const { minutes, hours } = getElapsedTime(instant, now);
     if (minutes < 1) {
       return t('app.justNow');
     }
@@ -70,8 +75,28 @@ export function createFormatters(
       : t('app.onDay', { day: formatShortDay(day, today) });
   }
 
+  /** Formats `Now`, `6 min`, `3 h`, `Tue` or `Jan 7`, for the end of a row. */
+  function formatAge(instant: Instant, now: Date): string {
+    const { minutes, hours } = getElapsedTime(instant, now);
+    if (minutes < 1) {
+      return t('app.age.now');
+    }
+    if (hours < 1) {
+      return t('app.age.minutes', { minutes });
+    }
+    if (hours < HOURS_PER_DAY) {
+      return t('app.age.hours', { hours });
+    }
+    const day = getDay(instant);
+    const today = getDay(now);
+    return countDaysBetween(day, today) < DAYS_PER_WEEK
+      ? formatDay(day, locale, 'weekday')
+      : formatShortDay(day, today);
+  }
+
   return {
     getDay,
+    formatAge,
     formatRelativeDay,
     formatRelativeTime,
     formatMoney: (amountMinor: number, options?: { showSign?: boolean }) =>

@@ -27,11 +27,7 @@ export function PagedList<Item extends { id: string }>({
   const { t } = useTranslation();
 
   function loadNextPage() {
-    if (
-      query.hasNextPage &&
-      !query.isFetchingNextPage &&
-      !query.isFetchNextPageError
-    ) {
+    if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError) {
       void query.fetchNextPage();
     }
   }

@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../hooks';
 import { AvatarButton, ScreenHeader } from '../common';
+import { NotificationBell } from '../notifications';
 
 export function HomeGreeting() {
   const { t } = useTranslation();
@@ -16,11 +17,14 @@ export function HomeGreeting() {
       title={t('home.greeting', { name: firstName ?? display_name })}
       subtitle={business?.name ?? t(`app.roles.${role}`)}
       right={
-        <AvatarButton
-          name={display_name}
-          label={t('home.openProfile')}
-          onPress={() => navigation.navigate('Profile')}
-        />
+        <>
+          <NotificationBell />
+          <AvatarButton
+            name={display_name}
+            label={t('home.openProfile')}
+            onPress={() => navigation.navigate('Profile')}
+          />
+        </>
       }
     />
   );

@@ -26,6 +26,7 @@ export const app = {
   synced: 'Synced {{relativeTime}}',
   lastSyncedToday: 'Last synced today, {{time}}',
   lastSynced: 'Last synced {{dateTime}}',
+  age: { now: 'Now', minutes: '{{minutes}} min', hours: '{{hours}} h' },
   justNow: 'just now',
   minutesAgo: '{{minutes}} min ago',
   hoursAgo: '{{hours}} h ago',

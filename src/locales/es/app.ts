@@ -30,6 +30,7 @@ export const app: Translation<typeof english> = {
   synced: 'Actualizado {{relativeTime}}',
   lastSyncedToday: 'Actualizado hoy, {{time}}',
   lastSynced: 'Actualizado el {{dateTime}}',
+  age: { now: 'Ahora', minutes: '{{minutes}} min', hours: '{{hours}} h' },
   justNow: 'hace un momento',
   minutesAgo: 'hace {{minutes}} min',
   hoursAgo: 'hace {{hours}} h',

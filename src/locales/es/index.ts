@@ -7,6 +7,7 @@ export { history } from './history';
 export { home } from './home';
 export { network } from './network';
 export { pinCodes, receipt, sale } from './sale';
+export { notifications } from './notifications';
 export { privacy } from './privacy';
 export { profile } from './profile';
 export { requests } from './requests';

@@ -4,6 +4,7 @@ import axios from 'axios';
 import { Platform as Device } from 'react-native';
 import { version as appVersion } from '../../../app.json';
 import { assertSecureUrl } from '../../services/http/secureUrl';
+import { createSocketPushChannel } from '../socketPushChannel';
 import type { Platform } from '../types';
 import { createBackgroundRefresh } from './backgroundRefresh';
 import { createConnectivity } from './connectivity';
@@ -34,6 +35,7 @@ function getDeviceName(): string {
 export function createNativePlatform(): Platform {
   const isAndroid = Device.OS === 'android';
   const apiUrl = parseApiUrl(API_URL);
+  const notifier = createNotifier(installationStorage);
   // NetInfo requests this address itself, without the HTTP client.
   assertSecureUrl(apiUrl, 'https');
 
@@ -44,7 +46,7 @@ export function createNativePlatform(): Platform {
     share,
     datePicker: isAndroid ? androidDatePicker : iosDatePicker,
     connectivity: createConnectivity(apiUrl),
-    notifier: createNotifier(installationStorage),
+    notifier,
     backgroundRefresh: createBackgroundRefresh(),
     foregroundService: isAndroid ? createForegroundService() : null,
     deviceLocale: Intl.DateTimeFormat().resolvedOptions().locale,
@@ -52,6 +54,10 @@ export function createNativePlatform(): Platform {
     appVersion,
     apiUrl,
     httpAdapter: axios.getAdapter('xhr'),
-    openSocket: url => new WebSocket(url),
+    pushChannel: createSocketPushChannel({
+      apiUrl,
+      openSocket: url => new WebSocket(url),
+      getPermission: notifier.getPermission,
+    }),
   };
 }

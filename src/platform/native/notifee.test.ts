@@ -43,6 +43,7 @@ describe('permission', () => {
     ['ios', '18.0', 'DENIED', 'denied'],
     ['ios', '18.0', 'AUTHORIZED', 'granted'],
     ['android', 32, 'DENIED', 'denied'],
+    ['android', 32, 'AUTHORIZED', 'undetermined'],
     ['android', 33, 'DENIED', 'undetermined'],
     ['android', 33, 'AUTHORIZED', 'granted'],
   ])(

@@ -37,18 +37,16 @@ async function getPermission(
   if (authorizationStatus === AuthorizationStatus.NOT_DETERMINED) {
     return 'undetermined';
   }
-  if (authorizationStatus !== AuthorizationStatus.DENIED) {
-    return 'granted';
-  }
-  // Android also reports DENIED before the first request.
-  if (
-    Device.OS === 'android' &&
-    Device.Version >= RUNTIME_PERMISSION_API_LEVEL
-  ) {
+  const isDenied = authorizationStatus === AuthorizationStatus.DENIED;
+  // Android has no undetermined state: it starts denied from version 13, and granted before.
+  if (Device.OS === 'android') {
+    const isDeniedByDefault = Device.Version >= RUNTIME_PERMISSION_API_LEVEL;
     const flag = await installationStorage.getItem(PERMISSION_REQUESTED_KEY);
-    return flag === null ? 'undetermined' : 'denied';
+    if (flag === null && isDenied === isDeniedByDefault) {
+      return 'undetermined';
+    }
   }
-  return 'denied';
+  return isDenied ? 'denied' : 'granted';
 }
 
 function openSettings(): Promise<void> {

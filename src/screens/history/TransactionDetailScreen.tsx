@@ -14,7 +14,12 @@ import { TransactionFields } from '../../components/history/TransactionFields';
 import { TransactionHero } from '../../components/history/TransactionHero';
 import { TransactionTimeline } from '../../components/history/TransactionTimeline';
 import { PinCodeCards } from '../../components/sales';
-import { useAccount, useLocale, useTransaction } from '../../hooks';
+import {
+  useAccount,
+  useLocale,
+  useTransaction,
+  useWatchedRecord,
+} from '../../hooks';
 import { useTextActions } from '../../hooks/useTextActions';
 import { useTransactionActions } from '../../hooks/useTransactionActions';
 import type { MainScreenProps } from '../../navigation/types';
@@ -31,6 +36,7 @@ export function TransactionDetailScreen({
   const query = useTransaction(route.params.transactionId);
   const reference = query.data?.reference ?? undefined;
   const actions = useTransactionActions(query.data);
+  useWatchedRecord(route.params.transactionId);
 
   return (
     <Screen

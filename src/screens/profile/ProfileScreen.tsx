@@ -17,6 +17,10 @@ import {
   ScreenHeader,
 } from '../../components/common';
 import {
+  NotificationHint,
+  NotificationSettingsRow,
+} from '../../components/notifications';
+import {
   DeletionRow,
   LanguageRow,
   LowBalanceRow,
@@ -48,6 +52,7 @@ export function ProfileScreen() {
           detail={<Badge tone="brand" label={t(`app.roles.${role}`)} />}
         />
       </Card>
+      <NotificationHint />
       <RowGroup>
         <MenuRow
           icon={KeyRound}
@@ -59,6 +64,7 @@ export function ProfileScreen() {
           label={t('profile.security')}
           onPress={() => navigation.navigate('Security')}
         />
+        <NotificationSettingsRow />
         {business && <LowBalanceRow />}
         <LanguageRow />
         <MenuRow

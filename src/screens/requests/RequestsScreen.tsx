@@ -29,7 +29,7 @@ import {
   type RequestAction,
 } from '../../components/requests';
 import { TransferNotices } from '../../components/transfers';
-import { useAccount, useFormatters } from '../../hooks';
+import { useAccount, useFormatters, useWatchedRecord } from '../../hooks';
 import {
   useBalanceRequests,
   useOpenRequestTotals,
@@ -65,6 +65,7 @@ export function RequestsScreen() {
   const { params } = useRoute<RouteProp<TabParamList, 'Requests'>>();
   const view = role === 'seller' ? 'sent' : (params?.view ?? 'open');
   const query = useBalanceRequests(view);
+  useWatchedRecord(`requests:${view}`);
   // The request outlives `action`, so that its sheet stays mounted while it closes.
   const [selectedRequest, setSelectedRequest] = useState<BalanceRequest>();
   const [action, setAction] = useState<RequestAction | null>(null);

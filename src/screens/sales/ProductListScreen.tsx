@@ -17,7 +17,12 @@ import {
 } from '../../components/common';
 import { HeaderBalance } from '../../components/sales';
 import { CATEGORY_APPEARANCE } from '../../config/categories';
-import { useCatalog, useIsOnline, useLastSyncedText } from '../../hooks';
+import {
+  useCatalog,
+  useIsOnline,
+  useLastSyncedText,
+  useWatchedRecord,
+} from '../../hooks';
 import { useOperatorGroups } from '../../hooks/useCatalog';
 import { useProductSearch } from '../../hooks/useProductSearch';
 import type { MainScreenProps } from '../../navigation/types';
@@ -33,6 +38,7 @@ export function ProductListScreen({
   const lastSyncedText = useLastSyncedText(catalog.dataUpdatedAt);
   const [query, setQuery] = useState('');
   const [operatorName, setOperatorName] = useState<string>();
+  useWatchedRecord(categoryId);
   const groups = useOperatorGroups(categoryId);
   const sections = useProductSearch(groups, query, operatorName).map(group => ({
     key: group.operatorName,

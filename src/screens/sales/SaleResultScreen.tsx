@@ -6,6 +6,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Screen } from '../../components/common';
 import { SaleOutcome } from '../../components/sales';
+import { useWatchedRecord } from '../../hooks';
 import { useSaleTracker, useTrackedSales } from '../../hooks/useSaleTracker';
 import type { MainScreenProps } from '../../navigation/types';
 import { isFailed, type SaleOrder } from '../../services/sales/saleOrder';
@@ -21,6 +22,7 @@ export function SaleResultScreen({
   const attempt = useTrackedSales().find(
     sale => sale.attempt.client_request_id === clientRequestId,
   )?.attempt;
+  useWatchedRecord(attempt && 'id' in attempt ? attempt.id : undefined);
 
   useEffect(() => {
     if (isFocused && attempt) {

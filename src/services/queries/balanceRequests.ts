@@ -26,7 +26,7 @@ export type RequestView = keyof typeof VIEW_FILTERS;
 
 type RequestPages = InfiniteData<BalanceRequestPage>;
 
-function getViewKey(view: RequestView) {
+export function getViewKey(view: RequestView) {
   return [...BALANCE_REQUESTS_QUERY_KEY, view];
 }
 

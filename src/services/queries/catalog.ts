@@ -1,11 +1,12 @@
 import type { Catalog, Product } from '@ramal/core';
 import { queryOptions, type QueryClient } from '@tanstack/react-query';
 import type { AppServices } from '../appServices';
+import { replaceData, updateQueries } from './patchQueries';
 
 export const CATALOG_QUERY_KEY = ['catalog'] as const;
 export const MOST_SOLD_QUERY_KEY = ['mostSoldProducts'] as const;
 
-const STALE_TIME_MS = 5 * 60_000;
+const MOST_SOLD_STALE_TIME_MS = 5 * 60_000;
 
 function selectNewerCatalog(
   queryClient: QueryClient,
@@ -15,14 +16,13 @@ function selectNewerCatalog(
   return cached && cached.version > catalog.version ? cached : catalog;
 }
 
-/** The catalog can be megabytes, so it is refetched only when stale. */
+/** The catalog can be megabytes, so it is refetched only when invalidated. */
 export function getCatalogQuery(services: AppServices) {
   return queryOptions({
     queryKey: CATALOG_QUERY_KEY,
     queryFn: async ({ client }) =>
       selectNewerCatalog(client, await services.catalog.getCatalog()),
-    staleTime: STALE_TIME_MS,
-    refetchOnMount: false,
+    staleTime: Infinity,
     refetchOnReconnect: true,
     refetchOnWindowFocus: true,
   });
@@ -32,7 +32,7 @@ export function getMostSoldQuery(services: AppServices) {
   return queryOptions({
     queryKey: MOST_SOLD_QUERY_KEY,
     queryFn: () => services.catalog.getMostSoldProducts(),
-    staleTime: STALE_TIME_MS,
+    staleTime: MOST_SOLD_STALE_TIME_MS,
     refetchOnReconnect: false,
     refetchOnWindowFocus: false,
   });
@@ -74,8 +74,11 @@ export function cacheProducts(
   queryClient: QueryClient,
   changes: CatalogChanges,
 ): void {
-  queryClient.setQueryData<Catalog>(
-    CATALOG_QUERY_KEY,
-    catalog => catalog && mergeCatalogChanges(catalog, changes),
-  );
+  updateQueries(queryClient, CATALOG_QUERY_KEY, query => {
+    const catalog = queryClient.getQueryData<Catalog>(CATALOG_QUERY_KEY);
+    // An invalidated catalog lacks earlier changes, so it must not take their version.
+    if (catalog && !query.state.isInvalidated) {
+      replaceData(queryClient, query, mergeCatalogChanges(catalog, changes));
+    }
+  });
 }

@@ -6,6 +6,11 @@ import {
   type QueryKey,
 } from '@tanstack/react-query';
 
+/** Runs `callback` once the result of the query's fetch in flight has been cached. */
+export function runAfterFetch(query: Query, callback: () => void): void {
+  void Promise.allSettled([query.promise]).then(callback);
+}
+
 /** Runs `update` now, and again after a fetch in flight, whose response may predate the change. */
 export function updateQueries(
   queryClient: QueryClient,
@@ -15,7 +20,7 @@ export function updateQueries(
   for (const query of queryClient.getQueryCache().findAll({ queryKey })) {
     update(query);
     if (query.state.fetchStatus === 'fetching') {
-      Promise.allSettled([query.promise]).then(() => update(query));
+      runAfterFetch(query, () => update(query));
     }
   }
 }

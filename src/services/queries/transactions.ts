@@ -25,10 +25,16 @@ import {
 } from './transactionPages';
 
 export const TRANSACTIONS_QUERY_KEY = ['transactions'] as const;
-const LISTS_QUERY_KEY = [...TRANSACTIONS_QUERY_KEY, 'list'] as const;
+export const TRANSACTION_LISTS_QUERY_KEY = [
+  ...TRANSACTIONS_QUERY_KEY,
+  'list',
+] as const;
 const DETAILS_QUERY_KEY = [...TRANSACTIONS_QUERY_KEY, 'detail'] as const;
 /** The lists without a `business_id`: the user's own business or, for an admin, the network. */
-export const OWN_TRANSACTIONS_QUERY_KEY = [...LISTS_QUERY_KEY, 'own'] as const;
+export const OWN_TRANSACTIONS_QUERY_KEY = [
+  ...TRANSACTION_LISTS_QUERY_KEY,
+  'own',
+] as const;
 export const UNFILTERED_TRANSACTIONS_QUERY_KEY = [
   ...OWN_TRANSACTIONS_QUERY_KEY,
   'unfiltered',
@@ -47,7 +53,7 @@ export type CachedTransaction = Transaction & Partial<TransactionDetailFields>;
 
 function getListQueryKey(filters: TransactionFilters): QueryKey {
   if (filters.business_id) {
-    return [...LISTS_QUERY_KEY, filters];
+    return [...TRANSACTION_LISTS_QUERY_KEY, filters];
   }
   return Object.values(filters).some(Boolean)
     ? [...OWN_TRANSACTIONS_QUERY_KEY, filters]
@@ -75,7 +81,7 @@ export function findCachedTransaction(
   id: string,
 ): CachedTransaction | undefined {
   return queryClient
-    .getQueriesData<TransactionPages>({ queryKey: LISTS_QUERY_KEY })
+    .getQueriesData<TransactionPages>({ queryKey: TRANSACTION_LISTS_QUERY_KEY })
     .flatMap(([, data]) => (data && findInPages(data, id)) ?? [])
     .reduce<CachedTransaction | undefined>(
       mergeTransaction,
@@ -188,7 +194,7 @@ export function cacheTransaction(
       mergeTransaction(queryClient.getQueryData(detailKey), transaction),
     ),
   );
-  updateQueries(queryClient, LISTS_QUERY_KEY, query =>
+  updateQueries(queryClient, TRANSACTION_LISTS_QUERY_KEY, query =>
     storeInList(queryClient, query, transaction),
   );
   updateQueries(queryClient, TRANSACTION_SUMMARIES_QUERY_KEY, query =>

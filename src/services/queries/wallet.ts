@@ -8,7 +8,9 @@ function selectNewerWallet(queryClient: QueryClient, wallet: Wallet): Wallet {
   const cached = queryClient.getQueryData<Wallet>(WALLET_QUERY_KEY);
   return cached &&
     (cached.event_sequence > wallet.event_sequence ||
-      cached.version > wallet.version)
+      cached.version > wallet.version ||
+      (cached.event_sequence === wallet.event_sequence &&
+        cached.today.day > wallet.today.day))
     ? cached
     : wallet;
 }

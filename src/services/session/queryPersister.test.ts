@@ -32,12 +32,18 @@ beforeEach(() => {
 
 test('restores data of any age as stale, with its update time', async () => {
   const { saveQuery } = await openCache();
-  await saveQuery(['wallet'], { balance: 5 }, { updatedAt: 1 });
-  expect(await restoreQueryState(['wallet'])).toMatchObject({
+  await saveQuery(['list'], { balance: 5 }, { updatedAt: 1 });
+  expect(await restoreQueryState(['list'])).toMatchObject({
     data: { balance: 5 },
     dataUpdatedAt: 1,
     isInvalidated: true,
   });
+});
+
+test('restores data that the sync cursor covers as fresh', async () => {
+  const { saveQuery } = await openCache();
+  await saveQuery(['wallet'], { balance: 5 }, { updatedAt: 1 });
+  expect((await restoreQueryState(['wallet'])).isInvalidated).toBe(false);
 });
 
 test('does not store queries outside persistedKeys', async () => {

@@ -7,6 +7,7 @@ import {
 } from '@tanstack/react-query';
 import { parseJson } from '../../utils/json';
 import { logError } from '../../utils/logError';
+import { isSyncedQuery } from '../queries/syncedQueryKeys';
 import { readChunks, removeChunks, writeChunks } from './chunkedStorage';
 import type { TextStorage } from './sessionStorage';
 
@@ -20,6 +21,8 @@ const SAVE_DELAY_MS = 250;
 interface ManifestEntry {
   queryKey: QueryKey;
   updatedAt: number;
+  /** Set when the data is behind the stored sync cursor and must be refetched. */
+  isInvalidated: boolean;
   jsonLength: number;
   chunkKeys: string[];
 }
@@ -33,7 +36,7 @@ interface Manifest {
 }
 
 export interface QueryPersister {
-  /** Loads the stored queries as stale, then saves shortly after every change. */
+  /** Loads the stored queries, as stale unless the sync cursor covers them, then saves shortly after every change. */
   restoreCache(): Promise<void>;
   /** Saves now. All persisted queries are committed together. */
   saveCache(): Promise<void>;
@@ -91,11 +94,12 @@ export function createQueryPersister(
         queryKey,
         data: state.data,
         updatedAt: state.dataUpdatedAt,
+        isInvalidated: state.isInvalidated,
       }),
     );
     let remainingLength = MAX_CACHE_LENGTH;
 
-    for (const { queryKey, data, updatedAt } of snapshots) {
+    for (const { queryKey, data, ...freshness } of snapshots) {
       const unchangedEntry = manifest.entries.find(
         entry =>
           dataByEntry.get(entry) === data &&
@@ -111,7 +115,7 @@ export function createQueryPersister(
             `cache:${generation}:${entries.length}`,
             json,
           ));
-        const entry = { queryKey, updatedAt, jsonLength, chunkKeys };
+        const entry = { queryKey, ...freshness, jsonLength, chunkKeys };
         dataByEntry.set(entry, data);
         entries.push(entry);
         remainingLength -= jsonLength;
@@ -160,6 +164,9 @@ export function createQueryPersister(
           entry,
           queryClient.setQueryData(queryKey, data, { updatedAt }),
         );
+        if (entry.isInvalidated) {
+          queryCache.find({ queryKey })?.invalidate();
+        }
       }
     }
   }
@@ -171,7 +178,10 @@ export function createQueryPersister(
       }
       // An unreadable cache only costs a refetch.
       await readCache().catch(logError);
-      await queryClient.invalidateQueries({ refetchType: 'none' });
+      await queryClient.invalidateQueries({
+        predicate: ({ queryKey }) => !isSyncedQuery(queryClient, queryKey),
+        refetchType: 'none',
+      });
       queryCache.subscribe(event => {
         const hasNewData =
           event.type === 'updated' && event.action.type === 'success';

@@ -1,4 +1,5 @@
 import type { Platform } from '../../../src/platform';
+import { createScriptedPushChannel } from './scriptedPushChannel';
 
 export function createMemoryStorage() {
   const items = new Map<string, string>();
@@ -71,9 +72,7 @@ export function createFakePlatform(overrides: Partial<Platform> = {}) {
     httpAdapter: createFakeAdapter(() =>
       Promise.reject(new Error('Network Error')),
     ),
-    openSocket: jest.fn(() =>
-      Object.assign(new EventTarget(), { send: jest.fn(), close: jest.fn() }),
-    ),
+    pushChannel: createScriptedPushChannel(),
     ...overrides,
   };
 }

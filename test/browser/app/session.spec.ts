@@ -111,17 +111,19 @@ test('a response in flight at sign-out does not reach the next user', async ({
     contact_name: 'Jorge Peña',
     balance_minor: 4_200,
   });
-  const account = await shop.api.account.getAccount();
+  const batch = await shop.api.sync.getChanges({ query: {} });
   const page = await openPhone(shop);
   await waitForStoredWallet(page);
   const heldRoutes = [];
-  await page.route('**/api/me', route => heldRoutes.push(route), { times: 1 });
+  await page.route(/\/api\/sync/, route => heldRoutes.push(route), {
+    times: 1,
+  });
   await page.reload();
   await expect.poll(() => heldRoutes.length).toBe(1);
 
   await signOut(page);
   await submitSignIn(page, nextShop);
-  await heldRoutes[0].fulfill({ json: account });
+  await heldRoutes[0].fulfill({ json: batch });
   await restartOffline(page);
 
   await expect(page.getByTestId('home-balance')).toHaveText('$4,200');

@@ -1,0 +1,21 @@
+import type { UserNotification } from '@ramal/core';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { getNotificationAction } from '../navigation/notificationAction';
+import { useNotificationCenter } from './useNotifications';
+
+/** Returns a function that opens a notification's record and marks the notification as read. */
+export function useOpenNotification() {
+  const navigation = useNavigation();
+  const { markRead } = useNotificationCenter();
+  return useCallback(
+    (notification: UserNotification) => {
+      navigation.dispatch(getNotificationAction(notification));
+      if (!notification.read) {
+        // Offline, the record still opens and the notification stays unread.
+        void Promise.allSettled([markRead(notification)]);
+      }
+    },
+    [markRead, navigation],
+  );
+}
