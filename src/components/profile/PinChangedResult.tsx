@@ -3,7 +3,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
-import { Button, ResultHero, Screen } from '../common';
+import { Button, ResultHero, Screen, Spacer } from '../common';
 
 export function PinChangedResult() {
   const { t } = useTranslation();
@@ -12,12 +12,14 @@ export function PinChangedResult() {
     <Screen
       footer={<Button label={t('common.done')} onPress={navigation.goBack} />}
     >
+      <Spacer />
       <ResultHero
         icon={Check}
         tone="success"
         title={t('profile.pin.changed')}
         subtitle={t('profile.pin.changedMessage')}
       />
+      <Spacer />
     </Screen>
   );
 }

@@ -7,6 +7,8 @@ import { Button, PinPad, Spacer } from '../../components/common';
 import { PinChangedResult } from '../../components/profile';
 import { useServices } from '../../hooks';
 import { useAttempt } from '../../hooks/useAttempt';
+import { usePinLock } from '../../hooks/usePinLock';
+import { usePinSubmission } from '../../hooks/usePinSubmission';
 import { useSteps } from '../../hooks/useSteps';
 import type { MainScreenProps } from '../../navigation/types';
 
@@ -17,7 +19,8 @@ export function ChangePinScreen({ navigation }: MainScreenProps<'ChangePin'>) {
   const [currentPin, setCurrentPin] = useState('');
   const flowProps = { title: t('profile.pin.title'), progress };
 
-  const verification = useAttempt(async (pin: string) => {
+  const pinLock = usePinLock();
+  const verification = usePinSubmission(async (pin: string) => {
     await services.account.verifyPin({ body: { pin } });
     setCurrentPin(pin);
     showNextStep();
@@ -40,13 +43,19 @@ export function ChangePinScreen({ navigation }: MainScreenProps<'ChangePin'>) {
           <Spacer />
           <PinPad
             label={t('profile.pin.current')}
+            hint={pinLock.reason}
+            error={
+              pinLock.isLocked
+                ? undefined
+                : (verification.wrongPinMessage ?? verification.failureMessage)
+            }
+            disabled={pinLock.isLocked}
             loading={verification.isPending}
-            error={verification.errorMessage ?? verification.lockout?.retryText}
-            onComplete={verification.submit}
+            onComplete={verification.submitPin}
           />
           <Button
             variant="link"
-            label={t('profile.pin.resetTitle')}
+            label={t('network.pin.forgot')}
             onPress={() => navigation.replace('ResetPin')}
           />
         </StepScreen>

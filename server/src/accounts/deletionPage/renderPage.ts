@@ -1,5 +1,5 @@
 /** The public deletion page: plain forms with no script. Its links are relative. */
-import { formatDay, type Locale } from '@ramal/core';
+import { formatDay, LANGUAGE_NAMES, type Locale } from '@ramal/core';
 import escapeHtml from 'escape-html';
 import { PAGE_STYLES } from './styles';
 import { PAGE_TEXTS } from './texts';
@@ -79,7 +79,7 @@ export function renderPage(state: PageState, locale: Locale): string {
 <style>${PAGE_STYLES}</style>
 </head>
 <body>
-<header>${MARK_SVG}<a lang="${otherLocale}" href="?lang=${otherLocale}">${PAGE_TEXTS[otherLocale].languageName}</a></header>
+<header>${MARK_SVG}<a lang="${otherLocale}" href="?lang=${otherLocale}">${LANGUAGE_NAMES[otherLocale]}</a></header>
 <main>${renderStep(state, locale)}</main>
 </body>
 </html>`;

@@ -1,7 +1,6 @@
 import { ERASURE_DELAY_DAYS } from '@ramal/core';
 
 const en = {
-  languageName: 'English',
   title: 'Delete your Ramal account',
   introduction:
     'You don’t need the app. We’ll e-mail you a code to confirm that the account is yours.',
@@ -29,7 +28,6 @@ const en = {
 };
 
 const es: typeof en = {
-  languageName: 'Español',
   title: 'Elimina tu cuenta de Ramal',
   introduction:
     'No necesitas la app. Te enviamos un código al correo para confirmar que la cuenta es tuya.',
