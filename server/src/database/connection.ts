@@ -36,6 +36,9 @@ export function connectDatabase(
     types: createTypeParsers(),
     // Releases the wallet locks of a server that vanished in mid-transaction.
     idle_in_transaction_session_timeout: 30 * SECOND_MS,
+    // Fails a query whose database vanished, which would otherwise block its wallet's queue forever.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10 * SECOND_MS,
   });
   // An 'error' event without a listener ends the process. The pool emits one for an
   // idle connection that drops; a checked-out connection emits its own.
