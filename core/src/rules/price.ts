@@ -57,8 +57,3 @@ export function calculateCommission(
 export function canAfford(funds: WalletFunds, chargedMinor: number): boolean {
   return funds.balance_minor + funds.credit_limit_minor >= chargedMinor;
 }
-
-/** Returns max(credit limit, debt), which counts against the parent's allowance. */
-export function calculateCreditExposure(funds: WalletFunds): number {
-  return Math.max(funds.credit_limit_minor, -funds.balance_minor);
-}
