@@ -9,8 +9,6 @@ test.each([
 ])(
   'credit exposure with balance %i and credit %i is %i',
   (balance, creditLimit, expected) => {
-    expect(
-      getCreditExposure(creditLimit, balance),
-    ).toBe(expected);
+    expect(getCreditExposure(creditLimit, balance)).toBe(expected);
   },
 );

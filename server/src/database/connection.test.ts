@@ -9,7 +9,10 @@ it('enables TCP keep-alive on pooled connections', async () => {
   const socket = new Socket();
   const setKeepAlive = vi.spyOn(socket, 'setKeepAlive');
   const { pool } = connectDatabase(
-    { ...createPoolConfig(getDatabaseUrl('postgres'), 1), stream: () => socket },
+    {
+      ...createPoolConfig(getDatabaseUrl('postgres'), 1),
+      stream: () => socket,
+    },
     createLogger('silent'),
   );
   onTestFinished(() => pool.end());
