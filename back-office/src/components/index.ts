@@ -1,10 +1,16 @@
 export { AmountInput } from './AmountInput';
+export { BackLink } from './BackLink';
 export { CellText, DataTable, type Column } from './DataTable';
 export { DetailList, type Detail } from './DetailList';
 export { DigitsInput } from './DigitsInput';
 export { DownloadButton } from './DownloadButton';
 export { EmptyState } from './EmptyState';
-export { DayRangeFilter, FilterBar, SearchFilter, SelectFilter } from './Filters';
+export {
+  DayRangeFilter,
+  FilterBar,
+  SearchFilter,
+  SelectFilter,
+} from './Filters';
 export { FormDialog } from './FormDialog';
 export { MoneyDialog } from './MoneyDialog';
 export { ErrorNotice, Notice } from './Notice';

@@ -19,6 +19,11 @@ export function normalizeTypedText(text: string): string {
     .trim();
 }
 
+/** Splits on spaces and `, ; | /`. */
+export function splitTypedList(text: string): string[] {
+  return normalizeTypedText(text).match(/[^ ,;|/]+/g) ?? [];
+}
+
 /** Folds case, accents and spacing. Apply it to both sides of a comparison. */
 export function normalizeSearchText(text: string): string {
   return normalizeTypedText(

@@ -1,6 +1,8 @@
 import { ApiError } from '@ramal/core';
 import {
+  getChangedValues,
   PRODUCT_DEFAULTS,
+  toProductFields,
   validateProductTerms,
   type AdminProduct,
   type CreateProductBody,
@@ -12,12 +14,7 @@ import type { ServerContext } from '../context';
 import { isUniqueViolation } from '../database/errors';
 import { createNotFoundError } from '../network/scope';
 import { runCatalogTransaction } from './catalogTransaction';
-import {
-  ADMIN_PRODUCT_COLUMNS,
-  listChangedFields,
-  toProductColumns,
-  toProductFields,
-} from './productRows';
+import { ADMIN_PRODUCT_COLUMNS, toProductColumns } from './productRows';
 
 function assertValidTerms(fields: ProductFields): void {
   const [violation] = validateProductTerms(fields);
@@ -80,7 +77,7 @@ export function updateProduct(
       .executeTakeFirstOrThrow(() => createNotFoundError());
     const previousFields = toProductFields(product);
     const fields = { ...previousFields, ...changes };
-    const changedFields = listChangedFields(previousFields, fields);
+    const changedFields = Object.keys(getChangedValues(fields, previousFields));
     if (changedFields.length === 0) {
       return product;
     }

@@ -5,6 +5,7 @@ import {
   NUMERIC_FIELD_TYPES,
   PRODUCT_FIELD_LABELS,
   PRODUCT_FIELDS,
+  toProductFields,
   type ProductField,
   type ProductFields,
 } from '@ramal/core/admin';
@@ -12,7 +13,6 @@ import type { ServerContext } from '../context';
 import type { FileDownload } from '../http/handlers';
 import { createXlsxStream, type ExportColumn } from '../spreadsheets';
 import { selectSortedProducts } from './listProducts';
-import { toProductFields } from './productRows';
 
 const SHEET_NAMES = { en: 'Catalog', es: 'Catálogo' };
 

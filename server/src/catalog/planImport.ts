@@ -2,8 +2,10 @@
 import { createHash } from 'node:crypto';
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import {
+  getChangedValues,
   PRODUCT_DEFAULTS,
   productFieldsSchema,
+  toProductFields,
   validateProductTerms,
   type AdminProduct,
   type CatalogPreview,
@@ -14,7 +16,6 @@ import {
 } from '@ramal/core/admin';
 import { limitProblems } from '../spreadsheets';
 import type { CatalogFile, CatalogRow } from './catalogFile';
-import { listChangedFields, toProductFields } from './productRows';
 
 const ROWS_PER_TURN = 250;
 
@@ -63,13 +64,8 @@ function describeChange(
   if (!current) {
     return { row, fields, previous: null };
   }
-  const previousEntries = listChangedFields(current, fields).map(field => [
-    field,
-    current[field],
-  ]);
-  return previousEntries.length > 0
-    ? { row, fields, previous: Object.fromEntries(previousEntries) }
-    : null;
+  const previous = getChangedValues(current, fields);
+  return Object.keys(previous).length > 0 ? { row, fields, previous } : null;
 }
 
 function planRow(

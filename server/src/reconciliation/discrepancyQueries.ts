@@ -13,15 +13,11 @@ export function selectDiscrepancies(db: Database) {
     .selectFrom('discrepancies as d')
     .innerJoin('sales', 'sales.id', 'd.sale_id')
     .innerJoin('businesses', 'businesses.id', 'd.business_id')
-    .innerJoin('wallets', 'wallets.business_id', 'd.business_id')
     .leftJoin('users', 'users.id', 'd.resolved_by')
     .selectAll('d')
     .select([
       'sales.reference',
-      'sales.operator_name',
-      'sales.product_name',
       'businesses.name as business_name',
-      'wallets.balance_minor',
       'users.display_name as resolved_by_name',
     ]);
 }

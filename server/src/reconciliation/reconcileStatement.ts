@@ -12,8 +12,20 @@ import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
 import { compareStatement } from './compareStatement';
 import { openDiscrepancies } from './openDiscrepancies';
-import { getReconciliation } from './reconciliationQueries';
+import {
+  getReconciliation,
+  selectFindings,
+  type FindingRow,
+} from './reconciliationQueries';
 import { readStatementFile } from './statementFile';
+
+const PREVIEWED_FINDINGS_PER_KIND = 25;
+
+const PREVIEWED_FINDINGS = sql<FindingRow>`(
+  SELECT * FROM (
+    SELECT *, row_number() OVER (PARTITION BY kind ORDER BY reference) AS rank_in_kind
+    FROM comparison WHERE kind <> 'matched'
+  ) ranked WHERE rank_in_kind <= ${PREVIEWED_FINDINGS_PER_KIND})`;
 
 const CONTRADICTED_SALES = sql`
   SELECT sale_id, provider_value_minor FROM comparison
@@ -46,16 +58,23 @@ export async function previewReconciliation(
     period,
   );
   if (report.problems.length > 0) {
-    return { ...report, totals: null, uncovered_days: [] };
+    return { ...report, totals: null, findings: [], uncovered_days: [] };
   }
-  const totals = await db
-    .transaction()
-    .execute(transaction =>
-      compareStatement(transaction, orders, period, network.time_zone),
-    );
   const daysWithSales = await listDaysWithSales(db, period);
   const uncoveredDays = daysWithSales.filter(day => !days.has(day));
-  return { ...report, totals, uncovered_days: uncoveredDays };
+  return db.transaction().execute(async transaction => {
+    const totals = await compareStatement(
+      transaction,
+      orders,
+      period,
+      network.time_zone,
+    );
+    const findings = await selectFindings(
+      transaction,
+      PREVIEWED_FINDINGS,
+    ).execute();
+    return { ...report, totals, findings, uncovered_days: uncoveredDays };
+  });
 }
 
 async function saveFindings(

@@ -1,10 +1,16 @@
 import { idSchema, type Page, type PageQuery } from '@ramal/core';
 import type { Finding, FindingQuery, Reconciliation } from '@ramal/core/admin';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { z } from 'zod';
 import type { Database } from '../database/connection';
 import { createPage, decodeCursor } from '../database/pagination';
+import type { Tables } from '../database/tables';
 import { createNotFoundError } from '../network/scope';
+
+export type FindingRow = Omit<
+  Tables['reconciliation_findings'],
+  'reconciliation_id'
+>;
 
 const findingKeySchema = z.tuple([z.string(), z.string()]);
 
@@ -40,14 +46,10 @@ export async function listReconciliations(
   return createPage(await query.execute(), limit, row => row.id);
 }
 
-export async function listFindings(
-  db: Database,
-  reconciliationId: string,
-  { kind, cursor, limit }: FindingQuery,
-): Promise<Page<Finding>> {
-  const { id } = await getReconciliation(db, reconciliationId);
-  let query = db
-    .selectFrom('reconciliation_findings as f')
+/** Adds each finding's business and discrepancy to the rows of the subquery `findings`. */
+export function selectFindings(db: Database, findings: RawBuilder<FindingRow>) {
+  return db
+    .selectFrom(findings.as('f'))
     .leftJoin('sales', 'sales.id', 'f.sale_id')
     .leftJoin('businesses', 'businesses.id', 'sales.business_id')
     .leftJoin('discrepancies', 'discrepancies.sale_id', 'f.sale_id')
@@ -57,10 +59,19 @@ export async function listFindings(
       'discrepancies.id as discrepancy_id',
       'discrepancies.resolved_at as discrepancy_resolved_at',
     ])
-    .where('f.reconciliation_id', '=', id)
     .orderBy('f.kind')
-    .orderBy('f.reference')
-    .limit(limit + 1);
+    .orderBy('f.reference');
+}
+
+export async function listFindings(
+  db: Database,
+  reconciliationId: string,
+  { kind, cursor, limit }: FindingQuery,
+): Promise<Page<Finding>> {
+  const { id } = await getReconciliation(db, reconciliationId);
+  const findings = sql<FindingRow>`(
+    SELECT * FROM reconciliation_findings WHERE reconciliation_id = ${id})`;
+  let query = selectFindings(db, findings).limit(limit + 1);
   if (kind) {
     query = query.where('f.kind', '=', kind);
   }

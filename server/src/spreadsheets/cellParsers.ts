@@ -4,6 +4,7 @@ import {
   normalizeTypedText,
   parseAmount,
   parsePercent,
+  splitTypedList,
   type CurrencySettings,
   type TableProblemCode,
 } from '@ramal/core';
@@ -132,7 +133,7 @@ export function createChoiceParser<Value extends string>(
 /** Splits on spaces and `, ; | /`, drops repeats and tests each item against `itemPattern`. */
 export function createListParser(itemPattern: RegExp): CellParser<string[]> {
   return ({ text }) => {
-    const items = normalizeTypedText(text).match(/[^ ,;|/]+/g) ?? [];
+    const items = splitTypedList(text);
     return items.length > 0 && items.every(item => itemPattern.test(item))
       ? { ok: true, value: [...new Set(items)] }
       : { ok: false, code: 'list_invalid' };

@@ -28,12 +28,8 @@ const discrepancySchema = z.object({
   source: z.enum(['provider_answer', 'statement']),
   sale_id: idSchema,
   reference: z.string(),
-  operator_name: z.string(),
-  product_name: z.string(),
   business_id: idSchema,
   business_name: z.string(),
-  /** The business's balance now. */
-  balance_minor: moneySchema,
   /** The delivered face value by each side. Null when the provider has no such order. */
   sale_value_minor: moneySchema,
   provider_value_minor: moneySchema.nullable(),

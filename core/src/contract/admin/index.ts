@@ -1,6 +1,7 @@
 export * from './adminContract';
 export * from './auditActions';
 export * from './funding';
+export * from './productChanges';
 export * from './products';
 export * from '../../rules/productTerms';
 export * from './catalogFiles';

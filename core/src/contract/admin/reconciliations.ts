@@ -57,9 +57,29 @@ const totalsSchema = z.object({
 });
 export type ReconciliationTotals = z.output<typeof totalsSchema>;
 
+export function countFindings(totals: ReconciliationTotals): number {
+  return FINDING_KINDS.reduce((sum, kind) => sum + totals[`${kind}_count`], 0);
+}
+
+/** The fields of the side that lacks the order are null. */
+const findingSchema = z.object({
+  kind: z.enum(FINDING_KINDS),
+  reference: z.string(),
+  statement_row: z.int().nullable(),
+  provider_value_minor: moneySchema.nullable(),
+  sale_id: idSchema.nullable(),
+  sale_value_minor: moneySchema.nullable(),
+  business_name: z.string().nullable(),
+  discrepancy_id: idSchema.nullable(),
+  discrepancy_resolved_at: timestampSchema.nullable(),
+});
+export type Finding = z.output<typeof findingSchema>;
+
 const statementPreviewSchema = fileReportSchema.extend({
   /** Null when the file has problems. */
   totals: totalsSchema.nullable(),
+  /** The first few of each kind. A saved run keeps them all. */
+  findings: z.array(findingSchema),
   /** Days of the period with succeeded sales and no statement line at all. */
   uncovered_days: z.array(daySchema),
 });
@@ -84,20 +104,6 @@ const reconciliationSchema = totalsSchema.extend({
   created_at: timestampSchema,
 });
 export type Reconciliation = z.output<typeof reconciliationSchema>;
-
-/** The fields of the side that lacks the order are null. */
-const findingSchema = z.object({
-  kind: z.enum(FINDING_KINDS),
-  reference: z.string(),
-  statement_row: z.int().nullable(),
-  provider_value_minor: moneySchema.nullable(),
-  sale_id: idSchema.nullable(),
-  sale_value_minor: moneySchema.nullable(),
-  business_name: z.string().nullable(),
-  discrepancy_id: idSchema.nullable(),
-  discrepancy_resolved_at: timestampSchema.nullable(),
-});
-export type Finding = z.output<typeof findingSchema>;
 
 const findingQuerySchema = pageQuerySchema.extend({
   kind: z.enum(FINDING_KINDS).optional(),

@@ -1,0 +1,113 @@
+/** Adds a product, or edits the one given. */
+import { zodResolver } from '@hookform/resolvers/zod';
+import { Divider } from '@mantine/core';
+import {
+  AVAILABILITY_LABELS,
+  getChangedValues,
+  PRODUCT_DEFAULTS,
+  PRODUCT_FIELD_LABELS,
+  toProductFields,
+  type AdminProduct,
+  type ProductFields,
+} from '@ramal/core/admin';
+import { useMutation } from '@tanstack/react-query';
+import { FormProvider, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { hasErrorCode, services } from '../../api';
+import { FormDialog, showToast } from '../../components';
+import { useErrorMessage, useFormatters, useLocale } from '../../hooks';
+import { ProductDeliveryFields } from './ProductDeliveryFields';
+import { toFormValues } from './productFormValues';
+import { ProductIdentityFields } from './ProductIdentityFields';
+import { ProductChoice } from './ProductInputs';
+import { ProductPriceFields } from './ProductPriceFields';
+import { useProductSchema } from './useProductSchema';
+
+interface ProductDialogProps {
+  product?: AdminProduct;
+  onClose(): void;
+}
+
+const NEW_PRODUCT: ProductFields = {
+  ...PRODUCT_DEFAULTS,
+  provider_code: '',
+  category_id: 'airtime',
+  operator_name: '',
+  name: '',
+  input_type: 'phone',
+};
+
+export function ProductDialog({ product, onClose }: ProductDialogProps) {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  const getErrorMessage = useErrorMessage();
+  const initialFields = product ? toProductFields(product) : NEW_PRODUCT;
+  const form = useForm({
+    resolver: zodResolver(useProductSchema()),
+    defaultValues: toFormValues(initialFields, useFormatters()),
+  });
+
+  /** An edit sends only what changed, so that it keeps another admin's changes to other fields. */
+  function saveProduct(fields: ProductFields) {
+    return product
+      ? services.products.updateProduct({
+          params: { id: product.id },
+          body: getChangedValues(fields, initialFields),
+        })
+      : services.products.createProduct({ body: fields });
+  }
+
+  const save = useMutation({
+    mutationFn: saveProduct,
+    onSuccess() {
+      showToast(t(product ? 'catalog.saved' : 'catalog.added'));
+      onClose();
+    },
+    onError(error) {
+      if (hasErrorCode(error, 'provider_code_taken')) {
+        form.setError(
+          'provider_code',
+          { message: getErrorMessage(error) },
+          { shouldFocus: true },
+        );
+      }
+    },
+  });
+
+  function describeAvailability(
+    mode: keyof typeof AVAILABILITY_LABELS,
+  ): string {
+    return `${AVAILABILITY_LABELS[mode][locale]}: ${t(`catalog.form.availabilityHints.${mode}`)}`;
+  }
+
+  return (
+    <FormDialog
+      title={t(product ? 'catalog.editProduct' : 'catalog.newProduct')}
+      size="46rem"
+      submitLabel={t(product ? 'common.save' : 'catalog.add')}
+      isDirty={form.formState.isDirty}
+      isPending={save.isPending}
+      error={
+        hasErrorCode(save.error, 'provider_code_taken') ? null : save.error
+      }
+      onSubmit={form.handleSubmit(fields => save.mutate(fields))}
+      onClose={onClose}
+    >
+      <FormProvider {...form}>
+        <ProductIdentityFields isNew={!product} />
+        <ProductDeliveryFields />
+        <Divider />
+        <ProductPriceFields />
+        <ProductChoice
+          name="availabilityMode"
+          label={PRODUCT_FIELD_LABELS.available[locale]}
+          optionLabels={{
+            automatic: describeAvailability('automatic'),
+            on: describeAvailability('on'),
+            off: describeAvailability('off'),
+          }}
+        />
+      </FormProvider>
+    </FormDialog>
+  );
+}

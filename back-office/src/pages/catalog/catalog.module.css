@@ -1,0 +1,5 @@
+@media (min-width: 36em) {
+  .wideField {
+    grid-column: span 2;
+  }
+}
