@@ -1,0 +1,111 @@
+import { HOUR_MS } from '../../../server/src/clock';
+import { createHistoryScenario } from '../../support/historyScenario';
+import { expect, expectAccessible, openTab, readDeviceOutput, readStoredText, setAirplaneMode, test } from '../support';
+import { openHistory } from './historySteps';
+
+async function openDetail(page, name) {
+  await page.getByRole('button', { name }).click();
+  return page.getByTestId('transaction-detail').filter({ visible: true });
+}
+
+const getButton = (page, name) => page.getByRole('button', { name });
+
+test("shows a sale's fields and timeline", async ({ server, openPhone }) => {
+  const { shop, createSale } = await createHistoryScenario(server);
+  const sale = await createSale();
+  const page = await openPhone(shop);
+  await openHistory(page);
+
+  const detail = await openDetail(page, /^Claro airtime/);
+
+  await expect(detail).toContainText(sale.reference);
+  await expect(detail.getByTestId(/^field-/)).toHaveText([
+    'Claro', 'Recarga', '310 555 0142', '1', '$9,500', '$500', '$490,500', sale.provider_ref, 'Marta Ríos',
+  ]);
+  await expect(detail.getByTestId('timeline-event')).toHaveText([/Balance charged/, /Confirmed by the operator/]);
+  await expectAccessible(page);
+});
+
+test('opens from its row and shares the receipt with no connection', async ({ server, openPhone }) => {
+  const { shop, createSale } = await createHistoryScenario(server);
+  const { reference } = await createSale();
+  const page = await openPhone(shop);
+  await getButton(page, /^Claro airtime/).waitFor();
+  await setAirplaneMode(page, true);
+
+  await openDetail(page, /^Claro airtime/);
+  await getButton(page, 'Reprint/share receipt').click();
+
+  expect((await readDeviceOutput(page)).sharedTexts).toEqual([expect.stringContaining(reference)]);
+});
+
+for (const [hours, expectedCount] of [[23.9, 1], [24.1, 0]]) {
+  test(`has ${expectedCount} receipt buttons ${hours} hours after success, by the server's clock`, async ({ server, openPhone }) => {
+    const { shop, createSale } = await createHistoryScenario(server);
+    await createSale();
+    server.clock.advance(Math.round(hours * HOUR_MS));
+    const page = await openPhone(shop);
+
+    await openDetail(page, /^Claro airtime/);
+
+    await expect(getButton(page, 'Sell again')).toBeVisible();
+    await expect(getButton(page, 'Reprint/share receipt')).toHaveCount(expectedCount);
+  });
+}
+
+test('fills the sale form from "Sell again"', async ({ server, openPhone }) => {
+  const { shop, createSale } = await createHistoryScenario(server);
+  await createSale({ amount_minor: 7_000 });
+  const page = await openPhone(shop);
+  await openDetail(page, /^Claro airtime/);
+
+  await getButton(page, 'Sell again').click();
+
+  await expect(page.getByRole('textbox', { name: 'Phone number' })).toHaveValue('310 555 0142');
+  await expect(page.getByRole('textbox', { name: 'Amount' })).toHaveValue('$7,000');
+});
+
+test('leads from a refund to the reason its sale failed', async ({ server, openPhone }) => {
+  const { shop, createSale } = await createHistoryScenario(server);
+  await createSale({ mode: 'invalid_number' });
+  const page = await openPhone(shop);
+  const detail = await openDetail(page, /^Refund/);
+
+  await getButton(page, 'View the sale').click();
+
+  await expect(detail).toContainText('this number is not valid');
+  await expect(detail.getByTestId('timeline-event')).toHaveText([/Balance charged/, /Not delivered/, /Balance refunded/]);
+  await expect(getButton(page, 'Reprint/share receipt')).toHaveCount(0);
+});
+
+test('reveals a PIN code days after the sale without caching it', async ({ server, openPhone }) => {
+  const { shop, createSale } = await createHistoryScenario(server);
+  const { id } = await createSale({ product: 'pins', quantity: 5, mode: 'partial' });
+  const { pins } = await shop.api.sales.revealPinCodes({ params: { id } });
+  server.clock.advance(48 * HOUR_MS);
+  const page = await openPhone(shop);
+  const detail = await openDetail(page, /^Netflix PIN/);
+  await expect(detail.getByTestId('field-quantity')).toHaveText('3 of 5');
+  await expect(detail).not.toContainText(pins[2].code);
+
+  await getButton(page, 'Reveal code 3').click();
+
+  await expect(detail).toContainText(pins[2].code);
+  await expect.poll(() => readStoredText(page)).toContain(id);
+  expect(await readStoredText(page)).not.toContain(pins[2].code);
+});
+
+test("shows a distributor its shop's sale without the codes", async ({ server, openPhone }) => {
+  const { distributor, createSale } = await createHistoryScenario(server);
+  await createSale({ product: 'pins' });
+  const page = await openPhone(distributor);
+  await openTab(page, 'Businesses');
+  await getButton(page, /Tienda La Esquina/).click();
+  await getButton(page, 'See all').click();
+  await expect(page.getByTestId('summary-strip')).toContainText('Sold$30,000');
+
+  const detail = await openDetail(page, /^Netflix PIN/);
+
+  await expect(detail.getByTestId('field-soldBy')).toHaveText('Marta Ríos');
+  await expect(getButton(page, /Reveal code|Sell again/)).toHaveCount(0);
+});
