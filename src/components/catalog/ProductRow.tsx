@@ -9,6 +9,7 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useFormatters, useLocale } from '../../hooks';
 import { AppText, Badge, Column, ListRow, Monogram } from '../common';
 
@@ -18,6 +19,9 @@ type ProductRowProps = {
   showOperator?: boolean;
 };
 
+/** On a narrower screen, a range of amounts takes two lines to leave room for the name. */
+const SINGLE_LINE_RANGE_MIN_WIDTH = 360;
+
 export const ProductRow = memo(function MemoizedProductRow({
   product,
   showOperator = false,
@@ -26,12 +30,13 @@ export const ProductRow = memo(function MemoizedProductRow({
   const locale = useLocale();
   const navigation = useNavigation();
   const { formatMoney } = useFormatters();
+  const isNarrow = useWindowDimensions().width < SINGLE_LINE_RANGE_MIN_WIDTH;
   const { face_value_minor, min_minor, max_minor, discount_bps, available } =
     product;
   const [faceValue, price] =
     face_value_minor === null
       ? [
-          `${formatMoney(min_minor ?? 0)} – ${formatMoney(max_minor ?? 0)}`,
+          `${formatMoney(min_minor ?? 0)} –${isNarrow ? '\n' : ' '}${formatMoney(max_minor ?? 0)}`,
           formatPercent(BASIS_POINTS_SCALE - (discount_bps ?? 0), locale),
         ]
       : [

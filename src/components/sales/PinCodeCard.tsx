@@ -7,7 +7,6 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useFormatters } from '../../hooks';
 import { useTextActions } from '../../hooks/useTextActions';
 import { AppText, Card, IconButton, Row } from '../common';
@@ -39,11 +38,10 @@ export function PinCodeCard({
   const [isRevealed, setIsRevealed] = useState(false);
   const [loadingAction, setLoadingAction] = useState<PinAction>();
   const revealedPin = isRevealed ? pin : undefined;
-  const captionParts = [
-    t('pinCodes.position', { position, pinCount }),
+  const details = [
     pin?.serial && t('pinCodes.serial', { serial: pin.serial }),
     pin?.expires_on && t('pinCodes.expiry', { day: formatDay(pin.expires_on) }),
-  ];
+  ].filter(Boolean);
 
   function getActionProps(
     action: PinAction,
@@ -63,19 +61,10 @@ export function PinCodeCard({
   }
 
   return (
-    <Card>
-      <AppText variant="caption" color="muted">
-        {captionParts.filter(Boolean).join(' · ')}
-      </AppText>
-      <Row wrap gap="sm" justify="flex-end">
-        <AppText
-          variant="section"
-          selectable={isRevealed}
-          aria-hidden={!isRevealed}
-          testID="pin-code"
-          style={styles.code}
-        >
-          {revealedPin?.code ?? MASK}
+    <Card gap="xs">
+      <Row wrap gap="sm" justify="space-between">
+        <AppText variant="label" color="muted">
+          {t('pinCodes.position', { position, pinCount })}
         </AppText>
         <Row gap="sm">
           <IconButton
@@ -101,6 +90,19 @@ export function PinCodeCard({
           />
         </Row>
       </Row>
+      <AppText
+        variant="title"
+        selectable={isRevealed}
+        aria-hidden={!isRevealed}
+        testID="pin-code"
+      >
+        {revealedPin?.code ?? MASK}
+      </AppText>
+      {details.length > 0 && (
+        <AppText variant="caption" color="muted">
+          {details.join(' · ')}
+        </AppText>
+      )}
       {revealedPin?.instructions ? (
         <AppText variant="caption" color="muted">
           {revealedPin.instructions}
@@ -109,7 +111,3 @@ export function PinCodeCard({
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  code: { flexGrow: 1, flexShrink: 1 },
-});

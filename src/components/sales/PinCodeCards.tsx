@@ -26,11 +26,11 @@ export function PinCodeCards({ sale }: PinCodeCardsProps) {
     return [
       `${sale.operator_name} ${formatMoney(sale.amount_minor)}`,
       sale.product_name,
-      t('pinCodes.text.code', { code }),
-      serial && t('pinCodes.text.serial', { serial }),
-      expires_on && t('pinCodes.text.expiry', { day: formatDay(expires_on) }),
+      t('pinCodes.code', { code }),
+      serial && t('pinCodes.serial', { serial }),
+      expires_on && t('pinCodes.expiry', { day: formatDay(expires_on) }),
       instructions,
-      t('pinCodes.text.reference', { reference: sale.reference }),
+      t('pinCodes.reference', { reference: sale.reference }),
     ]
       .filter(Boolean)
       .join('\n');

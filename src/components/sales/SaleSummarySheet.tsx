@@ -1,18 +1,15 @@
 /** The last check before a sale, with the number large enough to read back to the customer. */
 
-import {
-  formatSaleTarget,
-  formatSaleTitle,
-  type WalletFunds,
-} from '@ramal/core';
+import { formatSaleTarget, type WalletFunds } from '@ramal/core';
 import { useTranslation } from 'react-i18next';
-import { useErrorMessage, useFormatters, useLocale, useNow } from '../../hooks';
+import { useErrorMessage, useFormatters, useNow } from '../../hooks';
 import type { Checkout } from '../../hooks/useSaleCheckout';
 import { useTrackedSales } from '../../hooks/useSaleTracker';
 import { useCachedTransactions } from '../../hooks/useTransactions';
 import {
   findRepeatedSale,
   isSettled,
+  type SaleAttempt,
   type SaleOrder,
 } from '../../services/sales/saleOrder';
 import {
@@ -94,17 +91,9 @@ export function SaleSummarySheet({
           {repeatedSale && (
             <Notice
               tone="warning"
-              message={t(
-                isSettled(repeatedSale)
-                  ? 'sale.summary.repeatSold'
-                  : 'sale.summary.repeatPending',
-                {
-                  relativeTime: formatRelativeTime(
-                    repeatedSale.created_at,
-                    now,
-                  ),
-                },
-              )}
+              message={t(getRepeatWarningKey(order, repeatedSale), {
+                relativeTime: formatRelativeTime(repeatedSale.created_at, now),
+              })}
             />
           )}
           <Column gap="sm">
@@ -122,24 +111,27 @@ export function SaleSummarySheet({
   );
 }
 
+function getRepeatWarningKey(order: SaleOrder, repeatedSale: SaleAttempt) {
+  if (!isSettled(repeatedSale)) {
+    return 'sale.summary.repeatPending';
+  }
+  return order.quantity === repeatedSale.quantity
+    ? 'sale.summary.repeatSold'
+    : 'sale.summary.repeatProduct';
+}
+
 function OrderPanel({ order }: { order: SaleOrder }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
-  const product = formatSaleTitle(order, useLocale());
-  const target = formatSaleTarget(order);
-  const [caption, headline] =
-    target === null
-      ? [
-          `${order.operator_name} · ${order.product_name}`,
-          t('sale.pinCount', { count: order.quantity }),
-        ]
-      : [t('sale.summary.productToTarget', { product }), target];
   return (
     <Card variant="panel" align="center" gap="xs">
       <AppText variant="caption" color="muted" align="center">
-        {caption}
+        {order.operator_name} · {order.product_name}
       </AppText>
-      <DisplayText>{headline}</DisplayText>
+      <DisplayText>
+        {formatSaleTarget(order) ??
+          t('sale.pinCount', { count: order.quantity })}
+      </DisplayText>
       <AppText variant="title">
         {formatMoney(order.amount_minor * order.quantity)}
       </AppText>

@@ -46,12 +46,12 @@ export const sale = {
   },
   summary: {
     title: 'Check with your customer',
-    productToTarget: '{{product}} to',
     sell: 'Sell {{amount}}',
     sellAgain: 'Sell {{amount}} again',
     sellAtNewPrice: 'Sell at the new price',
     sending: 'Sending…',
     repeatSold: 'You made this same sale {{relativeTime}}.',
+    repeatProduct: 'You sold this same product {{relativeTime}}.',
     repeatPending:
       'You sent this same sale {{relativeTime}} and it is still processing.',
     priceChanged:
@@ -95,8 +95,6 @@ export const sale = {
 
 export const pinCodes = {
   position: 'Code {{position}} of {{pinCount}}',
-  serial: 'serial {{serial}}',
-  expiry: 'expires {{day}}',
   reveal: 'Reveal code {{position}}',
   hide: 'Hide code {{position}}',
   copy: 'Copy code {{position}}',
@@ -105,12 +103,10 @@ export const pinCodes = {
     'These codes need a connection. They are safe, and you can open them from History.',
   missing:
     'The operator sent no code. Give your distributor the reference {{reference}}.',
-  text: {
-    code: 'Code: {{code}}',
-    serial: 'Serial: {{serial}}',
-    expiry: 'Expires: {{day}}',
-    reference: 'Reference: {{reference}}',
-  },
+  code: 'Code: {{code}}',
+  serial: 'Serial: {{serial}}',
+  expiry: 'Expires: {{day}}',
+  reference: 'Reference: {{reference}}',
 } as const;
 
 export const receipt = {

@@ -49,12 +49,12 @@ export const sale: Translation<typeof english.sale> = {
   },
   summary: {
     title: 'Confirma con tu cliente',
-    productToTarget: '{{product}} al',
     sell: 'Vender {{amount}}',
     sellAgain: 'Vender {{amount}} otra vez',
     sellAtNewPrice: 'Vender al nuevo precio',
     sending: 'Enviando…',
     repeatSold: 'Hiciste esta misma venta {{relativeTime}}.',
+    repeatProduct: 'Vendiste este mismo producto {{relativeTime}}.',
     repeatPending:
       'Enviaste esta misma venta {{relativeTime}} y sigue en proceso.',
     priceChanged:
@@ -97,8 +97,6 @@ export const sale: Translation<typeof english.sale> = {
 
 export const pinCodes: Translation<typeof english.pinCodes> = {
   position: 'Código {{position}} de {{pinCount}}',
-  serial: 'serial {{serial}}',
-  expiry: 'vence el {{day}}',
   reveal: 'Mostrar código {{position}}',
   hide: 'Ocultar código {{position}}',
   copy: 'Copiar código {{position}}',
@@ -107,12 +105,10 @@ export const pinCodes: Translation<typeof english.pinCodes> = {
     'Para ver estos códigos necesitas conexión. Están a salvo y puedes abrirlos desde el historial.',
   missing:
     'El operador no envió el código. Dale a tu distribuidor la referencia {{reference}}.',
-  text: {
-    code: 'Código: {{code}}',
-    serial: 'Serial: {{serial}}',
-    expiry: 'Vence: {{day}}',
-    reference: 'Referencia: {{reference}}',
-  },
+  code: 'Código: {{code}}',
+  serial: 'Serial: {{serial}}',
+  expiry: 'Vence: {{day}}',
+  reference: 'Referencia: {{reference}}',
 };
 
 export const receipt: Translation<typeof english.receipt> = {
