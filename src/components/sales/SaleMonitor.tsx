@@ -71,14 +71,6 @@ function useInterruptedSale(): void {
   }, [tracker]);
 }
 
-function isResultOnScreen({ client_request_id }: SaleAttempt): boolean {
-  const route = navigationRef.getCurrentRoute();
-  return (
-    route?.name === 'SaleResult' &&
-    route.params.clientRequestId === client_request_id
-  );
-}
-
 /** Announces a resolved sale that the seller has left. The server notifies only of pending ones. */
 function useOutcomeAnnouncements(): void {
   const { t } = useTranslation();
@@ -102,7 +94,7 @@ function useOutcomeAnnouncements(): void {
     () =>
       lastResolvedSale.subscribe(() => {
         const attempt = lastResolvedSale.getValue();
-        if (attempt && isSettled(attempt) && !isResultOnScreen(attempt)) {
+        if (attempt && isSettled(attempt)) {
           announceOutcome(attempt);
         }
       }),

@@ -24,6 +24,11 @@ export function SaleResultScreen({
   )?.attempt;
   useWatchedRecord(attempt && 'id' in attempt ? attempt.id : undefined);
 
+  useEffect(
+    () => tracker.watchSale(clientRequestId),
+    [clientRequestId, tracker],
+  );
+
   useEffect(() => {
     if (isFocused && attempt) {
       tracker.markOutcomeSeen(attempt.client_request_id);

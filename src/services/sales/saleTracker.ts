@@ -1,6 +1,7 @@
 /** Sends this phone's sales and follows each one to its outcome, across restarts. */
 
 import { saleSchema, type Sale } from '@ramal/core';
+import type { Unsubscribe } from '../../platform';
 import { logError } from '../../utils/logError';
 import { memoizeByKey } from '../../utils/memoizeByKey';
 import { createStore, type ReadonlyStore } from '../../utils/store';
@@ -34,7 +35,7 @@ export interface SaleTracker {
   sales: ReadonlyStore<readonly TrackedSale[]>;
   /** Counts the orders sent since the app started, without refused ones. */
   submissionCount: ReadonlyStore<number>;
-  /** The latest order to stop being in doubt. */
+  /** The latest order that stopped being in doubt while it was not watched. */
   lastResolvedSale: ReadonlyStore<SaleAttempt | null>;
   /** Resolves with the orders that an earlier process left in doubt. */
   restoration: Promise<readonly SaleOrder[]>;
@@ -43,6 +44,8 @@ export interface SaleTracker {
   /** Applies a newer copy of a tracked sale. Other sales are ignored. */
   applySale(sale: Sale): Promise<void>;
   findSale(clientRequestId: string): TrackedSale | undefined;
+  /** Marks the sale as on screen. A submitted sale is watched until its result screen unsubscribes. */
+  watchSale(clientRequestId: string): Unsubscribe;
   markOutcomeSeen(clientRequestId: string): void;
 }
 
@@ -61,6 +64,7 @@ function createSaleTracker(
   const sales = createStore<readonly TrackedSale[]>([]);
   const submissionCount = createStore(0);
   const lastResolvedSale = createStore<SaleAttempt | null>(null);
+  const watchedRequestIds = new Set<string>();
   const salesRestoration = storage
     .getItem<TrackedSale[]>(STORAGE_KEY)
     .then(stored => sales.setValue(stored ?? []), logError);
@@ -142,7 +146,9 @@ function createSaleTracker(
       } else if (trackAttempt({ ...order, status: 'voided' })) {
         await saveSales();
       }
-      lastResolvedSale.setValue(sale ?? { ...order, status: 'voided' });
+      if (!watchedRequestIds.has(order.client_request_id)) {
+        lastResolvedSale.setValue(sale ?? { ...order, status: 'voided' });
+      }
     },
   });
 
@@ -187,6 +193,7 @@ function createSaleTracker(
     findSale,
     async submitSale(order) {
       await restoration;
+      watchedRequestIds.add(order.client_request_id);
       trackAttempt({ ...order, status: 'in_doubt' });
       try {
         await requestStore.sendRequest(order, () => sendOrder(order));
@@ -203,6 +210,10 @@ function createSaleTracker(
         // Awaited here, so that a background task does not end before the codes are stored.
         await prefetchLatestCodes();
       }
+    },
+    watchSale(clientRequestId) {
+      watchedRequestIds.add(clientRequestId);
+      return () => watchedRequestIds.delete(clientRequestId);
     },
     markOutcomeSeen(clientRequestId) {
       const current = findSale(clientRequestId);

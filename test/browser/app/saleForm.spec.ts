@@ -1,0 +1,233 @@
+import { TV_PRODUCT } from '../../support/fixtures';
+import { expect, openTab, setAirplaneMode, test as base } from '../support';
+import {
+  confirmSale,
+  createNamedProduct,
+  expectEmptyForm,
+  expectResult,
+  fillTopUp,
+  getButton,
+  getField,
+  getVisibleText,
+  openSaleForm,
+} from './sellingSteps';
+
+const test = base.extend({
+  /** Opens the form of a new product for a new shop. */
+  async openForm({ server, openPhone }, provide) {
+    await provide(async (productFields = {}, shopFields = {}) => {
+      const product = await createNamedProduct(server, productFields);
+      const shop = await server.createShop({
+        balance_minor: 50_000,
+        ...shopFields,
+      });
+      const page = await openPhone(shop);
+      await openSaleForm(page, product);
+      return { page, product, shop };
+    });
+  },
+});
+
+test('accepts a phone number however it is pasted', async ({ openForm }) => {
+  const { page } = await openForm({ prefixes: ['300'] });
+  const field = getField(page, 'Phone number');
+  for (const text of [
+    '300 123 4567',
+    '(300) 123-4567',
+    '+57 300 123 4567',
+    '\u202a+57 300 123 4567\u202c',
+  ]) {
+    await field.clear();
+    await field.fill(text);
+    await expect(field).toHaveValue('300 123 4567');
+  }
+});
+
+test('focus moves from field to field as the seller types', async ({
+  server,
+  openForm,
+}) => {
+  const { page } = await openForm({ prefixes: ['300'] });
+  await expect(getField(page, 'Phone number')).toBeFocused();
+  await page.keyboard.type('+57 300 123 4567');
+  await page.keyboard.type('3001234567');
+  await page.keyboard.type('10.000');
+  await confirmSale(page);
+
+  await expectResult(page, 'Top-up sent');
+  expect(server.provider.deliveries).toMatchObject([
+    { target: '3001234567', amount_minor: 10_000 },
+  ]);
+});
+
+test('refuses an invalid phone number with its cause', async ({ openForm }) => {
+  const { page } = await openForm();
+  for (const [phone, message] of [
+    ['31055501423', 'A phone number has 10 digits. This one has 11.'],
+    ['3001234567', 'This isn’t a Claro number.'],
+  ]) {
+    await fillTopUp(page, { phone });
+    await getButton(page, 'Confirm').click();
+    await expect(page.getByText(message)).toBeVisible();
+    await expect(page.getByRole('dialog')).toBeHidden();
+  }
+});
+
+test('a mismatch between the two entries clears when the first is corrected', async ({
+  openForm,
+}) => {
+  const { page } = await openForm();
+  const mismatchError = page.getByText('The two numbers don’t match.');
+  await getField(page, 'Phone number').fill('3105550142');
+  await getField(page, 'Repeat the number').fill('3105550143');
+  await expect(mismatchError).toBeVisible();
+
+  await getField(page, 'Phone number').fill('3105550143');
+  await expect(mismatchError).toBeHidden();
+});
+
+test('reads ten thousand however it is written', async ({ openForm }) => {
+  const { page } = await openForm();
+  for (const amount of ['10000', '10.000', '10,000', '$ 10.000', '10.000,00']) {
+    await getField(page, 'Amount').clear();
+    await expect(page.getByTestId('sale-charge')).toHaveText('–');
+    await getField(page, 'Amount').pressSequentially(amount);
+    await expect(page.getByTestId('sale-charge')).toHaveText('$9,500');
+  }
+});
+
+test('refuses an invalid amount with its cause', async ({ openForm }) => {
+  const { page } = await openForm();
+  for (const [amount, message] of [
+    ['10.00.0', 'Write the amount in digits'],
+    ['10.000,50', 'more decimals than the currency allows'],
+    ['1e4', 'Write the amount in digits'],
+    ['999', 'The minimum is $1,000.'],
+    ['-5000', 'Write the amount in digits'],
+    ['200001', 'The maximum is $200,000.'],
+  ]) {
+    await fillTopUp(page, { amount });
+    await getButton(page, 'Confirm').click();
+    await expect(page.getByText(message)).toBeVisible();
+    await expect(page.getByRole('dialog')).toBeHidden();
+  }
+});
+
+test("the form follows the product's input type, whatever its category", async ({
+  openForm,
+}) => {
+  const { page } = await openForm({ ...TV_PRODUCT, category_id: 'pins' });
+  await getField(page, 'Subscriber or account number').fill('0012345');
+  await getButton(page, 'Confirm').click();
+
+  await expect(
+    page.getByText('DirecTV accounts have 12 digits. This one has 7.'),
+  ).toBeVisible();
+});
+
+test('an insufficient balance blocks Confirm and creates no sale', async ({
+  openForm,
+}) => {
+  const { page, shop } = await openForm({}, { balance_minor: 5_000 });
+  await fillTopUp(page);
+
+  await expect(getButton(page, 'Confirm')).toBeDisabled();
+  await expect(
+    page.getByText('Insufficient balance. You need $4,500 more.'),
+  ).toBeVisible();
+  const { items } = await shop.api.transactions.listTransactions({
+    query: { type: 'sale' },
+  });
+  expect(items).toEqual([]);
+});
+
+test('credit covers a sale beyond the balance', async ({ openForm }) => {
+  const { page } = await openForm(
+    {},
+    { balance_minor: 5_000, credit_limit_minor: 20_000 },
+  );
+  await fillTopUp(page);
+  await expect(page.getByTestId('sale-credit-left')).toHaveText('$15,500');
+  await confirmSale(page);
+
+  await expect(page.getByTestId('result-balance')).toHaveText('−$4,500');
+});
+
+test('a PIN lock blocks Confirm with a countdown', async ({
+  server,
+  openPhone,
+}) => {
+  const product = await createNamedProduct(server);
+  const shop = await server.createShop({ balance_minor: 50_000 });
+  const wrongPin = shop.pin === '0000' ? '0001' : '0000';
+  await Promise.allSettled(
+    [1, 2, 3].map(() =>
+      shop.api.account.verifyPin({ body: { pin: wrongPin } }),
+    ),
+  );
+  const page = await openPhone(shop);
+  await openSaleForm(page, product);
+
+  await expect(getButton(page, 'Confirm')).toBeDisabled();
+  await expect(
+    page.getByText(/You can sell again in 1[45]:\d\d/),
+  ).toBeVisible();
+});
+
+test('offline, Home shows the saved balance and Confirm is disabled', async ({
+  openForm,
+}) => {
+  const { page, product } = await openForm();
+  await getButton(page, 'Back').click();
+  await setAirplaneMode(page, true);
+  await openTab(page, 'Home');
+  await expect(page.getByTestId('home-balance')).toHaveText('$50,000');
+  await expect(
+    page.getByRole('main').getByText(/^Last synced today/),
+  ).toBeVisible();
+
+  await openSaleForm(page, product);
+  await expect(getButton(page, 'Confirm')).toBeDisabled();
+  await expect(
+    getVisibleText(page, 'Selling needs a connection.'),
+  ).toBeVisible();
+});
+
+test('input survives a restart', async ({ openForm }) => {
+  const { page, product } = await openForm();
+  await fillTopUp(page);
+  await page.reload();
+  await openSaleForm(page, product);
+
+  await expect(getField(page, 'Phone number')).toHaveValue('310 555 0142');
+  await expect(page.getByTestId('sale-charge')).toHaveText('$9,500');
+});
+
+test('input from before a restart expires', async ({ openForm }) => {
+  const { page, product } = await openForm();
+  await fillTopUp(page);
+  await page.clock.setSystemTime(Date.now() + 16 * 60_000);
+  await page.reload();
+  await openSaleForm(page, product);
+
+  await expectEmptyForm(page);
+});
+
+test("a sale's input does not reach the next sale", async ({ openForm }) => {
+  const { page, product } = await openForm();
+  await fillTopUp(page);
+  await confirmSale(page);
+  await getButton(page, 'New sale').click();
+  await openSaleForm(page, product);
+
+  await expectEmptyForm(page);
+});
+
+test('abandoned input does not reach the next sale', async ({ openForm }) => {
+  const { page, product } = await openForm();
+  await fillTopUp(page);
+  await getButton(page, 'Back').click();
+  await openSaleForm(page, product);
+
+  await expectEmptyForm(page);
+});
