@@ -5,9 +5,9 @@ import {
   type WalletFunds,
 } from '@ramal/core';
 import { useTranslation } from 'react-i18next';
-import { useCountdown } from './useCountdown';
 import { useFormatters } from './useFormatters';
 import { useLocale } from './useLocale';
+import { usePinLock } from './usePinLock';
 import { useIsOnline } from './useRuntime';
 import { useAccount } from './useSession';
 
@@ -31,8 +31,8 @@ export function useSaleRestriction(
   const locale = useLocale();
   const isOnline = useIsOnline();
   const { formatMoney } = useFormatters();
-  const { business, pin_locked_until } = useAccount();
-  const pinLock = useCountdown(pin_locked_until);
+  const { business } = useAccount();
+  const pinLock = usePinLock();
 
   if (business?.status !== 'active') {
     return { code: 'suspended', message: t('sale.form.suspended') };
@@ -40,11 +40,8 @@ export function useSaleRestriction(
   if (!isOnline) {
     return { code: 'offline', message: t('sale.form.offline') };
   }
-  if (pinLock.isRunning) {
-    return {
-      code: 'pin_locked',
-      message: t('sale.form.pinLocked', { countdown: pinLock.text }),
-    };
+  if (pinLock.reason) {
+    return { code: 'pin_locked', message: pinLock.reason };
   }
   if (!product.available) {
     return {

@@ -57,6 +57,8 @@ function useListProps<Item>({
     ),
     onEndReached: () => onEndReached?.(),
     onEndReachedThreshold: 1,
+    // In screen heights. The default of 21 mounts hundreds of rows after each search keystroke.
+    windowSize: 5,
     testID,
   };
 }

@@ -25,6 +25,7 @@ import {
   ScreenHeader,
   Stat,
 } from '../common';
+import { SuspensionNotice } from '../network';
 import { HeaderBalance } from './HeaderBalance';
 import { PriceRows } from './PriceRows';
 import { SaleFields } from './SaleFields';
@@ -42,7 +43,7 @@ export function SaleForm({ product, prefill, onSent }: SaleFormProps) {
   const locale = useLocale();
   const navigation = useNavigation();
   const { formatMoney } = useFormatters();
-  const { network } = useAccount();
+  const { network, business } = useAccount();
   const { form, clearDraft } = useSaleForm(product, prefill);
   const { checkout, startReview, cancelReview, submitOrder } =
     useSaleCheckout(product);
@@ -103,14 +104,25 @@ export function SaleForm({ product, prefill, onSent }: SaleFormProps) {
         </>
       }
       footer={
-        <Button
-          label={t('common.confirm')}
-          disabledReason={restriction?.message}
-          onPress={form.handleSubmit(startReview)}
-        />
+        <>
+          <Button
+            label={t('common.confirm')}
+            disabledReason={restriction?.message}
+            onPress={form.handleSubmit(startReview)}
+          />
+          {restriction?.code === 'insufficient_balance' &&
+            business?.parent_business_id && (
+              <Button
+                variant="outline"
+                label={t('requests.form.title')}
+                onPress={() => navigation.navigate('BalanceRequestForm')}
+              />
+            )}
+        </>
       }
     >
       <OfflineBanner variant="form" />
+      <SuspensionNotice />
       <ProductDescription product={product} />
       <SaleFields form={form} product={product} />
       <SaleSummarySheet

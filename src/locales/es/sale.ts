@@ -39,10 +39,7 @@ export const sale: Translation<typeof english.sale> = {
     },
     offline: 'Para vender necesitas conexión.',
     suspended: 'Un punto de venta suspendido no puede vender.',
-    pinLocked:
-      'Demasiados intentos con la clave. Podrás vender en {{countdown}}.',
     insufficientBalance: 'Saldo insuficiente. Te faltan {{shortfall}}.',
-    requestBalance: 'Pedir saldo',
     goneTitle: 'Este producto ya no se vende',
     goneMessage: 'Lo retiraron del catálogo.',
     chooseAnother: 'Elegir otro producto',

@@ -18,6 +18,7 @@ import {
   ScreenList,
   SearchField,
 } from '../../components/common';
+import { PinLockNotice, SuspensionNotice } from '../../components/network';
 import { HeaderBalance, SaleOutcomeCards } from '../../components/sales';
 import { useCatalog, useIsOnline, useLastSyncedText } from '../../hooks';
 import { useOperatorGroups } from '../../hooks/useCatalog';
@@ -73,6 +74,8 @@ export function CategoriesScreen() {
         header={
           <>
             <OfflineBanner />
+            <SuspensionNotice />
+            <PinLockNotice />
             <SearchField
               label={t('catalog.searchAll')}
               value={query}

@@ -141,6 +141,53 @@ test('an insufficient balance blocks Confirm and creates no sale', async ({
   expect(items).toEqual([]);
 });
 
+test('an insufficient balance offers a balance request', async ({
+  openForm,
+}) => {
+  const { page } = await openForm({}, { balance_minor: 5_000 });
+  await fillTopUp(page);
+  await getButton(page, 'Request balance').click();
+
+  await expect(
+    page.getByRole('heading', { name: 'Request balance' }),
+  ).toBeVisible();
+});
+
+test('a product retired while its form is open blocks Confirm', async ({
+  server,
+  openForm,
+}) => {
+  const { page, product } = await openForm();
+  await fillTopUp(page);
+  await server.updateProduct(product.id, { retired_at: server.clock.now() });
+
+  await expect(getButton(page, 'Confirm')).toBeDisabled();
+  await expect(
+    page.getByText('This product is unavailable right now.'),
+  ).toBeVisible();
+});
+
+test('a suspension shows its notice and blocks Confirm', async ({
+  server,
+  openForm,
+}) => {
+  const distributor = await server.createDistributor();
+  const { page, shop } = await openForm(
+    {},
+    { parent_business_id: distributor.businessId },
+  );
+  await distributor.api.businesses.updateBusiness({
+    params: { id: shop.businessId },
+    body: { status: 'suspended' },
+  });
+
+  await expect(getButton(page, 'Confirm')).toBeDisabled();
+  await getButton(page, 'Back').click();
+  await expect(
+    page.getByRole('main').getByTestId('suspension-notice'),
+  ).toBeVisible();
+});
+
 test('credit covers a sale beyond the balance', async ({ openForm }) => {
   const { page } = await openForm(
     {},
@@ -169,9 +216,7 @@ test('a PIN lock blocks Confirm with a countdown', async ({
   await openSaleForm(page, product);
 
   await expect(getButton(page, 'Confirm')).toBeDisabled();
-  await expect(
-    page.getByText(/You can sell again in 1[45]:\d\d/),
-  ).toBeVisible();
+  await expect(getVisibleText(page, /wrong PINs.* 1[45]:\d\d/)).toBeVisible();
 });
 
 test('offline, Home shows the saved balance and Confirm is disabled', async ({

@@ -1,4 +1,5 @@
 import { expect, setAirplaneMode, test as base } from '../support';
+import { recordRequests } from './liveSteps';
 import {
   confirmSale,
   createNamedProduct,
@@ -8,7 +9,6 @@ import {
   getButton,
   getVisibleText,
   openSaleForm,
-  recordRequests,
 } from './sellingSteps';
 
 const FIRST_STATUS_CHECK_DELAY_MS = 5_000;
@@ -23,7 +23,7 @@ const test = base.extend({
     await fillTopUp(page);
     const requests = recordRequests(page);
     const countSaleRequests = () =>
-      requests.filter(request => request === 'POST /sales').length;
+      requests.filter(request => request.url().endsWith('/sales')).length;
     await provide({ page, product, shop, countSaleRequests });
   },
 });

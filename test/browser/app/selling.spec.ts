@@ -10,6 +10,7 @@ import {
   readDeviceOutput,
   test,
 } from '../support';
+import { recordRequests, waitForFirstSync } from './liveSteps';
 import {
   confirmSale,
   createNamedProduct,
@@ -19,7 +20,6 @@ import {
   getField,
   getVisibleText,
   openSaleForm,
-  recordRequests,
   sellTopUp,
 } from './sellingSteps';
 
@@ -52,13 +52,16 @@ test('an airtime sale is one request', async ({ server, openPhone }) => {
   );
   await openSaleForm(page, product);
   await fillTopUp(page);
+  await waitForFirstSync(page);
   const requests = recordRequests(page);
   await confirmSale(page);
 
   await expect(page.getByTestId('result-balance')).toHaveText('$40,500');
   await getButton(page, 'Home').click();
   await expect(getButton(page, /Claro airtime/)).toBeVisible();
-  expect(requests).toEqual(['POST /sales']);
+  expect(requests.map(request => new URL(request.url()).pathname)).toEqual([
+    '/api/sales',
+  ]);
 });
 
 test("the receipt shows the face value and not the shop's figures", async ({

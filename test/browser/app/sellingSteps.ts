@@ -70,18 +70,6 @@ export async function expectResult(page: Page, title: string) {
   );
 }
 
-/** Returns a growing list of the app's API requests, such as `POST /sales`. */
-export function recordRequests(page: Page) {
-  const requests: string[] = [];
-  page.on('request', request => {
-    const { pathname } = new URL(request.url());
-    if (pathname.startsWith('/api/')) {
-      requests.push(`${request.method()} ${pathname.slice('/api'.length)}`);
-    }
-  });
-  return requests;
-}
-
 /** Submits first, because a stored draft is restored only after the form appears. */
 export async function expectEmptyForm(page: Page) {
   await getButton(page, 'Confirm').click();
