@@ -78,9 +78,9 @@ export const catalog = {
     invalidPercent: 'Enter 0 to 100%, with up to two decimals.',
     invalidLength: 'Enter a number from 1 to {{max}}.',
     availabilityHints: {
-      automatic: 'on sale while the provider has it',
-      on: 'on sale even if the provider reports an outage',
-      off: 'shown in the app, but not on sale',
+      automatic: 'On sale while the provider has it.',
+      on: 'On sale even in a provider outage.',
+      off: 'Shown in the app, but not on sale.',
     },
   },
   import: {

@@ -3,7 +3,7 @@ export const discrepancies = {
   panelTitle: 'Discrepancy',
   cause: 'What happened',
   sale: 'Sale',
-  amount: 'At the shop’s price',
+  amount: 'Balance at stake',
   open: {
     filter: 'Open',
     badge: 'Open',

@@ -83,9 +83,9 @@ export const catalog: Translation<typeof english> = {
     invalidPercent: 'Escribe de 0 a 100%, con máximo dos decimales.',
     invalidLength: 'Escribe un número de 1 a {{max}}.',
     availabilityHints: {
-      automatic: 'se vende mientras el proveedor lo tenga',
-      on: 'se vende aunque el proveedor reporte una falla',
-      off: 'se ve en la app, pero no se vende',
+      automatic: 'Se vende si el proveedor lo tiene.',
+      on: 'Se vende aunque el proveedor falle.',
+      off: 'Se ve en la app, pero no se vende.',
     },
   },
   import: {

@@ -6,7 +6,7 @@ export const discrepancies: Translation<typeof english> = {
   panelTitle: 'Discrepancia',
   cause: 'Qué pasó',
   sale: 'Venta',
-  amount: 'A precio del punto',
+  amount: 'Saldo en juego',
   open: {
     filter: 'Abiertas',
     badge: 'Abierta',
@@ -43,7 +43,7 @@ export const discrepancies: Translation<typeof english> = {
   },
   sources: {
     provider_answer: 'Reportada por el proveedor',
-    statement: 'Encontrada en un extracto',
+    statement: 'Vista en un extracto',
   },
   resolutions: {
     charge: {

@@ -56,11 +56,7 @@ export function ChangedFields({ change }: { change: ProductChange }) {
           <Text span inherit c="dimmed">
             {PRODUCT_FIELD_LABELS[field][locale]}:{' '}
           </Text>
-          {previous && (
-            <>
-              <del>{formatField({ ...fields, ...previous }, field)}</del> →{' '}
-            </>
-          )}
+          {previous && <>{formatField({ ...fields, ...previous }, field)} → </>}
           <Text span inherit fw={600}>
             {formatField(fields, field)}
           </Text>

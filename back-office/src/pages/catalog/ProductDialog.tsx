@@ -1,11 +1,9 @@
 /** Adds a product, or edits the one given. */
 import { zodResolver } from '@hookform/resolvers/zod';
-import { Divider } from '@mantine/core';
+import { SimpleGrid } from '@mantine/core';
 import {
-  AVAILABILITY_LABELS,
   getChangedValues,
   PRODUCT_DEFAULTS,
-  PRODUCT_FIELD_LABELS,
   toProductFields,
   type AdminProduct,
   type ProductFields,
@@ -15,12 +13,13 @@ import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { hasErrorCode, services } from '../../api';
 import { FormDialog, showToast } from '../../components';
-import { useErrorMessage, useFormatters, useLocale } from '../../hooks';
+import { useErrorMessage, useFormatters } from '../../hooks';
+import { ProductAvailabilityField } from './ProductAvailabilityField';
 import { ProductDeliveryFields } from './ProductDeliveryFields';
 import { toFormValues } from './productFormValues';
 import { ProductIdentityFields } from './ProductIdentityFields';
-import { ProductChoice } from './ProductInputs';
 import { ProductPriceFields } from './ProductPriceFields';
+import { SaleExample } from './SaleExample';
 import { useProductSchema } from './useProductSchema';
 
 interface ProductDialogProps {
@@ -39,7 +38,6 @@ const NEW_PRODUCT: ProductFields = {
 
 export function ProductDialog({ product, onClose }: ProductDialogProps) {
   const { t } = useTranslation();
-  const locale = useLocale();
   const getErrorMessage = useErrorMessage();
   const initialFields = product ? toProductFields(product) : NEW_PRODUCT;
   const form = useForm({
@@ -74,16 +72,10 @@ export function ProductDialog({ product, onClose }: ProductDialogProps) {
     },
   });
 
-  function describeAvailability(
-    mode: keyof typeof AVAILABILITY_LABELS,
-  ): string {
-    return `${AVAILABILITY_LABELS[mode][locale]}: ${t(`catalog.form.availabilityHints.${mode}`)}`;
-  }
-
   return (
     <FormDialog
       title={t(product ? 'catalog.editProduct' : 'catalog.newProduct')}
-      size="46rem"
+      size="54rem"
       submitLabel={t(product ? 'common.save' : 'catalog.add')}
       isDirty={form.formState.isDirty}
       isPending={save.isPending}
@@ -96,17 +88,11 @@ export function ProductDialog({ product, onClose }: ProductDialogProps) {
       <FormProvider {...form}>
         <ProductIdentityFields isNew={!product} />
         <ProductDeliveryFields />
-        <Divider />
         <ProductPriceFields />
-        <ProductChoice
-          name="availabilityMode"
-          label={PRODUCT_FIELD_LABELS.available[locale]}
-          optionLabels={{
-            automatic: describeAvailability('automatic'),
-            on: describeAvailability('on'),
-            off: describeAvailability('off'),
-          }}
-        />
+        <SimpleGrid cols={{ base: 1, xs: 3 }}>
+          <ProductAvailabilityField />
+          <SaleExample />
+        </SimpleGrid>
       </FormProvider>
     </FormDialog>
   );

@@ -56,7 +56,9 @@ export function ProductList() {
     {
       header: t('catalog.product'),
       render: product => (
-        <CellText detail={product.provider_code}>
+        <CellText
+          detail={`${CATEGORY_LABELS[product.category_id][locale]} · ${product.provider_code}`}
+        >
           <Anchor
             component="button"
             c="inherit"
@@ -69,8 +71,8 @@ export function ProductList() {
       ),
     },
     {
-      header: PRODUCT_FIELD_LABELS.category_id[locale],
-      render: product => CATEGORY_LABELS[product.category_id][locale],
+      header: t('common.status'),
+      render: product => <ProductStatusBadge product={product} />,
     },
     {
       header: PRODUCT_FIELD_LABELS.face_value_minor[locale],
@@ -91,10 +93,6 @@ export function ProductList() {
       header: PRODUCT_FIELD_LABELS.commission_bps[locale],
       kind: 'numeric',
       render: product => formatPercent(product.commission_bps),
-    },
-    {
-      header: t('common.status'),
-      render: product => <ProductStatusBadge product={product} />,
     },
     {
       header: t('common.actions'),

@@ -1,34 +1,17 @@
 /** What the customer pays, what the shop is charged and what its distributor earns. */
-import { Paper, SimpleGrid, Text } from '@mantine/core';
-import { calculateCommission, priceSale } from '@ramal/core';
-import { PRODUCT_FIELD_LABELS, type ProductFields } from '@ramal/core/admin';
+import { SimpleGrid } from '@mantine/core';
+import { PRODUCT_FIELD_LABELS } from '@ramal/core/admin';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useFormatters, useLocale } from '../../hooks';
+import { useLocale } from '../../hooks';
 import { getPricingLayout, type ProductFormValues } from './productFormValues';
 import { ProductChoice, ProductInput } from './ProductInputs';
-import { useProductSchema } from './useProductSchema';
 
 export function ProductPriceFields() {
   const { t } = useTranslation();
   const locale = useLocale();
-  const { formatMoney } = useFormatters();
   const values = useWatch<ProductFormValues>();
   const { isFixed, hasUnitCost } = getPricingLayout(values);
-  const validFields = useProductSchema().safeParse(values).data;
-
-  function describeSale(fields: ProductFields): string {
-    const valueMinor = fields.face_value_minor ?? fields.min_minor ?? 0;
-    const { chargedMinor, earnedMinor } = priceSale(fields, valueMinor, 1);
-    return t('catalog.form.example', {
-      value: formatMoney(valueMinor),
-      charge: formatMoney(chargedMinor),
-      earnings: formatMoney(earnedMinor),
-      commission: formatMoney(
-        calculateCommission(valueMinor, fields.commission_bps),
-      ),
-    });
-  }
 
   return (
     <>
@@ -70,13 +53,6 @@ export function ProductPriceFields() {
           placeholder="0%"
         />
       </SimpleGrid>
-      <Paper bg="var(--ramal-panel)" p="sm">
-        <Text size="xs">
-          {validFields
-            ? describeSale(validFields)
-            : t('catalog.form.priceHint')}
-        </Text>
-      </Paper>
     </>
   );
 }

@@ -27,7 +27,7 @@ import {
   type Column,
 } from '../../components';
 import { useFilters, useFormatters, useLocale } from '../../hooks';
-import { BusinessFilterNotice } from './BusinessFilterNotice';
+import { BusinessFilterChip } from './BusinessFilterChip';
 import { SaleLink } from './SaleLink';
 import { SaleStatusBadge } from './SaleStatusBadge';
 
@@ -62,18 +62,21 @@ export function SalesPage() {
     return { items: items.filter(item => item.type === 'sale'), next_cursor };
   }
 
+  const businessColumn: Column<ListedSale> = {
+    header: t('common.business'),
+    render: sale => sale.business_name,
+  };
   const columns: Column<ListedSale>[] = [
-    {
-      header: t('common.date'),
-      kind: 'singleLine',
-      render: sale => formatDateTime(sale.created_at),
-    },
     {
       header: t('sales.reference'),
       kind: 'singleLine',
-      render: sale => <SaleLink saleId={sale.id} reference={sale.reference} />,
+      render: sale => (
+        <CellText detail={formatDateTime(sale.created_at)}>
+          <SaleLink saleId={sale.id} reference={sale.reference} />
+        </CellText>
+      ),
     },
-    { header: t('common.business'), render: sale => sale.business_name },
+    ...(filters.business_id ? [] : [businessColumn]),
     {
       header: t('catalog.product'),
       render: sale => (
@@ -142,7 +145,7 @@ export function SalesPage() {
         <DayRangeFilter value={filters} onChange={setFilters} />
       </FilterBar>
       {filters.business_id && (
-        <BusinessFilterNotice
+        <BusinessFilterChip
           businessId={filters.business_id}
           onClear={() => setFilters({ business_id: null })}
         />

@@ -5,15 +5,15 @@ import { X } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { services } from '../../api';
 
-interface BusinessFilterNoticeProps {
+interface BusinessFilterChipProps {
   businessId: string;
   onClear(): void;
 }
 
-export function BusinessFilterNotice({
+export function BusinessFilterChip({
   businessId,
   onClear,
-}: BusinessFilterNoticeProps) {
+}: BusinessFilterChipProps) {
   const { t } = useTranslation();
   const { data: business } = useQuery({
     queryKey: ['businessName', businessId],
