@@ -74,3 +74,12 @@ test('the public page requests deletion with a mailed code', async ({
     code: 'unauthorized',
   });
 });
+
+test('the public page loads its styles and font under its policy', async ({
+  appUrl,
+  page,
+}) => {
+  const fontResponse = page.waitForResponse('**/inter-400.woff2');
+  await page.goto(new URL('/api/delete-account', appUrl).href);
+  expect((await fontResponse).status()).toBe(200);
+});

@@ -59,6 +59,16 @@ test.describe('the transaction PIN', () => {
   });
 });
 
+test('an admin is told that a forgotten PIN is reset on the server', async ({
+  server,
+  openPhone,
+}) => {
+  const page = await openPhone(await server.createAdmin());
+  await openProfileEntry(page, 'Transaction PIN');
+  await pressButton(page, 'Forgot your PIN?');
+  await expect(page.getByText('is reset on the server')).toBeVisible();
+});
+
 test('the password is changed', async ({ server, openPhone }) => {
   const password = 'a brand new password';
   const page = await openPhone(shop);

@@ -1,4 +1,5 @@
 /** Lets someone without the app request deletion with an e-mailed code. */
+import { readFile } from 'node:fs/promises';
 import {
   ApiError,
   emailSchema,
@@ -14,7 +15,7 @@ import { verifyCode } from '../codeAttempts';
 import { requestCode } from '../codeRequests';
 import { requestDeletion } from '../deletion';
 import { renderPage, type PageState } from './renderPage';
-import { PAGE_STYLES_HASH } from './styles';
+import { FONT_WEIGHTS, PAGE_STYLES_HASH } from './styles';
 import { PAGE_TEXTS } from './texts';
 
 const PAGE_PATH = '/delete-account';
@@ -23,6 +24,7 @@ const CONTENT_SECURITY_POLICY = [
   "default-src 'none'",
   `style-src 'sha256-${PAGE_STYLES_HASH}'`,
   'img-src data:',
+  "font-src 'self'",
   "form-action 'self'",
   "base-uri 'none'",
   "frame-ancestors 'none'",
@@ -95,6 +97,11 @@ function sendPage(
     .send(renderPage(state, locale));
 }
 
+function readFont(weight: number): Promise<Buffer> {
+  const specifier = `@fontsource/inter/files/inter-latin-${weight}-normal.woff2`;
+  return readFile(new URL(import.meta.resolve(specifier)));
+}
+
 export function registerDeletionPage(
   app: FastifyInstance,
   context: ServerContext,
@@ -105,6 +112,18 @@ export function registerDeletionPage(
       rateLimit: { max: context.settings.rateLimits.authRequestsPerMinute },
     },
   };
+
+  for (const weight of FONT_WEIGHTS) {
+    app.get(
+      `${PAGE_PATH}/inter-${weight}.woff2`,
+      options,
+      async (_request, reply) =>
+        reply
+          .type('font/woff2')
+          .header('cache-control', 'max-age=86400')
+          .send(await readFont(weight)),
+    );
+  }
 
   app.get<PageRoute>(PAGE_PATH, options, (request, reply) =>
     sendPage(reply, { step: 'email', email: '' }, resolveLocale(request)),

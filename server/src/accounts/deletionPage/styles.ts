@@ -1,6 +1,16 @@
 import { createHash } from 'node:crypto';
 
+export const FONT_WEIGHTS = [400, 600, 700];
+
+const FONT_FACES = FONT_WEIGHTS.map(
+  weight => `@font-face {
+  font-family: Inter; font-weight: ${weight}; font-display: swap;
+  src: url(delete-account/inter-${weight}.woff2);
+}`,
+);
+
 export const PAGE_STYLES = `
+${FONT_FACES.join('\n')}
 :root {
   color-scheme: light dark;
   --page: #ffffff; --panel: #f3f6f7; --border: #7f939b; --text: #12222a; --muted: #566970;
