@@ -15,6 +15,7 @@ import logins from './logins.json' with { type: 'json' };
 import { listenOnLoopback } from './loopback';
 import { startFakeSmtpServer } from './mail';
 import { COLOMBIAN_NETWORK, initializeDatabase } from './networks';
+import { loadPastDeliveries } from './pastDeliveries';
 import { startFakeProvider } from './provider';
 import { SAMPLE_PRODUCTS } from './seed/sampleCatalog';
 import { seedDatabase } from './seed/seedDatabase';
@@ -78,6 +79,9 @@ async function startDevelopment(): Promise<void> {
   if (isNew) {
     console.log('Creating the sample network with 30 days of history...');
     await seedDatabase(loadSettings(environment), ca);
+  }
+  for (const delivery of await loadPastDeliveries(databaseUrl)) {
+    provider.restoreDelivery(delivery);
   }
 
   await startApi(environment, ca);

@@ -95,3 +95,16 @@ it('serves the statement with a line for each delivery', async () => {
     `${order.reference},${provider.deliveries[0].delivered_at.toISOString()},${order.amountMinor},delivered`,
   ]);
 });
+
+it('lists a restored delivery in the statement but not in the deliveries', async () => {
+  provider.restoreDelivery({
+    reference: '7K4M-92QD',
+    provider_ref: 'P1',
+    amount_minor: 5_000,
+    delivered_quantity: 1,
+    delivered_at: new Date(),
+  });
+  const response = await fetch(`${devConsole.url}/statement.csv`);
+  expect(await response.text()).toContain('7K4M-92QD');
+  expect(await getJson('/deliveries')).toEqual([]);
+});

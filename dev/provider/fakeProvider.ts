@@ -1,12 +1,17 @@
 import { createServer, type Server } from 'node:https';
-import type { CurrencySettings } from '@ramal/core';
+import type { NetworkSettings } from '@ramal/core';
 import type { Certificates } from '../certificates';
 import { DEV_PROVIDER_API_KEY } from '../environment';
 import { Inbox } from '../inbox';
 import { listenOnLoopback, type LoopbackServer } from '../loopback';
 import type { ModeChooser, ModeSelection, ProviderMode } from './modes';
 import { OrderProcessor } from './orderProcessor';
-import { OrderStore, type Delivery, type ReceivedOrder } from './orderStore';
+import {
+  OrderStore,
+  type Delivery,
+  type PastDelivery,
+  type ReceivedOrder,
+} from './orderStore';
 import { createRequestHandler } from './requestHandler';
 import { formatStatement } from './statement';
 
@@ -38,8 +43,10 @@ export interface FakeProvider extends LoopbackServer {
   /** Settles one pending or stalled order as `mode` would. */
   settleOrder(reference: string, mode: ProviderMode): void;
   reverseOrder(reference: string): void;
-  /** Every delivery so far, as the CSV that the back office reconciles. */
-  getStatement(currency: CurrencySettings): string;
+  /** Does not add to `deliveries`. */
+  restoreDelivery(delivery: PastDelivery): void;
+  /** The current network day's deliveries, as the CSV that the back office reconciles. */
+  getStatement(network: NetworkSettings): string;
   /** While true, order status, product and account requests get HTTP 503. */
   setStatusOutage(hasOutage: boolean): void;
   listProducts(): { product_code: string; available: boolean }[];
@@ -132,7 +139,8 @@ export async function startFakeProvider(
     settleOrder: (reference, mode) =>
       processor.settleHeldOrder(reference, mode),
     reverseOrder: reference => store.reverseOrder(reference),
-    getStatement: currency => formatStatement(store, currency),
+    restoreDelivery: delivery => store.restoreDelivery(delivery),
+    getStatement: network => formatStatement(store, network, now()),
     setStatusOutage(hasOutage) {
       hasStatusOutage = hasOutage;
     },

@@ -29,6 +29,16 @@ export interface Delivery extends ReceivedOrder {
   pins: DeliveredPin[];
 }
 
+/** A delivery made before the fake started. It has a status and a statement line, but no PINs. */
+export type PastDelivery = Pick<
+  Delivery,
+  | 'reference'
+  | 'provider_ref'
+  | 'amount_minor'
+  | 'delivered_quantity'
+  | 'delivered_at'
+>;
+
 const INITIAL_BALANCE_MINOR = 850_000_000;
 
 function generateDigits(length: number): string {
@@ -47,6 +57,7 @@ function generatePin(now: Date): DeliveredPin {
 /** The fake provider's records: each order's status, the delivery log and the account balance. */
 export class OrderStore {
   readonly deliveries: Delivery[] = [];
+  readonly pastDeliveries: PastDelivery[] = [];
   /** Falls with each delivery but never refuses one, so load tests cannot exhaust it. */
   balanceMinor = INITIAL_BALANCE_MINOR;
   private readonly statuses = new Map<string, OrderResponse>();
@@ -104,6 +115,18 @@ export class OrderStore {
     return delivery;
   }
 
+  restoreDelivery(delivery: PastDelivery): void {
+    const { reference, provider_ref, delivered_quantity } = delivery;
+    this.statuses.set(reference, {
+      reference,
+      status: 'delivered',
+      provider_ref,
+      delivered_quantity,
+      pins: [],
+    });
+    this.pastDeliveries.push(delivery);
+  }
+
   /** Refunds the account and leaves the delivery in the log. */
   reverseOrder(reference: string): void {
     const delivery = this.deliveries.find(
@@ -119,6 +142,7 @@ export class OrderStore {
   reset(): void {
     this.statuses.clear();
     this.deliveries.length = 0;
+    this.pastDeliveries.length = 0;
     this.balanceMinor = INITIAL_BALANCE_MINOR;
   }
 }

@@ -70,7 +70,7 @@
           <h2>Deliveries</h2>
           <p class="muted">
             The latest 20, newest first. Amounts are in minor units.
-            <a href="/statement.csv" download>Download the statement</a> to
+            <a href="/statement.csv" download>Download today’s statement</a> to
             reconcile it in the back office.
           </p>
           <div

@@ -233,6 +233,20 @@ describe('reconciling a statement', () => {
     expect(await listShopDiscrepancies()).toEqual([]);
   });
 
+  test('the preview lists the first 25 findings of each kind', async () => {
+    await createSale();
+    const lines = Array.from({ length: 30 }, (_, index) =>
+      buildLine({ reference: `X-${index}` }),
+    );
+
+    const { findings } = await previewStatement(buildStatement(...lines));
+
+    expect(findings.map(finding => finding.kind)).toEqual([
+      'missing_at_provider',
+      ...Array(25).fill('missing_in_network'),
+    ]);
+  });
+
   test('refuses to open more discrepancies than were previewed', async () => {
     const file = buildStatement(buildLine(await createSale()));
     const { totals } = await previewStatement(file);
