@@ -1,16 +1,14 @@
 /** History's filters as SQL conditions. `matchesTransactionFilters` is the clients' equivalent. */
 import {
-  addDays,
-  getDayStart,
   parseTransactionSearch,
   type NetworkSettings,
   type SaleStatus,
   type TransactionFilters,
-  type TransactionRange,
   type TransactionSearch,
   type TransactionType,
 } from '@ramal/core';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import { matchCreationDays } from '../database/timeFilters';
 
 type Condition = RawBuilder<SqlBool>;
 type OptionalCondition = Condition | '' | null | undefined;
@@ -31,17 +29,6 @@ function matchAny(conditions: OptionalCondition[]): Condition {
 
 export function matchWallet(businessId: string): Condition {
   return sql`wallet_id = (SELECT id FROM wallets WHERE business_id = ${businessId})`;
-}
-
-function matchDays(
-  column: string,
-  { from, to }: TransactionRange,
-  timeZone: string,
-): Condition {
-  return matchAll([
-    from && sql`${sql.ref(column)} >= ${getDayStart(from, timeZone)}`,
-    to && sql`${sql.ref(column)} < ${getDayStart(addDays(to, 1), timeZone)}`,
-  ]);
 }
 
 /** A range, because the planner underestimates LIKE. ':' is the character after '9'. */
@@ -97,7 +84,7 @@ export function matchSales(
   const { business_id, status, q } = filters;
   return matchAll([
     business_id && matchOwner('sales.business_id', business_id),
-    matchDays('sales.created_at', filters, network.time_zone),
+    matchCreationDays('sales', filters, network.time_zone),
     status && SALE_STATUS_CONDITIONS[status],
     q && matchSaleSearch(parseTransactionSearch(q, network.calling_code)),
   ]);
@@ -116,7 +103,7 @@ export function matchMovements(
   }
   return matchAll([
     walletId && matchOwner('wallet_id', walletId),
-    matchDays('created_at', filters, network.time_zone),
+    matchCreationDays('ledger_entries', filters, network.time_zone),
     q &&
       matchMovementSearch(
         type,

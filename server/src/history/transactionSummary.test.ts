@@ -5,7 +5,9 @@ import { setUpTestServer } from '../../../test/support/setUpTestServer';
 const server = setUpTestServer();
 
 function getSummary(user, day) {
-  return user.api.transactions.getTransactionSummary({ query: { from: day, to: day } });
+  return user.api.transactions.getTransactionSummary({
+    query: { from: day, to: day },
+  });
 }
 
 it('charges a pending sale without counting it as sold', async () => {
@@ -45,7 +47,10 @@ it('puts a debit before midnight and its refund after on their own days', async 
   const { shop, createSale, settleSale } = await createHistoryScenario(server);
   await settleSale(await createSale({ mode: 'pending' }), 'fail');
 
-  expect(await getSummary(shop, '2027-04-01')).toMatchObject({ refunded_count: 1, closing_balance_minor: 490_500 });
+  expect(await getSummary(shop, '2027-04-01')).toMatchObject({
+    refunded_count: 1,
+    closing_balance_minor: 490_500,
+  });
   expect(await getSummary(shop, '2027-04-02')).toMatchObject({
     opening_balance_minor: 490_500,
     lines: [{ kind: 'sale_refund', amount_minor: 9_500 }],
@@ -61,4 +66,23 @@ it('carries the balance through a day without entries', async () => {
     lines: [],
     closing_balance_minor: 500_000,
   });
+});
+
+it('reads sales and balances from one snapshot while sales commit', async () => {
+  const { shop, createSale } = await createHistoryScenario(server);
+
+  const summaries = await Promise.all(
+    Array.from({ length: 20 }, async () => {
+      await createSale();
+      return getSummary(shop);
+    }),
+  );
+
+  for (const summary of summaries) {
+    const chargedCount = summary.sale_count + summary.pending_count;
+    expect(summary).toMatchObject({
+      opening_balance_minor: 0,
+      closing_balance_minor: 500_000 - chargedCount * 9_500,
+    });
+  }
 });

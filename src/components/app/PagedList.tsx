@@ -6,9 +6,9 @@ import type {
   UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Notice, ScreenList } from '../common';
+import { ScreenList } from '../common';
 import { QueryState } from './QueryState';
+import { usePagingProps } from './usePagingProps';
 
 type PagedListProps<Item> = {
   query: UseInfiniteQueryResult<InfiniteData<Page<Item>>>;
@@ -24,32 +24,16 @@ export function PagedList<Item extends { id: string }>({
   empty,
   ...listProps
 }: PagedListProps<Item>) {
-  const { t } = useTranslation();
-
-  function loadNextPage() {
-    if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError) {
-      void query.fetchNextPage();
-    }
-  }
+  const pagingProps = usePagingProps(query);
 
   return (
     <ScreenList
       {...listProps}
+      {...pagingProps}
       items={query.data?.pages.flatMap(page => page.items) ?? []}
       getKey={item => item.id}
       empty={<QueryState query={query}>{() => empty}</QueryState>}
-      footer={
-        query.isFetchNextPageError && (
-          <Notice
-            tone="neutral"
-            message={t('common.loadFailedHint')}
-            action={{ label: t('common.retry'), onPress: query.fetchNextPage }}
-          />
-        )
-      }
       onRefresh={query.refetch}
-      onEndReached={loadNextPage}
-      loadingMore={query.isFetchingNextPage}
     />
   );
 }

@@ -1,3 +1,4 @@
 export { OfflineBanner } from './OfflineBanner';
 export { PagedList } from './PagedList';
 export { QueryState } from './QueryState';
+export { usePagingProps } from './usePagingProps';

@@ -12,7 +12,7 @@ import {
   useTransactions,
 } from '../../hooks';
 import { refreshTransactions } from '../../services/queries/transactions';
-import { QueryState } from '../app';
+import { QueryState, usePagingProps } from '../app';
 import { Notice, ScreenSectionList } from '../common';
 import { TransactionRow } from './TransactionRow';
 
@@ -50,6 +50,7 @@ export function TransactionList({
   const isOnline = useIsOnline();
   const queryClient = useQueryClient();
   const query = useTransactions(filters);
+  const pagingProps = usePagingProps(query);
   const cachedMatches = useCachedTransactions(filters);
 
   // Cached matches show until the server answers, and stay if it cannot.
@@ -61,14 +62,9 @@ export function TransactionList({
     [transactions, getDay],
   );
 
-  function loadNextPage() {
-    if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError) {
-      query.fetchNextPage();
-    }
-  }
-
   return (
     <ScreenSectionList
+      {...pagingProps}
       sections={groups.map(group => ({
         ...group,
         title: formatRelativeDay(group.key, now),
@@ -87,15 +83,6 @@ export function TransactionList({
           )}
         </>
       }
-      footer={
-        query.isFetchNextPageError && (
-          <Notice
-            tone="neutral"
-            message={t('history.loadMoreFailed')}
-            action={{ label: t('common.retry'), onPress: query.fetchNextPage }}
-          />
-        )
-      }
       empty={
         isCacheOnly ? (
           empty
@@ -106,8 +93,6 @@ export function TransactionList({
       onRefresh={() =>
         isOnline ? refreshTransactions(queryClient, filters) : query.refetch()
       }
-      onEndReached={loadNextPage}
-      loadingMore={query.hasNextPage && query.isFetching}
       testID="history-list"
     />
   );

@@ -19,6 +19,7 @@ export const common = {
   amount: 'Amount',
   loading: 'Loading',
   retry: 'Try again',
+  loadMoreFailed: 'We couldn’t load the rest of the list.',
   loadFailed: 'We couldn’t load this',
   loadFailedHint: 'Check your connection and try again.',
   showPassword: 'Show password',

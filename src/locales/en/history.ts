@@ -5,7 +5,6 @@ export const history = {
   exportFileName: 'ramal-history-{{days}}.xlsx',
   savedRowsOnly:
     'Only the latest transactions saved on this phone were searched.',
-  loadMoreFailed: 'We couldn’t load older transactions.',
   pinCount_one: '{{count}} PIN',
   pinCount_other: '{{count}} PINs',
   partOfQuantity: '{{delivered}} of {{quantity}}',

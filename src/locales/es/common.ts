@@ -22,6 +22,7 @@ export const common: Translation<typeof english> = {
   amount: 'Valor',
   loading: 'Cargando',
   retry: 'Intentar de nuevo',
+  loadMoreFailed: 'No pudimos cargar el resto de la lista.',
   loadFailed: 'No pudimos cargar esto',
   loadFailedHint: 'Revisa tu conexión e intenta de nuevo.',
   showPassword: 'Mostrar contraseña',

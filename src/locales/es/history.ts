@@ -8,7 +8,6 @@ export const history: Translation<typeof english> = {
   exportFileName: 'ramal-historial-{{days}}.xlsx',
   savedRowsOnly:
     'Buscamos solo en los últimos movimientos guardados en este celular.',
-  loadMoreFailed: 'No pudimos cargar los movimientos anteriores.',
   pinCount_one: '{{count}} pin',
   pinCount_other: '{{count}} pines',
   partOfQuantity: '{{delivered}} de {{quantity}}',

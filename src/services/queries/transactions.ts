@@ -134,15 +134,24 @@ export function refreshTransactions(
   ]);
 }
 
-/** Refetches a managed business's unfiltered list if it is on screen, and otherwise marks it stale. */
+/** Marks a managed business's lists, details and summaries stale, and refetches those on screen. */
 export function invalidateBusinessTransactions(
   queryClient: QueryClient,
   businessId: string,
 ): void {
+  const scope = { business_id: businessId };
+  void queryClient.invalidateQueries({ queryKey: getListQueryKey(scope) });
   void queryClient.invalidateQueries({
-    queryKey: getListQueryKey({ business_id: businessId }),
-    exact: true,
+    queryKey: DETAILS_QUERY_KEY,
+    predicate: ({ queryKey }) =>
+      queryClient.getQueryData<Transaction>(queryKey)?.business_id ===
+      businessId,
   });
+  updateQueries(
+    queryClient,
+    [...TRANSACTION_SUMMARIES_QUERY_KEY, scope],
+    query => query.invalidate(),
+  );
 }
 
 function storeInList(
@@ -166,7 +175,10 @@ function storeInList(
   );
   replaceData(queryClient, query, nextData);
   if (nextData.pages.some(page => page.items.length > MAX_FIRST_PAGE_SIZE)) {
-    query.invalidate();
+    void queryClient.invalidateQueries(
+      { queryKey: query.queryKey, exact: true },
+      { cancelRefetch: false },
+    );
   }
 }
 

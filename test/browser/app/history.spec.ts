@@ -1,21 +1,34 @@
 import { XLSX_CONTENT_TYPE } from '@ramal/core';
 import { readSheet } from 'read-excel-file/node';
 import { createHistoryScenario } from '../../support/historyScenario';
-import { expect, expectAccessible, readDeviceOutput, readStoredText, setAirplaneMode, test } from '../support';
+import {
+  expect,
+  expectAccessible,
+  readDeviceOutput,
+  readStoredText,
+  setAirplaneMode,
+  test,
+} from '../support';
 import { advanceToNextNoon, openHistory, selectFilter } from './historySteps';
+import { recordRequests, waitForFirstSync } from './liveSteps';
 
 /** Yesterday: a transfer, and a failed top-up with its refund. Today: a TV sale and a top-up. */
 async function createTwoDayHistory(server) {
   const yesterday = advanceToNextNoon(server);
   const scenario = await createHistoryScenario(server);
-  const failedSale = await scenario.createSale({ target: '3117770001', amount_minor: 5_000, mode: 'fail' });
+  const failedSale = await scenario.createSale({
+    target: '3117770001',
+    amount_minor: 5_000,
+    mode: 'fail',
+  });
   const today = advanceToNextNoon(server);
   await scenario.createSale({ product: 'tv' });
   await scenario.createSale();
   return { ...scenario, failedSale, yesterday, today };
 }
 
-const getSearchField = page => page.getByRole('searchbox', { name: 'Search number or reference' });
+const getSearchField = page =>
+  page.getByRole('searchbox', { name: 'Search number or reference' });
 
 async function scrollUntilVisible(page, locator) {
   await expect(async () => {
@@ -26,7 +39,10 @@ async function scrollUntilVisible(page, locator) {
   }).toPass({ intervals: [100] });
 }
 
-test("groups transactions by the network's day", async ({ server, openPhone }) => {
+test("groups transactions by the network's day", async ({
+  server,
+  openPhone,
+}) => {
   const page = await openPhone((await createTwoDayHistory(server)).shop);
   const rows = await openHistory(page);
   const headings = page.getByTestId('history-list').getByRole('heading');
@@ -43,7 +59,10 @@ test("groups transactions by the network's day", async ({ server, openPhone }) =
   await expectAccessible(page);
 });
 
-test('combines the date, type and status filters', async ({ server, openPhone }) => {
+test('combines the date, type and status filters', async ({
+  server,
+  openPhone,
+}) => {
   const page = await openPhone((await createTwoDayHistory(server)).shop);
   const rows = await openHistory(page);
 
@@ -57,7 +76,10 @@ test('combines the date, type and status filters', async ({ server, openPhone })
   await expect(rows).toHaveCount(5);
 });
 
-test('filters by days chosen in the date picker', async ({ server, openPhone }) => {
+test('filters by days chosen in the date picker', async ({
+  server,
+  openPhone,
+}) => {
   const { shop, yesterday } = await createTwoDayHistory(server);
   const page = await openPhone(shop);
   const rows = await openHistory(page);
@@ -71,7 +93,10 @@ test('filters by days chosen in the date picker', async ({ server, openPhone }) 
   await expect(rows).toHaveText([/Refund/, /311 777 0001/, /Transfer/]);
 });
 
-test('finds a sale by a pasted number or its reference', async ({ server, openPhone }) => {
+test('finds a sale by a pasted number or its reference', async ({
+  server,
+  openPhone,
+}) => {
   const { shop, failedSale } = await createTwoDayHistory(server);
   const page = await openPhone(shop);
   const rows = await openHistory(page);
@@ -95,12 +120,42 @@ test('opens a till summary that adds up', async ({ server, openPhone }) => {
   await expect(sheet).toContainText('Sales2Sold$40,000Earned$1,700');
   await expect(sheet).toContainText('1 sale is still pending. Its $1,900');
   await expect(sheet.getByTestId('balance-breakdown')).toHaveText(
-    ['Opening balance$0', 'Charged for sales−$44,950', 'Refunds+$4,750', 'Transfers in+$500,000', 'Closing balance$459,800'].join(''),
+    [
+      'Opening balance$0',
+      'Charged for sales−$44,950',
+      'Refunds+$4,750',
+      'Transfers in+$500,000',
+      'Closing balance$459,800',
+    ].join(''),
   );
   await expectAccessible(page);
 });
 
-test('shares the chosen range as a spreadsheet', async ({ server, openPhone }) => {
+test('adds a new sale to the rows and the summary without refetching the list', async ({
+  server,
+  openPhone,
+}) => {
+  const { shop, createSale } = await createTwoDayHistory(server);
+  const page = await openPhone(shop);
+  await waitForFirstSync(page);
+  const rows = await openHistory(page);
+  const summary = page.getByTestId('summary-strip');
+  await expect(summary).toContainText('Sold$40,000');
+  const requests = recordRequests(page);
+
+  await createSale({ amount_minor: 2_000 });
+
+  await expect(rows.first()).toContainText('−$1,900Succeeded');
+  await expect(summary).toContainText('Sold$42,000');
+  expect(requests.map(request => request.url()).join()).not.toContain(
+    '/transactions?',
+  );
+});
+
+test('shares the chosen range as a spreadsheet', async ({
+  server,
+  openPhone,
+}) => {
   const { shop, today } = await createTwoDayHistory(server);
   const page = await openPhone(shop);
   await openHistory(page);
@@ -108,8 +163,11 @@ test('shares the chosen range as a spreadsheet', async ({ server, openPhone }) =
 
   await page.getByRole('button', { name: 'Export to Excel' }).click();
 
-  const readSharedFile = async () => (await readDeviceOutput(page)).sharedFiles[0];
-  await expect.poll(readSharedFile).toMatchObject({ fileName: `ramal-history-${today}.xlsx` });
+  const readSharedFile = async () =>
+    (await readDeviceOutput(page)).sharedFiles[0];
+  await expect
+    .poll(readSharedFile)
+    .toMatchObject({ fileName: `ramal-history-${today}.xlsx` });
   const [prefix, base64] = (await readSharedFile()).dataUrl.split(',');
   expect(prefix).toBe(`data:${XLSX_CONTENT_TYPE};base64`);
   expect(await readSheet(Buffer.from(base64, 'base64'))).toEqual([
@@ -119,7 +177,10 @@ test('shares the chosen range as a spreadsheet', async ({ server, openPhone }) =
   ]);
 });
 
-test('filters the saved rows after a restart with no connection', async ({ server, openPhone }) => {
+test('filters the saved rows after a restart with no connection', async ({
+  server,
+  openPhone,
+}) => {
   const { shop, failedSale } = await createTwoDayHistory(server);
   const page = await openPhone(shop);
   await expect.poll(() => readStoredText(page)).toContain(failedSale.reference);
@@ -158,9 +219,12 @@ test.describe('with more than one page', () => {
     await expect(oldestRow).toContainText('+$500,000');
   });
 
-  test('resumes paging when the connection returns', async ({ server, openPhone }) => {
+  test('resumes paging when the connection returns', async ({
+    server,
+    openPhone,
+  }) => {
     const { page, oldestRow } = await openLongHistory(server, openPhone);
-    const notice = page.getByText('We couldn’t load older transactions.');
+    const notice = page.getByText('We couldn’t load the rest of the list.');
     await setAirplaneMode(page, true);
     await scrollUntilVisible(page, notice);
 
@@ -171,7 +235,10 @@ test.describe('with more than one page', () => {
   });
 });
 
-test('lets an admin find a sale anywhere in the network', async ({ server, openPhone }) => {
+test('lets an admin find a sale anywhere in the network', async ({
+  server,
+  openPhone,
+}) => {
   const sale = await (await createHistoryScenario(server)).createSale();
   const page = await openPhone(await server.createAdmin());
   const rows = await openHistory(page);

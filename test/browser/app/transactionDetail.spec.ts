@@ -1,6 +1,14 @@
 import { HOUR_MS } from '../../../server/src/clock';
 import { createHistoryScenario } from '../../support/historyScenario';
-import { expect, expectAccessible, openTab, readDeviceOutput, readStoredText, setAirplaneMode, test } from '../support';
+import {
+  expect,
+  expectAccessible,
+  openTab,
+  readDeviceOutput,
+  readStoredText,
+  setAirplaneMode,
+  test,
+} from '../support';
 import { openHistory } from './historySteps';
 
 async function openDetail(page, name) {
@@ -9,6 +17,12 @@ async function openDetail(page, name) {
 }
 
 const getButton = (page, name) => page.getByRole('button', { name });
+
+async function openShopHistory(page) {
+  await openTab(page, 'Businesses');
+  await getButton(page, /Tienda La Esquina/).click();
+  await getButton(page, 'See all').click();
+}
 
 test("shows a sale's fields and timeline", async ({ server, openPhone }) => {
   const { shop, createSale } = await createHistoryScenario(server);
@@ -20,13 +34,27 @@ test("shows a sale's fields and timeline", async ({ server, openPhone }) => {
 
   await expect(detail).toContainText(sale.reference);
   await expect(detail.getByTestId(/^field-/)).toHaveText([
-    'Claro', 'Recarga', '310 555 0142', '1', '$9,500', '$500', '$490,500', sale.provider_ref, 'Marta Ríos',
+    'Claro',
+    'Recarga',
+    '310 555 0142',
+    '1',
+    '$9,500',
+    '$500',
+    '$490,500',
+    sale.provider_ref,
+    'Marta Ríos',
   ]);
-  await expect(detail.getByTestId('timeline-event')).toHaveText([/Balance charged/, /Confirmed by the operator/]);
+  await expect(detail.getByTestId('timeline-event')).toHaveText([
+    /Balance charged/,
+    /Confirmed by the operator/,
+  ]);
   await expectAccessible(page);
 });
 
-test('opens from its row and shares the receipt with no connection', async ({ server, openPhone }) => {
+test('opens from its row and shares the receipt with no connection', async ({
+  server,
+  openPhone,
+}) => {
   const { shop, createSale } = await createHistoryScenario(server);
   const { reference } = await createSale();
   const page = await openPhone(shop);
@@ -36,11 +64,19 @@ test('opens from its row and shares the receipt with no connection', async ({ se
   await openDetail(page, /^Claro airtime/);
   await getButton(page, 'Reprint/share receipt').click();
 
-  expect((await readDeviceOutput(page)).sharedTexts).toEqual([expect.stringContaining(reference)]);
+  expect((await readDeviceOutput(page)).sharedTexts).toEqual([
+    expect.stringContaining(reference),
+  ]);
 });
 
-for (const [hours, expectedCount] of [[23.9, 1], [24.1, 0]]) {
-  test(`has ${expectedCount} receipt buttons ${hours} hours after success, by the server's clock`, async ({ server, openPhone }) => {
+for (const [hours, expectedCount] of [
+  [23.9, 1],
+  [24.1, 0],
+]) {
+  test(`has ${expectedCount} receipt buttons ${hours} hours after success, by the server's clock`, async ({
+    server,
+    openPhone,
+  }) => {
     const { shop, createSale } = await createHistoryScenario(server);
     await createSale();
     server.clock.advance(Math.round(hours * HOUR_MS));
@@ -49,7 +85,9 @@ for (const [hours, expectedCount] of [[23.9, 1], [24.1, 0]]) {
     await openDetail(page, /^Claro airtime/);
 
     await expect(getButton(page, 'Sell again')).toBeVisible();
-    await expect(getButton(page, 'Reprint/share receipt')).toHaveCount(expectedCount);
+    await expect(getButton(page, 'Reprint/share receipt')).toHaveCount(
+      expectedCount,
+    );
   });
 }
 
@@ -61,11 +99,18 @@ test('fills the sale form from "Sell again"', async ({ server, openPhone }) => {
 
   await getButton(page, 'Sell again').click();
 
-  await expect(page.getByRole('textbox', { name: 'Phone number' })).toHaveValue('310 555 0142');
-  await expect(page.getByRole('textbox', { name: 'Amount' })).toHaveValue('$7,000');
+  await expect(page.getByRole('textbox', { name: 'Phone number' })).toHaveValue(
+    '310 555 0142',
+  );
+  await expect(page.getByRole('textbox', { name: 'Amount' })).toHaveValue(
+    '$7,000',
+  );
 });
 
-test('leads from a refund to the reason its sale failed', async ({ server, openPhone }) => {
+test('leads from a refund to the reason its sale failed', async ({
+  server,
+  openPhone,
+}) => {
   const { shop, createSale } = await createHistoryScenario(server);
   await createSale({ mode: 'invalid_number' });
   const page = await openPhone(shop);
@@ -74,13 +119,24 @@ test('leads from a refund to the reason its sale failed', async ({ server, openP
   await getButton(page, 'View the sale').click();
 
   await expect(detail).toContainText('this number is not valid');
-  await expect(detail.getByTestId('timeline-event')).toHaveText([/Balance charged/, /Not delivered/, /Balance refunded/]);
+  await expect(detail.getByTestId('timeline-event')).toHaveText([
+    /Balance charged/,
+    /Not delivered/,
+    /Balance refunded/,
+  ]);
   await expect(getButton(page, 'Reprint/share receipt')).toHaveCount(0);
 });
 
-test('reveals a PIN code days after the sale without caching it', async ({ server, openPhone }) => {
+test('reveals a PIN code days after the sale without caching it', async ({
+  server,
+  openPhone,
+}) => {
   const { shop, createSale } = await createHistoryScenario(server);
-  const { id } = await createSale({ product: 'pins', quantity: 5, mode: 'partial' });
+  const { id } = await createSale({
+    product: 'pins',
+    quantity: 5,
+    mode: 'partial',
+  });
   const { pins } = await shop.api.sales.revealPinCodes({ params: { id } });
   server.clock.advance(48 * HOUR_MS);
   const page = await openPhone(shop);
@@ -95,13 +151,38 @@ test('reveals a PIN code days after the sale without caching it', async ({ serve
   expect(await readStoredText(page)).not.toContain(pins[2].code);
 });
 
-test("shows a distributor its shop's sale without the codes", async ({ server, openPhone }) => {
+test('turns a pending sale into its outcome for the shop and its distributor', async ({
+  server,
+  openPhone,
+}) => {
+  const { shop, distributor, createSale, settleSale } =
+    await createHistoryScenario(server);
+  const sale = await createSale({ mode: 'pending' });
+  const distributorPage = await openPhone(distributor);
+  await openShopHistory(distributorPage);
+  const pages = [await openPhone(shop), distributorPage];
+  for (const page of pages) {
+    await openDetail(page, /^Claro airtime/);
+    await expect(page.getByTestId('transaction-status')).toHaveText('Pending');
+  }
+
+  await settleSale(sale, 'succeed');
+
+  for (const page of pages) {
+    await expect(page.getByTestId('transaction-status')).toHaveText(
+      'Succeeded',
+    );
+  }
+});
+
+test("shows a distributor its shop's sale without the codes", async ({
+  server,
+  openPhone,
+}) => {
   const { distributor, createSale } = await createHistoryScenario(server);
   await createSale({ product: 'pins' });
   const page = await openPhone(distributor);
-  await openTab(page, 'Businesses');
-  await getButton(page, /Tienda La Esquina/).click();
-  await getButton(page, 'See all').click();
+  await openShopHistory(page);
   await expect(page.getByTestId('summary-strip')).toContainText('Sold$30,000');
 
   const detail = await openDetail(page, /^Netflix PIN/);
