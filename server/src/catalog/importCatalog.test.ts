@@ -1,10 +1,12 @@
 import { once } from 'node:events';
 import { request } from 'node:https';
+import { buffer as readBuffer } from 'node:stream/consumers';
 import { MAX_CATALOG_ROWS, MAX_UPLOAD_BYTES } from '@ramal/core/admin';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { COLOMBIAN_NETWORK, MEXICAN_NETWORK } from '../../../dev/networks';
 import { PIN_PRODUCT, TV_PRODUCT } from '../../../test/support/fixtures';
 import { setUpTestServer } from '../../../test/support/setUpTestServer';
+import { createXlsxStream } from '../spreadsheets';
 
 const HEADER = 'Code,Category,Operator,Name,Delivery,Face value,Discount';
 
@@ -155,6 +157,31 @@ describe('importing a catalog', () => {
       },
       { row: 4, column: 'provider_code', code: 'code_duplicate', value: 'A' },
       { row: 5, column: 'provider_code', code: 'code_similar', value: '00777' },
+    ]);
+  });
+
+  test('rejects prefixes that the spreadsheet joined into one number', async () => {
+    const cells = buildLine('JOINED').split(',');
+    const textColumns = HEADER.split(',').map((header, index) => ({
+      header,
+      type: 'text',
+      getValue: () => cells[index],
+    }));
+    const workbook = createXlsxStream({
+      sheetName: 'Catalog',
+      columns: [
+        ...textColumns,
+        { header: 'Prefixes', type: 'integer', getValue: () => 300_301 },
+      ],
+      batches: [[{}]],
+      currency: COLOMBIAN_NETWORK,
+      timeZone: COLOMBIAN_NETWORK.time_zone,
+    });
+
+    const { problems } = await previewFile(await readBuffer(workbook));
+
+    expect(problems).toMatchObject([
+      { column: 'prefixes', code: 'list_invalid' },
     ]);
   });
 

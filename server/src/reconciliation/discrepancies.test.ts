@@ -238,6 +238,37 @@ describe('a refund', () => {
     expect(await shop.getBalance()).toBe(INITIAL_BALANCE);
   });
 
+  test("reaches the shop's phone as a newer version of the sale", async () => {
+    const discrepancy = await openReversal();
+    const { cursor } = await shop.api.sync.getChanges({ query: {} });
+
+    await resolveDiscrepancy(discrepancy, 'refund');
+
+    const { events } = await shop.api.sync.getChanges({ query: cursor });
+    expect(events).toContainEqual(
+      expect.objectContaining({
+        type: 'transaction_status',
+        record: expect.objectContaining({ status: 'refunded', version: 3 }),
+      }),
+    );
+  });
+
+  test('takes no commission back from a removed distributor', async () => {
+    const discrepancy = await openReversal();
+    const [{ distributor_id }] = await selectShopRows('commission_accruals');
+    await server.db
+      .updateTable('businesses')
+      .set({ status: 'removed' })
+      .where('id', '=', distributor_id)
+      .execute();
+
+    await resolveDiscrepancy(discrepancy, 'refund');
+
+    expect(await selectShopRows('commission_accruals')).toMatchObject([
+      { amount_minor: 100 },
+    ]);
+  });
+
   test('is refused for a removed business', async () => {
     const discrepancy = await openReversal(
       { discount_bps: 0, commission_bps: 0 },

@@ -1,12 +1,9 @@
-import { idSchema, type Page } from '@ramal/core';
+import type { Page } from '@ramal/core';
 import type { Discrepancy, DiscrepancyQuery } from '@ramal/core/admin';
-import { sql } from 'kysely';
-import { z } from 'zod';
 import type { Database } from '../database/connection';
-import { createPage, decodeCursor } from '../database/pagination';
+import { createPage } from '../database/pagination';
+import { getTimeSortKey, matchOlderThanCursor } from '../database/timeFilters';
 import { createNotFoundError } from '../network/scope';
-
-const sortKeySchema = z.tuple([z.iso.datetime(), idSchema]);
 
 export function selectDiscrepancies(db: Database) {
   return db
@@ -36,6 +33,7 @@ export async function listDiscrepancies(
   { status, sale_id, cursor, limit }: DiscrepancyQuery,
 ): Promise<Page<Discrepancy>> {
   let query = selectDiscrepancies(db)
+    .where(matchOlderThanCursor('d', cursor))
     .orderBy('d.created_at', 'desc')
     .orderBy('d.id', 'desc')
     .limit(limit + 1);
@@ -49,12 +47,5 @@ export async function listDiscrepancies(
   if (sale_id) {
     query = query.where('d.sale_id', '=', sale_id);
   }
-  const lastKey = decodeCursor(cursor, sortKeySchema);
-  if (lastKey) {
-    query = query.where(
-      sql<boolean>`(d.created_at, d.id) < (${sql.join(lastKey)})`,
-    );
-  }
-  const rows = await query.execute();
-  return createPage(rows, limit, row => [row.created_at, row.id]);
+  return createPage(await query.execute(), limit, getTimeSortKey);
 }

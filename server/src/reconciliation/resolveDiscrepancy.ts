@@ -5,7 +5,7 @@ import {
   type Resolution,
   type ResolveDiscrepancyBody,
 } from '@ramal/core/admin';
-import type { SessionUser } from '../accounts/sessions';
+import type { AdminUser } from '../accounts/sessions';
 import { verifyTransactionPin } from '../accounts/transactionPin';
 import { recordAuditEntry } from '../audit/auditLog';
 import type { ServerContext } from '../context';
@@ -15,8 +15,7 @@ import {
   executeOnce,
   type ClientRequest,
 } from '../ledger/clientRequests';
-import { notifyBusiness } from '../ledger/events';
-import { postLedgerEntry } from '../ledger/postLedgerEntry';
+import { postAdjustment } from '../ledger/postAdjustment';
 import {
   runWalletTransaction,
   type WalletTransaction,
@@ -71,37 +70,6 @@ async function assertCanResolve(
   }
 }
 
-/** The product was delivered, so the charge may exceed the business's balance and credit. */
-async function chargeBusiness(
-  transaction: WalletTransaction,
-  { id, business_id, amount_minor, reference }: Discrepancy,
-  actorUserId: string,
-  note: string,
-): Promise<void> {
-  await transaction.db
-    .insertInto('adjustments')
-    .values({
-      id,
-      business_id,
-      amount_minor: -amount_minor,
-      reason: 'discrepancy',
-      note: note ? `${reference}: ${note}` : reference,
-      created_by: actorUserId,
-      created_at: transaction.now,
-    })
-    .execute();
-  const entryId = await postLedgerEntry(transaction, {
-    businessId: business_id,
-    txnId: id,
-    kind: 'adjustment',
-    amountMinor: -amount_minor,
-  });
-  await notifyBusiness(transaction, business_id, {
-    type: 'balance_adjusted',
-    payload: { transaction_id: entryId, amount_minor: -amount_minor },
-  });
-}
-
 async function applyResolution(
   transaction: WalletTransaction,
   discrepancyId: string,
@@ -112,8 +80,17 @@ async function applyResolution(
   const discrepancy = await getDiscrepancy(db, discrepancyId);
   await assertCanResolve(db, discrepancy, resolution);
 
+  const { business_id, reference, amount_minor } = discrepancy;
   if (resolution === 'charge') {
-    await chargeBusiness(transaction, discrepancy, actorUserId, note);
+    // The product was delivered, so the charge may exceed the balance and the credit limit.
+    await postAdjustment(transaction, {
+      id: discrepancyId,
+      business_id,
+      amount_minor: -amount_minor,
+      reason: 'discrepancy',
+      note: note ? `${reference}: ${note}` : reference,
+      created_by: actorUserId,
+    });
   } else if (resolution === 'refund') {
     await refundSale(transaction, discrepancy);
   }
@@ -122,7 +99,6 @@ async function applyResolution(
     .set({ resolution, note, resolved_by: actorUserId, resolved_at: now })
     .where('id', '=', discrepancyId)
     .execute();
-  const { business_id, reference, amount_minor } = discrepancy;
   await recordAuditEntry(transaction, {
     actorUserId,
     action: 'discrepancy_resolved',
@@ -134,7 +110,7 @@ async function applyResolution(
 
 export function resolveDiscrepancy(
   context: ServerContext,
-  user: SessionUser,
+  user: AdminUser,
   discrepancyId: string,
   body: ResolveDiscrepancyBody,
 ): Promise<Discrepancy> {

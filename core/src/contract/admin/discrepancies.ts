@@ -8,10 +8,10 @@ import {
   noteSchema,
   pageQuerySchema,
   timestampSchema,
-  transactionPinSchema,
 } from '../fields';
 import { defineRoutes } from '../route';
 import { saleSchema } from '../sales';
+import { confirmationSchema } from './confirmation';
 
 const resolutionSchema = z.enum(['charge', 'refund', 'write_off']);
 export type Resolution = z.output<typeof resolutionSchema>;
@@ -65,11 +65,9 @@ const discrepancyQuerySchema = pageQuerySchema.extend({
 });
 export type DiscrepancyQuery = z.output<typeof discrepancyQuerySchema>;
 
-export const resolveDiscrepancyBodySchema = z.object({
-  client_request_id: idSchema,
+export const resolveDiscrepancyBodySchema = confirmationSchema.extend({
   resolution: resolutionSchema,
   note: noteSchema,
-  pin: transactionPinSchema,
 });
 export type ResolveDiscrepancyBody = z.output<
   typeof resolveDiscrepancyBodySchema
