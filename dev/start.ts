@@ -3,6 +3,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { resolve } from 'node:path';
+import { fileURLToPath } from 'node:url';
 import { Agent, request, RetryAgent } from 'undici';
 import { describeError } from '../server/src/describeError';
 import { loadSettings } from '../server/src/settings';
@@ -24,6 +25,7 @@ import { startBackOfficePreview } from './vite/backOfficePreview';
 
 const PORTS = { api: 8443, app: 5173, backOffice: 5174, devConsole: 5175 };
 const API_URL = `https://localhost:${PORTS.api}`;
+const TSX_CLI = fileURLToPath(import.meta.resolve('tsx/cli'));
 const SERVER_ENTRY = resolve(import.meta.dirname, '../server/src/main.ts');
 
 async function assertPortIsFree(port: number): Promise<void> {
@@ -41,8 +43,11 @@ async function startApi(
 ): Promise<void> {
   const watcher = spawn(
     process.execPath,
-    ['--watch', '--watch-preserve-output', '--import', 'tsx', SERVER_ENTRY],
-    { env: { ...process.env, ...environment }, stdio: 'inherit' },
+    [TSX_CLI, 'watch', '--clear-screen=false', SERVER_ENTRY],
+    {
+      env: { ...process.env, ...environment },
+      stdio: ['ignore', 'inherit', 'inherit'],
+    },
   );
   process.on('exit', () => watcher.kill());
 
