@@ -3,7 +3,8 @@ import { setNonce } from 'get-nonce';
 import { config as configureZod } from 'zod';
 
 const styleNonce =
-  document.querySelector<HTMLMetaElement>('meta[property=csp-nonce]')?.nonce ?? '';
+  document.querySelector<HTMLMetaElement>('meta[property=csp-nonce]')?.nonce ??
+  '';
 
 // Otherwise Zod probes for eval, which the browser reports as a violation.
 configureZod({ jitless: true });

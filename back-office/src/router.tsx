@@ -1,11 +1,19 @@
 import { createBrowserRouter, type RouteObject } from 'react-router';
 import { SignedInLayout } from './layout/SignedInLayout';
 import { SignedOutLayout } from './layout/SignedOutLayout';
+import { AuditLogPage } from './pages/audit/AuditLogPage';
+import { ActivationPage } from './pages/auth/ActivationPage';
+import { ForgotPasswordPage } from './pages/auth/ForgotPasswordPage';
 import { SignInPage } from './pages/auth/SignInPage';
+import { BusinessPage } from './pages/businesses/BusinessPage';
+import { DistributorsPage } from './pages/businesses/DistributorsPage';
 import { CatalogPage } from './pages/catalog/CatalogPage';
 import { ImportCatalogPage } from './pages/catalog/ImportCatalogPage';
+import { DeletionRequestsPage } from './pages/deletionRequests/DeletionRequestsPage';
+import { DepositsPage } from './pages/deposits/DepositsPage';
 import { ErrorPage } from './pages/ErrorPage';
 import { NotFoundPage } from './pages/NotFoundPage';
+import { OverviewPage } from './pages/overview/OverviewPage';
 import { ReconciliationPage } from './pages/reconciliation/ReconciliationPage';
 import { StatementPage } from './pages/reconciliation/StatementPage';
 import { UploadStatementPage } from './pages/reconciliation/UploadStatementPage';
@@ -14,10 +22,17 @@ import { SalesPage } from './pages/sales/SalesPage';
 
 const SIGNED_OUT_ROUTES: RouteObject[] = [
   { path: 'sign-in', Component: SignInPage },
+  { path: 'forgot-password', Component: ForgotPasswordPage },
+  { path: 'activate', Component: ActivationPage },
 ];
 
 const SIGNED_IN_ROUTES: RouteObject[] = [
-  { index: true, Component: NotFoundPage },
+  { index: true, Component: OverviewPage },
+  { path: 'distributors', Component: DistributorsPage },
+  { path: 'distributors/:id', Component: BusinessPage },
+  { path: 'deposits', Component: DepositsPage },
+  { path: 'deletion-requests', Component: DeletionRequestsPage },
+  { path: 'audit-log', Component: AuditLogPage },
 
   { path: 'catalog', Component: CatalogPage },
   { path: 'catalog/import', Component: ImportCatalogPage },

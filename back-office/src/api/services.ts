@@ -1,4 +1,10 @@
-import { appContract, createServices, parseApiError, type HttpRequest, type Services } from '@ramal/core';
+import {
+  appContract,
+  createServices,
+  parseApiError,
+  type HttpRequest,
+  type Services,
+} from '@ramal/core';
 import { adminContract } from '@ramal/core/admin';
 import axios, { isAxiosError } from 'axios';
 import { i18n } from '../locales';
@@ -20,7 +26,10 @@ async function readErrorBody(error: unknown): Promise<unknown> {
     : body;
 }
 
-async function sendRequest(request: HttpRequest, token: string | null): Promise<unknown> {
+async function sendRequest(
+  request: HttpRequest,
+  token: string | null,
+): Promise<unknown> {
   const { method, path, isUpload, isDownload } = request;
   try {
     const response = await httpClient.request({
@@ -40,16 +49,25 @@ async function sendRequest(request: HttpRequest, token: string | null): Promise<
     return response.data;
   } catch (error) {
     const apiError = parseApiError(await readErrorBody(error));
-    if (apiError?.code === 'unauthorized' && token && token === getSession().token) {
+    if (
+      apiError?.code === 'unauthorized' &&
+      token &&
+      token === getSession().token
+    ) {
       endSession('expired');
     }
     // No `cause`: an axios error holds the token and the request body.
-    throw apiError ?? new NoResponseError(`${method} ${path} failed: ${String(error)}`);
+    throw (
+      apiError ??
+      new NoResponseError(`${method} ${path} failed: ${String(error)}`)
+    );
   }
 }
 
 /** Each call resolves with the response body, or rejects with ApiError or NoResponseError. */
-export function createApiServices(getToken: () => string | null): Services<typeof contract, Blob> {
+export function createApiServices(
+  getToken: () => string | null,
+): Services<typeof contract, Blob> {
   return createServices(contract, request => sendRequest(request, getToken()));
 }
 

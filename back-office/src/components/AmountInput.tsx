@@ -4,14 +4,22 @@ import { parseAmount } from '@ramal/core';
 import type { Ref } from 'react';
 import { useAccount, useFormatters } from '../hooks';
 
-interface AmountInputProps extends Omit<TextInputProps, 'value' | 'onChange' | 'onBlur'> {
+interface AmountInputProps extends Omit<
+  TextInputProps,
+  'value' | 'onChange' | 'onBlur'
+> {
   value: string;
   onChange(text: string): void;
   onBlur?(): void;
   ref?: Ref<HTMLInputElement>;
 }
 
-export function AmountInput({ value, onChange, onBlur, ...inputProps }: AmountInputProps) {
+export function AmountInput({
+  value,
+  onChange,
+  onBlur,
+  ...inputProps
+}: AmountInputProps) {
   const { network } = useAccount();
   const { formatMoney } = useFormatters();
 

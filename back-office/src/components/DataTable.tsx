@@ -35,15 +35,34 @@ function isRowClick({ target, currentTarget }: MouseEvent): boolean {
   );
 }
 
-export function DataTable<Row>({ label, columns, rows, getRowKey, onRowClick }: DataTableProps<Row>) {
+export function DataTable<Row>({
+  label,
+  columns,
+  rows,
+  getRowKey,
+  onRowClick,
+}: DataTableProps<Row>) {
   return (
-    <div role="group" aria-label={label} tabIndex={0} className={`mantine-focus-auto ${classes.tableScroller}`}>
+    <div
+      role="group"
+      aria-label={label}
+      tabIndex={0}
+      className={`mantine-focus-auto ${classes.tableScroller}`}
+    >
       <Table aria-label={label} highlightOnHover={Boolean(onRowClick)}>
         <Table.Thead>
           <Table.Tr>
             {columns.map(({ header, kind }) => (
-              <Table.Th key={header} scope="col" className={kind && CELL_CLASSES[kind]}>
-                {kind === 'actions' ? <VisuallyHidden>{header}</VisuallyHidden> : header}
+              <Table.Th
+                key={header}
+                scope="col"
+                className={kind && CELL_CLASSES[kind]}
+              >
+                {kind === 'actions' ? (
+                  <VisuallyHidden>{header}</VisuallyHidden>
+                ) : (
+                  header
+                )}
               </Table.Th>
             ))}
           </Table.Tr>
@@ -56,7 +75,9 @@ export function DataTable<Row>({ label, columns, rows, getRowKey, onRowClick }: 
               onClick={event => isRowClick(event) && onRowClick?.(row)}
             >
               {columns.map(({ header, kind, render }) => (
-                <Table.Td key={header} className={kind && CELL_CLASSES[kind]}>{render(row)}</Table.Td>
+                <Table.Td key={header} className={kind && CELL_CLASSES[kind]}>
+                  {render(row)}
+                </Table.Td>
               ))}
             </Table.Tr>
           ))}
@@ -67,11 +88,23 @@ export function DataTable<Row>({ label, columns, rows, getRowKey, onRowClick }: 
 }
 
 /** A cell's main text, with a muted line under it. */
-export function CellText({ children, detail }: { children: ReactNode; detail?: ReactNode }) {
+export function CellText({
+  children,
+  detail,
+}: {
+  children: ReactNode;
+  detail?: ReactNode;
+}) {
   return (
     <>
-      <Text component="div" size="sm" fw={600}>{children}</Text>
-      {detail && <Text component="div" size="xs" c="dimmed">{detail}</Text>}
+      <Text component="div" inherit fw={600}>
+        {children}
+      </Text>
+      {detail && (
+        <Text component="div" size="xs" c="dimmed">
+          {detail}
+        </Text>
+      )}
     </>
   );
 }

@@ -18,9 +18,23 @@ export function DetailList({ details }: { details: Detail[] }) {
       {details
         .filter(({ value }) => value !== null && value !== undefined)
         .map(({ label, value, tone, emphasized }) => (
-          <Group key={label} justify="space-between" align="baseline" wrap="nowrap">
-            <Text component="dt" size="sm" c="dimmed" flex="none" maw="60%">{label}</Text>
-            <Text component="dd" size={emphasized ? 'xl' : 'sm'} fw={emphasized ? 700 : 600} c={tone}>{value}</Text>
+          <Group
+            key={label}
+            justify="space-between"
+            align="baseline"
+            wrap="nowrap"
+          >
+            <Text component="dt" size="sm" c="dimmed" flex="none" maw="60%">
+              {label}
+            </Text>
+            <Text
+              component="dd"
+              size={emphasized ? 'xl' : 'sm'}
+              fw={emphasized ? 700 : 600}
+              c={tone}
+            >
+              {value}
+            </Text>
           </Group>
         ))}
     </Stack>

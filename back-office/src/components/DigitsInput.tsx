@@ -18,11 +18,23 @@ interface DigitsInputProps {
   ref?: Ref<HTMLInputElement>;
 }
 
-export function DigitsInput({ label, description, secret = false, error, ...inputProps }: DigitsInputProps) {
+export function DigitsInput({
+  label,
+  description,
+  secret = false,
+  error,
+  ...inputProps
+}: DigitsInputProps) {
   const { t } = useTranslation();
   const errorId = useId();
   return (
-    <Input.Wrapper label={label} labelElement="div" description={description} error={error} errorProps={{ id: errorId, role: 'alert' }}>
+    <Input.Wrapper
+      label={label}
+      labelElement="div"
+      description={description}
+      error={error}
+      errorProps={{ id: errorId, role: 'alert' }}
+    >
       <PinInput
         {...inputProps}
         aria-label={label}
@@ -33,7 +45,9 @@ export function DigitsInput({ label, description, secret = false, error, ...inpu
         mask={secret}
         oneTimeCode={!secret}
         error={Boolean(error)}
-        getInputProps={index => ({ 'aria-label': t('common.digitLabel', { label, number: index + 1 }) })}
+        getInputProps={index => ({
+          'aria-label': t('common.digitLabel', { label, number: index + 1 }),
+        })}
       />
     </Input.Wrapper>
   );

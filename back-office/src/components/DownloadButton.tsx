@@ -18,11 +18,23 @@ function saveFile(content: Blob, fileName: string): void {
   URL.revokeObjectURL(link.href);
 }
 
-export function DownloadButton({ fileName, fetchFile, ...buttonProps }: DownloadButtonProps) {
+export function DownloadButton({
+  fileName,
+  fetchFile,
+  ...buttonProps
+}: DownloadButtonProps) {
   const getErrorMessage = useErrorMessage();
   const download = useMutation({
     mutationFn: async () => saveFile(await fetchFile(), fileName),
     onError: error => showToast(getErrorMessage(error), 'danger'),
   });
-  return <Button variant="outline" leftSection={<Download size={18} />} {...buttonProps} loading={download.isPending} onClick={() => download.mutate()} />;
+  return (
+    <Button
+      variant="outline"
+      leftSection={<Download size={18} />}
+      {...buttonProps}
+      loading={download.isPending}
+      onClick={() => download.mutate()}
+    />
+  );
 }

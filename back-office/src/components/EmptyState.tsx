@@ -12,13 +12,25 @@ interface EmptyStateProps {
   action?: ReactNode;
 }
 
-export function EmptyState({ icon: Icon, tone = 'brand', title, message, action }: EmptyStateProps) {
+export function EmptyState({
+  icon: Icon,
+  tone = 'brand',
+  title,
+  message,
+  action,
+}: EmptyStateProps) {
   return (
     <Stack align="center" justify="center" gap="sm" py="xl" flex={1}>
-      <ThemeIcon color={tone} size={56} radius="lg"><Icon size={26} /></ThemeIcon>
+      <ThemeIcon color={tone} size={56} radius="lg">
+        <Icon size={26} />
+      </ThemeIcon>
       <Stack gap={2} maw="26rem" ta="center">
         <Text fw={600}>{title}</Text>
-        {message && <Text size="sm" c="dimmed">{message}</Text>}
+        {message && (
+          <Text size="sm" c="dimmed">
+            {message}
+          </Text>
+        )}
       </Stack>
       {action}
     </Stack>

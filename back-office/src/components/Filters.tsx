@@ -1,13 +1,19 @@
 /** The controls above a list. They pair with `useFilters`. */
-import { CloseButton, Group, NativeSelect, TextInput, type NativeSelectProps } from '@mantine/core';
+import {
+  CloseButton,
+  Group,
+  NativeSelect,
+  TextInput,
+  type NativeSelectProps,
+} from '@mantine/core';
 import { useDebouncedCallback } from '@mantine/hooks';
 import { daySchema } from '@ramal/core';
 import { Search } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-const SEARCH_DELAY_MS = 250;
-const MAX_SEARCH_LENGTH = 100;
+export const SEARCH_DELAY_MS = 250;
+export const MAX_SEARCH_LENGTH = 100;
 
 interface FilterProps {
   label: string;
@@ -16,10 +22,18 @@ interface FilterProps {
 }
 
 export function FilterBar({ children }: { children: ReactNode }) {
-  return <Group role="search" gap="sm" align="flex-start">{children}</Group>;
+  return (
+    <Group role="search" gap="sm" align="flex-start">
+      {children}
+    </Group>
+  );
 }
 
-export function SearchFilter({ placeholder, value = '', onChange }: Omit<FilterProps, 'label'> & { placeholder: string }) {
+export function SearchFilter({
+  placeholder,
+  value = '',
+  onChange,
+}: Omit<FilterProps, 'label'> & { placeholder: string }) {
   const { t } = useTranslation();
   // The text as typed, shown until the field loses focus.
   const [draft, setDraft] = useState<string>();
@@ -33,7 +47,14 @@ export function SearchFilter({ placeholder, value = '', onChange }: Omit<FilterP
       maxLength={MAX_SEARCH_LENGTH}
       flex="3 1 16rem"
       leftSection={<Search size={18} />}
-      rightSection={text && <CloseButton aria-label={t('common.clearSearch')} onClick={() => onChange('')} />}
+      rightSection={
+        text && (
+          <CloseButton
+            aria-label={t('common.clearSearch')}
+            onClick={() => onChange('')}
+          />
+        )
+      }
       value={text}
       onChange={event => {
         setDraft(event.target.value);
@@ -53,7 +74,13 @@ interface SelectFilterProps extends FilterProps {
   emptyLabel?: string;
 }
 
-export function SelectFilter({ label, value = '', onChange, options, emptyLabel }: SelectFilterProps) {
+export function SelectFilter({
+  label,
+  value = '',
+  onChange,
+  options,
+  emptyLabel,
+}: SelectFilterProps) {
   const { t } = useTranslation();
   return (
     <NativeSelect
@@ -66,7 +93,12 @@ export function SelectFilter({ label, value = '', onChange, options, emptyLabel 
   );
 }
 
-function DayFilter({ label, value = '', onChange, error }: FilterProps & { error?: string }) {
+function DayFilter({
+  label,
+  value = '',
+  onChange,
+  error,
+}: FilterProps & { error?: string }) {
   // Holds the incomplete years (0002, 0020, 0202) that the input reports during typing.
   const [draft, setDraft] = useState<string>();
   return (
@@ -91,15 +123,27 @@ interface DayRange {
   to?: string;
 }
 
-export function DayRangeFilter({ value: { from, to }, onChange }: { value: DayRange; onChange(changes: DayRange): void }) {
+export function DayRangeFilter({
+  value: { from, to },
+  onChange,
+}: {
+  value: DayRange;
+  onChange(changes: DayRange): void;
+}) {
   const { t } = useTranslation();
   return (
     <Group gap="sm" align="flex-start" wrap="nowrap">
-      <DayFilter label={t('common.fromDay')} value={from} onChange={day => onChange({ from: day })} />
+      <DayFilter
+        label={t('common.fromDay')}
+        value={from}
+        onChange={day => onChange({ from: day })}
+      />
       <DayFilter
         label={t('common.toDay')}
         value={to}
-        error={from && to && to < from ? t('common.invalidDayRange') : undefined}
+        error={
+          from && to && to < from ? t('common.invalidDayRange') : undefined
+        }
         onChange={day => onChange({ to: day })}
       />
     </Group>

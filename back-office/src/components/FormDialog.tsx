@@ -1,5 +1,12 @@
 /** A dialog with one main action. It is open while mounted, and asks before discarding typed text. */
-import { Button, Group, Modal, Stack, Text, type ModalProps } from '@mantine/core';
+import {
+  Button,
+  Group,
+  Modal,
+  Stack,
+  Text,
+  type ModalProps,
+} from '@mantine/core';
 import { useEffect, useState, type FormEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ErrorNotice } from './Notice';
@@ -36,7 +43,19 @@ function useFocusReturnOnUnmount(): void {
 }
 
 export function FormDialog({
-  title, description, size = '30rem', submitLabel, destructive, submitDisabled, isPending, isDirty, error, onSubmit, onBack, onClose, children,
+  title,
+  description,
+  size = '30rem',
+  submitLabel,
+  destructive,
+  submitDisabled,
+  isPending,
+  isDirty,
+  error,
+  onSubmit,
+  onBack,
+  onClose,
+  children,
 }: FormDialogProps) {
   const { t } = useTranslation();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
@@ -62,24 +81,59 @@ export function FormDialog({
   }
 
   return (
-    <Modal opened title={title} size={size} onClose={requestClose} closeButtonProps={{ 'aria-label': t('common.close'), size: 'lg' }}>
-      <form noValidate onSubmit={submitForm}><Stack>
-        {description && <Text size="sm" c="dimmed">{description}</Text>}
-        {children}
-        <ErrorNotice error={error} />
-        {isConfirmingDiscard ? (
-          <Group key="discard" justify="flex-end" gap="sm" mt="xs">
-            <Text role="alert" size="sm" fw={600} flex={1}>{t('common.discardQuestion')}</Text>
-            <Button variant="outline" autoFocus onClick={() => setIsConfirmingDiscard(false)}>{t('common.keepEditing')}</Button>
-            <Button color="danger" onClick={onClose}>{t('common.discard')}</Button>
-          </Group>
-        ) : (
-          <Group key="submit" justify="flex-end" gap="sm" mt="xs">
-            <Button variant="outline" disabled={isPending} onClick={onBack ?? requestClose}>{t(onBack ? 'common.back' : 'common.cancel')}</Button>
-            <Button type="submit" color={destructive ? 'danger' : 'brand'} loading={isPending} disabled={submitDisabled}>{submitLabel}</Button>
-          </Group>
-        )}
-      </Stack></form>
+    <Modal
+      opened
+      title={title}
+      size={size}
+      onClose={requestClose}
+      closeButtonProps={{ 'aria-label': t('common.close'), size: 'lg' }}
+    >
+      <form noValidate onSubmit={submitForm}>
+        <Stack>
+          {description && (
+            <Text size="sm" c="dimmed">
+              {description}
+            </Text>
+          )}
+          {children}
+          <ErrorNotice error={error} />
+          {isConfirmingDiscard ? (
+            <Group key="discard" justify="flex-end" gap="sm" mt="xs">
+              <Text role="alert" size="sm" fw={600} flex={1}>
+                {t('common.discardQuestion')}
+              </Text>
+              <Button
+                variant="outline"
+                autoFocus
+                onClick={() => setIsConfirmingDiscard(false)}
+              >
+                {t('common.keepEditing')}
+              </Button>
+              <Button color="danger" onClick={onClose}>
+                {t('common.discard')}
+              </Button>
+            </Group>
+          ) : (
+            <Group key="submit" justify="flex-end" gap="sm" mt="xs">
+              <Button
+                variant="outline"
+                disabled={isPending}
+                onClick={onBack ?? requestClose}
+              >
+                {t(onBack ? 'common.back' : 'common.cancel')}
+              </Button>
+              <Button
+                type="submit"
+                color={destructive ? 'danger' : 'brand'}
+                loading={isPending}
+                disabled={submitDisabled}
+              >
+                {submitLabel}
+              </Button>
+            </Group>
+          )}
+        </Stack>
+      </form>
     </Modal>
   );
 }

@@ -29,7 +29,10 @@ interface MoneyDialogProps<Fields extends FieldValues, Values> {
   getSummary(values: Values): MoneySummary | Promise<MoneySummary>;
   confirmLabel: string;
   destructive?: boolean;
-  sendRequest(values: Values, confirmation: { client_request_id: string; pin: string }): Promise<unknown>;
+  sendRequest(
+    values: Values,
+    confirmation: { client_request_id: string; pin: string },
+  ): Promise<unknown>;
   successMessage: string;
   onClose(): void;
   /** The form's fields. */
@@ -37,7 +40,16 @@ interface MoneyDialogProps<Fields extends FieldValues, Values> {
 }
 
 export function MoneyDialog<Fields extends FieldValues, Values>({
-  title, description, form, getSummary, confirmLabel, destructive, sendRequest, successMessage, onClose, children,
+  title,
+  description,
+  form,
+  getSummary,
+  confirmLabel,
+  destructive,
+  sendRequest,
+  successMessage,
+  onClose,
+  children,
 }: MoneyDialogProps<Fields, Values>) {
   const { t } = useTranslation();
   const [clientRequestId] = useState(() => crypto.randomUUID());
@@ -46,10 +58,14 @@ export function MoneyDialog<Fields extends FieldValues, Values>({
   const { isDirty } = form.formState;
 
   const review = useMutation({
-    mutationFn: async (values: Values) => ({ values, ...(await getSummary(values)) }),
+    mutationFn: async (values: Values) => ({
+      values,
+      ...(await getSummary(values)),
+    }),
   });
   const confirmation = useMutation({
-    mutationFn: (values: Values) => sendRequest(values, { client_request_id: clientRequestId, pin }),
+    mutationFn: (values: Values) =>
+      sendRequest(values, { client_request_id: clientRequestId, pin }),
     onSuccess() {
       showToast(successMessage);
       onClose();
@@ -61,7 +77,8 @@ export function MoneyDialog<Fields extends FieldValues, Values>({
   });
   const { error } = confirmation;
   const { isLockoutError, isLocked, remainingTime } = useLockout(error);
-  const attemptsLeft = error instanceof ApiError ? error.details.attempts_left : undefined;
+  const attemptsLeft =
+    error instanceof ApiError ? error.details.attempts_left : undefined;
   const isInDoubt = error !== null && !isRefusal(error);
 
   function returnToForm() {
@@ -101,7 +118,9 @@ export function MoneyDialog<Fields extends FieldValues, Values>({
       onBack={isInDoubt ? undefined : returnToForm}
       onClose={onClose}
     >
-      <Paper bg="var(--ramal-panel)" p="md"><DetailList details={details} /></Paper>
+      <Paper bg="var(--ramal-panel)" p="md">
+        <DetailList details={details} />
+      </Paper>
       {warning && <Notice tone="warning">{warning}</Notice>}
       <DigitsInput
         // Remounts after a failure, which moves the focus back to the first box.
@@ -113,10 +132,20 @@ export function MoneyDialog<Fields extends FieldValues, Values>({
         disabled={isLocked}
         value={pin}
         onChange={setPin}
-        error={attemptsLeft ? t('common.moneyDialog.wrongPin', { count: attemptsLeft }) : undefined}
+        error={
+          attemptsLeft
+            ? t('common.moneyDialog.wrongPin', { count: attemptsLeft })
+            : undefined
+        }
       />
-      {isLocked && <Notice tone="danger">{t('common.moneyDialog.pinLocked', { time: remainingTime })}</Notice>}
-      {isInDoubt && <Notice tone="warning">{t('common.moneyDialog.inDoubt')}</Notice>}
+      {isLocked && (
+        <Notice tone="danger">
+          {t('common.moneyDialog.pinLocked', { time: remainingTime })}
+        </Notice>
+      )}
+      {isInDoubt && (
+        <Notice tone="warning">{t('common.moneyDialog.inDoubt')}</Notice>
+      )}
     </FormDialog>
   );
 }

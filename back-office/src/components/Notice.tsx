@@ -14,7 +14,13 @@ export function Notice({ tone = 'brand', children }: NoticeProps) {
   const isUrgent = tone === 'danger' || tone === 'warning';
   const Icon = isUrgent ? CircleAlert : Info;
   return (
-    <Alert role={isUrgent ? 'alert' : 'status'} variant="light" color={tone} icon={<Icon size={20} />} p="sm">
+    <Alert
+      role={isUrgent ? 'alert' : 'status'}
+      variant="light"
+      color={tone}
+      icon={<Icon size={20} />}
+      p="sm"
+    >
       {children}
     </Alert>
   );

@@ -13,7 +13,14 @@ interface PageProps {
   children: ReactNode;
 }
 
-export function Page({ title, subtitle, badges, breadcrumbs, actions, children }: PageProps) {
+export function Page({
+  title,
+  subtitle,
+  badges,
+  breadcrumbs,
+  actions,
+  children,
+}: PageProps) {
   useDocumentTitle(`${title} · Ramal`);
   return (
     <Stack>
@@ -24,7 +31,11 @@ export function Page({ title, subtitle, badges, breadcrumbs, actions, children }
             <Title className={classes.wrappingText}>{title}</Title>
             {badges}
           </Group>
-          {subtitle && <Text size="xs" c="dimmed">{subtitle}</Text>}
+          {subtitle && (
+            <Text size="xs" c="dimmed">
+              {subtitle}
+            </Text>
+          )}
         </Stack>
         {actions && <Group gap="sm">{actions}</Group>}
       </Group>

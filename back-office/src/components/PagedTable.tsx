@@ -1,7 +1,12 @@
 /** A table over one of the API's cursor lists, with its loading, empty and error states. */
 import { Button, Group, Text } from '@mantine/core';
 import type { Page } from '@ramal/core';
-import { hashKey, keepPreviousData, useQuery, type QueryKey } from '@tanstack/react-query';
+import {
+  hashKey,
+  keepPreviousData,
+  useQuery,
+  type QueryKey,
+} from '@tanstack/react-query';
 import { SearchX } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +16,10 @@ import { QueryState } from './QueryState';
 
 const PAGE_SIZE = 25;
 
-interface PagedTableProps<Row> extends Pick<DataTableProps<Row>, 'label' | 'columns' | 'onRowClick'> {
+interface PagedTableProps<Row> extends Pick<
+  DataTableProps<Row>,
+  'label' | 'columns' | 'onRowClick'
+> {
   /** Includes the filters. A new key returns to the first page. */
   queryKey: QueryKey;
   fetchPage(page: { limit: number; cursor?: string }): Promise<Page<Row>>;
@@ -20,10 +28,19 @@ interface PagedTableProps<Row> extends Pick<DataTableProps<Row>, 'label' | 'colu
   onClearFilters?(): void;
 }
 
-export function PagedTable<Row extends { id: string }>({ queryKey, fetchPage, empty, onClearFilters, ...tableProps }: PagedTableProps<Row>) {
+export function PagedTable<Row extends { id: string }>({
+  queryKey,
+  fetchPage,
+  empty,
+  onClearFilters,
+  ...tableProps
+}: PagedTableProps<Row>) {
   const { t } = useTranslation();
   const listHash = hashKey(queryKey);
-  const [position, setPosition] = useState<{ listHash: string; cursors: string[] }>({ listHash, cursors: [] });
+  const [position, setPosition] = useState<{
+    listHash: string;
+    cursors: string[];
+  }>({ listHash, cursors: [] });
   const setCursors = (cursors: string[]) => setPosition({ listHash, cursors });
   if (position.listHash !== listHash) {
     setCursors([]);
@@ -42,7 +59,11 @@ export function PagedTable<Row extends { id: string }>({ queryKey, fetchPage, em
       tone="neutral"
       title={t('common.noMatches')}
       message={t('common.noMatchesHint')}
-      action={<Button variant="outline" onClick={onClearFilters}>{t('common.clearFilters')}</Button>}
+      action={
+        <Button variant="outline" onClick={onClearFilters}>
+          {t('common.clearFilters')}
+        </Button>
+      }
     />
   ) : (
     empty
@@ -59,9 +80,16 @@ export function PagedTable<Row extends { id: string }>({ queryKey, fetchPage, em
             {(cursor || next_cursor) && (
               <Group justify="flex-end" gap="sm" mt="sm">
                 <Text role="status" size="xs" c="dimmed">
-                  {query.isPlaceholderData ? t('common.loading') : t('common.pageNumber', { number: cursors.length + 1 })}
+                  {query.isPlaceholderData
+                    ? t('common.loading')
+                    : t('common.pageNumber', { number: cursors.length + 1 })}
                 </Text>
-                <Button variant="light" size="xs" disabled={!cursor} onClick={() => setCursors(cursors.slice(0, -1))}>
+                <Button
+                  variant="light"
+                  size="xs"
+                  disabled={!cursor}
+                  onClick={() => setCursors(cursors.slice(0, -1))}
+                >
                   {t('common.previousPage')}
                 </Button>
                 <Button

@@ -10,7 +10,14 @@ interface PanelProps {
 
 export function Panel({ title, action, children }: PanelProps) {
   return (
-    <Paper component="section" aria-label={title} withBorder p="md" miw={0}>
+    <Paper
+      component="section"
+      aria-label={title}
+      withBorder
+      p="md"
+      miw={0}
+      flex="1 1 auto"
+    >
       <Stack gap="sm" h="100%">
         {title && (
           <Group justify="space-between">

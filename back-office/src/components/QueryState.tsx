@@ -8,7 +8,9 @@ import { useErrorMessage } from '../hooks';
 import { EmptyState } from './EmptyState';
 import { Notice } from './Notice';
 
-const SKELETON_ROWS = Array.from({ length: 6 }, (_, index) => <Skeleton key={index} height={32} radius="sm" />);
+const SKELETON_ROWS = Array.from({ length: 6 }, (_, index) => (
+  <Skeleton key={index} height={32} radius="sm" />
+));
 
 interface QueryStateProps<Data> {
   query: UseQueryResult<Data>;
@@ -16,14 +18,20 @@ interface QueryStateProps<Data> {
   children(data: Data): ReactNode;
 }
 
-export function QueryState<Data>({ query, skeleton = SKELETON_ROWS, children }: QueryStateProps<Data>) {
+export function QueryState<Data>({
+  query,
+  skeleton = SKELETON_ROWS,
+  children,
+}: QueryStateProps<Data>) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
 
   if (query.data !== undefined) {
     return (
       <>
-        {query.isError && <Notice tone="warning">{t('common.refreshFailed')}</Notice>}
+        {query.isError && (
+          <Notice tone="warning">{t('common.refreshFailed')}</Notice>
+        )}
         {children(query.data)}
       </>
     );
@@ -36,10 +44,18 @@ export function QueryState<Data>({ query, skeleton = SKELETON_ROWS, children }: 
           tone="danger"
           title={t('common.loadFailed')}
           message={getErrorMessage(query.error)}
-          action={<Button variant="outline" onClick={() => query.refetch()}>{t('common.retry')}</Button>}
+          action={
+            <Button variant="outline" onClick={() => query.refetch()}>
+              {t('common.retry')}
+            </Button>
+          }
         />
       </div>
     );
   }
-  return <Stack role="status" aria-label={t('common.loading')} gap="sm">{skeleton}</Stack>;
+  return (
+    <Stack role="status" aria-label={t('common.loading')} gap="sm">
+      {skeleton}
+    </Stack>
+  );
 }

@@ -12,10 +12,22 @@ interface StatCardProps {
 
 export function StatCard({ label, value, detail, tone }: StatCardProps) {
   return (
-    <Paper role="group" aria-label={label} withBorder p="md" className={classes.statCard}>
-      <Text size="xs" c="dimmed">{label}</Text>
-      <Text c={tone} className={classes.statValue}>{value}</Text>
-      <Text size="xs" c="dimmed">{detail}</Text>
+    <Paper
+      role="group"
+      aria-label={label}
+      withBorder
+      p="md"
+      className={classes.statCard}
+    >
+      <Text size="xs" c="dimmed">
+        {label}
+      </Text>
+      <Text c={tone} className={classes.statValue}>
+        {value}
+      </Text>
+      <Text size="xs" c="dimmed">
+        {detail}
+      </Text>
     </Paper>
   );
 }

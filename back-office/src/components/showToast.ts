@@ -1,6 +1,9 @@
 import { notifications } from '@mantine/notifications';
 
-export function showToast(message: string, tone: 'success' | 'danger' = 'success'): void {
+export function showToast(
+  message: string,
+  tone: 'success' | 'danger' = 'success',
+): void {
   notifications.show({
     message,
     color: tone,

@@ -11,6 +11,10 @@ export function useErrorMessage(): (error: unknown) => string {
     if (error instanceof ApiError) {
       return getErrorMessage(error.code, locale);
     }
-    return t(error instanceof NoResponseError ? 'common.noResponse' : 'common.unexpectedError');
+    return t(
+      error instanceof NoResponseError
+        ? 'common.noResponse'
+        : 'common.unexpectedError',
+    );
   };
 }

@@ -6,7 +6,9 @@ type Filters<Shape extends Record<string, z.ZodType>> = {
 };
 
 /** A list's filters, kept in the URL's query. A value that fails its schema in `shape` is ignored. */
-export function useFilters<Shape extends Record<string, z.ZodType>>(shape: Shape) {
+export function useFilters<Shape extends Record<string, z.ZodType>>(
+  shape: Shape,
+) {
   const [searchParams, setSearchParams] = useSearchParams();
   const entries = Object.entries(shape).flatMap(([key, schema]) => {
     const result = schema.safeParse(searchParams.get(key));
@@ -14,7 +16,9 @@ export function useFilters<Shape extends Record<string, z.ZodType>>(shape: Shape
   });
 
   /** An empty or null value removes its filter. */
-  function setFilters(changes: Partial<Record<keyof Shape, string | null>>): void {
+  function setFilters(
+    changes: Partial<Record<keyof Shape, string | null>>,
+  ): void {
     // From the location rather than `searchParams`, which is stale in a debounced callback.
     const nextParams = new URLSearchParams(window.location.search);
     for (const [key, value] of Object.entries(changes)) {
@@ -24,13 +28,20 @@ export function useFilters<Shape extends Record<string, z.ZodType>>(shape: Shape
         nextParams.delete(key);
       }
     }
-    setSearchParams(nextParams, { replace: true, preventScrollReset: true, flushSync: true });
+    setSearchParams(nextParams, {
+      replace: true,
+      preventScrollReset: true,
+      flushSync: true,
+    });
   }
 
   return {
     filters: Object.fromEntries(entries) as Filters<Shape>,
     setFilters,
     /** Undefined while no filter is set. */
-    clearFilters: entries.length > 0 ? () => setSearchParams({}, { replace: true }) : undefined,
+    clearFilters:
+      entries.length > 0
+        ? () => setSearchParams({}, { replace: true })
+        : undefined,
   };
 }

@@ -1,6 +1,13 @@
 import {
-  formatCount, formatDateTime, formatDay, formatMoney, formatPercent, formatTime, getNetworkDay,
-  type DayStyle, type Instant,
+  formatCount,
+  formatDateTime,
+  formatDay,
+  formatMoney,
+  formatPercent,
+  formatTime,
+  getNetworkDay,
+  type DayStyle,
+  type Instant,
 } from '@ramal/core';
 import { useAccount } from './useAccount';
 import { useLocale } from './useLocale';
@@ -11,12 +18,21 @@ export function useFormatters() {
   const locale = useLocale();
   const timeZone = network.time_zone;
   return {
-    formatMoney: (amountMinor: number, options?: { showSign?: boolean }) => formatMoney(amountMinor, network, locale, options),
+    formatMoney: (amountMinor: number, options?: { showSign?: boolean }) =>
+      formatMoney(amountMinor, network, locale, options),
     formatCount: (count: number) => formatCount(count, locale),
+    /** Options for a plural text: `count` selects the form and `total` is displayed. */
+    getCountOptions: (count: number) => ({
+      count,
+      total: formatCount(count, locale),
+    }),
     formatPercent: (basisPoints: number) => formatPercent(basisPoints, locale),
     formatDay: (day: string, style?: DayStyle) => formatDay(day, locale, style),
     formatTime: (instant: Instant) => formatTime(instant, timeZone, locale),
-    formatDateTime: (instant: Instant, options?: { showSeconds?: boolean; dayStyle?: DayStyle }) => formatDateTime(instant, timeZone, locale, options),
+    formatDateTime: (
+      instant: Instant,
+      options?: { showSeconds?: boolean; dayStyle?: DayStyle },
+    ) => formatDateTime(instant, timeZone, locale, options),
     getDay: (instant: Instant) => getNetworkDay(instant, timeZone),
   };
 }

@@ -1,6 +1,13 @@
 /** The signed-in admin's menu: language, appearance and sign-out. */
-import { Avatar, Box, Menu, Text, UnstyledButton, useMantineColorScheme } from '@mantine/core';
-import { LOCALES } from '@ramal/core';
+import {
+  Avatar,
+  Box,
+  Menu,
+  Text,
+  UnstyledButton,
+  useMantineColorScheme,
+} from '@mantine/core';
+import { LOCALES, type Locale } from '@ramal/core';
 import { useMutation } from '@tanstack/react-query';
 import { LogOut } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
@@ -17,6 +24,12 @@ export function AccountMenu() {
   const account = useAccount();
   const currentLocale = useLocale();
   const { colorScheme, setColorScheme } = useMantineColorScheme();
+  // The account's language is the language of its mail.
+  const changeLocale = useMutation({
+    mutationFn: (locale: Locale) =>
+      services.account.updateAccount({ body: { locale } }),
+    onMutate: setLocale,
+  });
   const signOut = useMutation({
     mutationFn: () => services.auth.signOut(),
     // The browser forgets the token even when the server cannot be reached.
@@ -27,10 +40,19 @@ export function AccountMenu() {
     <Menu position="top-start" width={240}>
       <Menu.Target>
         <UnstyledButton className={classes.accountButton}>
-          <Avatar name={account.display_name} color="brand" size={36} aria-hidden />
+          <Avatar
+            name={account.display_name}
+            color="brand"
+            size={36}
+            aria-hidden
+          />
           <Box miw={0} className={classes.sidebarLabel}>
-            <Text size="sm" fw={600} c="var(--ramal-on-hero)" truncate>{account.display_name}</Text>
-            <Text size="xs" truncate>{t('navigation.admin')}</Text>
+            <Text size="sm" fw={600} c="var(--ramal-on-hero)" truncate>
+              {account.display_name}
+            </Text>
+            <Text size="xs" truncate>
+              {t('navigation.admin')}
+            </Text>
           </Box>
         </UnstyledButton>
       </Menu.Target>
@@ -38,17 +60,35 @@ export function AccountMenu() {
         <Menu.Label>{t('navigation.language')}</Menu.Label>
         <Menu.RadioGroup value={currentLocale}>
           {LOCALES.map(locale => (
-            <Menu.RadioItem key={locale} value={locale} lang={locale} onClick={() => setLocale(locale)}>{LANGUAGE_NAMES[locale]}</Menu.RadioItem>
+            <Menu.RadioItem
+              key={locale}
+              value={locale}
+              lang={locale}
+              onClick={() => changeLocale.mutate(locale)}
+            >
+              {LANGUAGE_NAMES[locale]}
+            </Menu.RadioItem>
           ))}
         </Menu.RadioGroup>
         <Menu.Label>{t('navigation.appearance')}</Menu.Label>
         <Menu.RadioGroup value={colorScheme}>
           {COLOR_SCHEMES.map(scheme => (
-            <Menu.RadioItem key={scheme} value={scheme} onClick={() => setColorScheme(scheme)}>{t(`navigation.colorSchemes.${scheme}`)}</Menu.RadioItem>
+            <Menu.RadioItem
+              key={scheme}
+              value={scheme}
+              onClick={() => setColorScheme(scheme)}
+            >
+              {t(`navigation.colorSchemes.${scheme}`)}
+            </Menu.RadioItem>
           ))}
         </Menu.RadioGroup>
         <Menu.Divider />
-        <Menu.Item leftSection={<LogOut size={16} />} onClick={() => signOut.mutate()}>{t('navigation.signOut')}</Menu.Item>
+        <Menu.Item
+          leftSection={<LogOut size={16} />}
+          onClick={() => signOut.mutate()}
+        >
+          {t('navigation.signOut')}
+        </Menu.Item>
       </Menu.Dropdown>
     </Menu>
   );

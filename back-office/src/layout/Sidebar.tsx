@@ -1,6 +1,15 @@
 /** The links to the back office's sections, above the account menu. */
 import { Stack, Tooltip } from '@mantine/core';
-import { Banknote, LayoutDashboard, LayoutGrid, Network, ReceiptText, Scale, ScrollText, ShieldCheck } from 'lucide-react';
+import {
+  Banknote,
+  LayoutDashboard,
+  LayoutGrid,
+  Network,
+  ReceiptText,
+  Scale,
+  ScrollText,
+  ShieldCheck,
+} from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { NavLink } from 'react-router';
 import { AccountMenu } from './AccountMenu';
@@ -25,10 +34,18 @@ export function Sidebar() {
       <Brand />
       <Stack component="nav" aria-label={t('navigation.sections')} gap={2}>
         {SECTIONS.map(({ name, path, icon: Icon }) => (
-          <Tooltip key={name} label={t(`navigation.${name}`)} position="right" hiddenFrom="md" events={{ hover: true, focus: true, touch: false }}>
+          <Tooltip
+            key={name}
+            label={t(`navigation.${name}`)}
+            position="right"
+            hiddenFrom="md"
+            events={{ hover: true, focus: true, touch: false }}
+          >
             <NavLink to={path} className={classes.sidebarItem}>
               <Icon size={20} />
-              <span className={classes.sidebarLabel}>{t(`navigation.${name}`)}</span>
+              <span className={classes.sidebarLabel}>
+                {t(`navigation.${name}`)}
+              </span>
             </NavLink>
           </Tooltip>
         ))}

@@ -35,14 +35,20 @@ export function SignedInLayout() {
   if (!accountQuery.data) {
     return (
       <Center component="main" h="100dvh">
-        <QueryState query={accountQuery} skeleton={<Loader />}>{() => null}</QueryState>
+        <QueryState query={accountQuery} skeleton={<Loader />}>
+          {() => null}
+        </QueryState>
       </Center>
     );
   }
   return (
     <AccountContext value={accountQuery.data}>
       <div className={classes.shell}>
-        <Button className={classes.skipLink} variant="light" onClick={() => mainRef.current?.focus()}>
+        <Button
+          className={classes.skipLink}
+          variant="light"
+          onClick={() => mainRef.current?.focus()}
+        >
           {t('navigation.skipToContent')}
         </Button>
         <Sidebar />

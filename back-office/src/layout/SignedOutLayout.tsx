@@ -28,12 +28,19 @@ export function SignedOutLayout() {
       </header>
       <Stack component="main" p="lg" gap={0}>
         <Group justify="flex-end">
-          <Button variant="subtle" lang={otherLocale} leftSection={<Languages size={18} />} onClick={() => setLocale(otherLocale)}>
+          <Button
+            variant="subtle"
+            lang={otherLocale}
+            leftSection={<Languages size={18} />}
+            onClick={() => setLocale(otherLocale)}
+          >
             {LANGUAGE_NAMES[otherLocale]}
           </Button>
         </Group>
         <Center flex={1} pb="xl">
-          <Box w="100%" maw="25rem"><Outlet /></Box>
+          <Box w="100%" maw="25rem">
+            <Outlet />
+          </Box>
         </Center>
       </Stack>
     </div>

@@ -13,7 +13,11 @@ export function ErrorPage() {
         tone="danger"
         title={t('navigation.pageFailed')}
         message={t('navigation.pageFailedHint')}
-        action={<Button onClick={() => window.location.reload()}>{t('navigation.reload')}</Button>}
+        action={
+          <Button onClick={() => window.location.reload()}>
+            {t('navigation.reload')}
+          </Button>
+        }
       />
     </Center>
   );

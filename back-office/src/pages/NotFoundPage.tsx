@@ -10,7 +10,15 @@ export function NotFoundPage() {
   return (
     <Page title={t('navigation.notFound')}>
       <Panel>
-        <EmptyState icon={Compass} title={t('navigation.notFoundHint')} action={<Button component={Link} to="/">{t('navigation.goToOverview')}</Button>} />
+        <EmptyState
+          icon={Compass}
+          title={t('navigation.notFoundHint')}
+          action={
+            <Button component={Link} to="/">
+              {t('navigation.goToOverview')}
+            </Button>
+          }
+        />
       </Panel>
     </Page>
   );

@@ -1,7 +1,15 @@
 import type { MantineColorsTuple } from '@mantine/core';
 
 /** Each tone is a Mantine colour name, as in `<Badge color="success">` or `<Text c="danger">`. */
-export const TONES = ['brand', 'success', 'warning', 'danger', 'blue', 'violet', 'neutral'] as const;
+export const TONES = [
+  'brand',
+  'success',
+  'warning',
+  'danger',
+  'blue',
+  'violet',
+  'neutral',
+] as const;
 export type Tone = (typeof TONES)[number];
 
 export interface Palette {

@@ -1,14 +1,27 @@
 import {
-  colorsTuple, createTheme, defaultVariantColorsResolver,
-  type CSSVariablesResolver, type VariantColorsResolver,
+  colorsTuple,
+  createTheme,
+  defaultVariantColorsResolver,
+  type CSSVariablesResolver,
+  type VariantColorsResolver,
 } from '@mantine/core';
-import { DARK_PALETTE, DARK_SCALE, GRAY_SCALE, LIGHT_PALETTE, TONES, type Palette } from './colors';
+import {
+  DARK_PALETTE,
+  DARK_SCALE,
+  GRAY_SCALE,
+  LIGHT_PALETTE,
+  TONES,
+  type Palette,
+} from './colors';
 
 function getHoverColor(color: string): string {
   return `color-mix(in srgb, ${color} 92%, var(--mantine-color-text))`;
 }
 
-function createVariables({ tones, variables }: Palette): Record<string, string> {
+function createVariables({
+  tones,
+  variables,
+}: Palette): Record<string, string> {
   const toneEntries = Object.entries(tones).flatMap(([tone, { color, tint }]) =>
     Object.entries({
       text: color,
@@ -21,7 +34,10 @@ function createVariables({ tones, variables }: Palette): Record<string, string> 
       'outline-hover': tint,
     }).map(([suffix, value]) => [`--mantine-color-${tone}-${suffix}`, value]),
   );
-  const ownEntries = Object.entries(variables).map(([name, value]) => [`--ramal-${name}`, value]);
+  const ownEntries = Object.entries(variables).map(([name, value]) => [
+    `--ramal-${name}`,
+    value,
+  ]);
   return {
     ...Object.fromEntries([...toneEntries, ...ownEntries]),
     '--mantine-color-anchor': tones.brand.color,
@@ -47,7 +63,9 @@ const OVERLAY_PROPS = { color: DARK_SCALE[9], backgroundOpacity: 0.6 };
 
 export const theme = createTheme({
   colors: {
-    ...Object.fromEntries(TONES.map(tone => [tone, colorsTuple(LIGHT_PALETTE.tones[tone].color)])),
+    ...Object.fromEntries(
+      TONES.map(tone => [tone, colorsTuple(LIGHT_PALETTE.tones[tone].color)]),
+    ),
     gray: GRAY_SCALE,
     dark: DARK_SCALE,
   },
@@ -55,7 +73,13 @@ export const theme = createTheme({
   black: GRAY_SCALE[9],
   variantColorResolver: resolveVariantColors,
   fontFamily: FONT_FAMILY,
-  fontSizes: { xs: '0.8125rem', sm: '0.875rem', md: '0.9375rem', lg: '1rem', xl: '1.25rem' },
+  fontSizes: {
+    xs: '0.8125rem',
+    sm: '0.875rem',
+    md: '0.9375rem',
+    lg: '1rem',
+    xl: '1.25rem',
+  },
   fontWeights: { medium: '600' },
   headings: {
     fontFamily: FONT_FAMILY,
@@ -65,8 +89,20 @@ export const theme = createTheme({
       h3: { fontSize: '0.9375rem', lineHeight: '1.5' },
     },
   },
-  spacing: { xs: '0.5rem', sm: '0.75rem', md: '1rem', lg: '1.5rem', xl: '2rem' },
-  radius: { xs: '0.25rem', sm: '0.375rem', md: '0.75rem', lg: '1rem', xl: '1.5rem' },
+  spacing: {
+    xs: '0.5rem',
+    sm: '0.75rem',
+    md: '1rem',
+    lg: '1.5rem',
+    xl: '2rem',
+  },
+  radius: {
+    xs: '0.25rem',
+    sm: '0.375rem',
+    md: '0.75rem',
+    lg: '1rem',
+    xl: '1.5rem',
+  },
   defaultRadius: 'md',
   cursorType: 'pointer',
   respectReducedMotion: true,
@@ -74,10 +110,33 @@ export const theme = createTheme({
     Anchor: { defaultProps: { fw: 600, fz: 'sm' } },
     Badge: { defaultProps: { variant: 'light', radius: 'sm' } },
     Button: { defaultProps: { variant: 'filled' } },
-    Drawer: { defaultProps: { position: 'right', padding: 'lg', overlayProps: OVERLAY_PROPS } },
-    InputWrapper: { defaultProps: { inputWrapperOrder: ['label', 'input', 'error', 'description'] } },
-    Menu: { defaultProps: { shadow: 'md', position: 'bottom-end', withInitialFocusPlaceholder: false } },
-    Modal: { defaultProps: { centered: true, radius: 'lg', padding: 'lg', overlayProps: OVERLAY_PROPS } },
+    Drawer: {
+      defaultProps: {
+        position: 'right',
+        padding: 'lg',
+        overlayProps: OVERLAY_PROPS,
+      },
+    },
+    InputWrapper: {
+      defaultProps: {
+        inputWrapperOrder: ['label', 'input', 'error', 'description'],
+      },
+    },
+    Menu: {
+      defaultProps: {
+        shadow: 'md',
+        position: 'bottom-end',
+        withInitialFocusPlaceholder: false,
+      },
+    },
+    Modal: {
+      defaultProps: {
+        centered: true,
+        radius: 'lg',
+        padding: 'lg',
+        overlayProps: OVERLAY_PROPS,
+      },
+    },
     Table: { defaultProps: { verticalSpacing: 10, horizontalSpacing: 'xs' } },
     ThemeIcon: { defaultProps: { variant: 'light', size: 44 } },
   },

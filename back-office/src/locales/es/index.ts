@@ -1,8 +1,13 @@
+export { audit } from './audit';
 export { auth } from './auth';
+export { businesses } from './businesses';
 export { catalog } from './catalog';
 export { common } from './common';
+export { deletionRequests } from './deletionRequests';
+export { deposits } from './deposits';
 export { discrepancies } from './discrepancies';
 export { navigation } from './navigation';
+export { overview } from './overview';
 export { reconciliation } from './reconciliation';
 export { sales } from './sales';
 export { uploads } from './uploads';

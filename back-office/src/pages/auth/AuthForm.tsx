@@ -17,7 +17,15 @@ interface AuthFormProps {
   children: ReactNode;
 }
 
-export function AuthForm({ title, hint, submitLabel, mutation: { error, isPending }, onSubmit, links, children }: AuthFormProps) {
+export function AuthForm({
+  title,
+  hint,
+  submitLabel,
+  mutation: { error, isPending },
+  onSubmit,
+  links,
+  children,
+}: AuthFormProps) {
   const { t } = useTranslation();
   const { isLockoutError, isLocked, remainingTime } = useLockout(error);
   useDocumentTitle(`${title} · Ramal`);
@@ -27,16 +35,24 @@ export function AuthForm({ title, hint, submitLabel, mutation: { error, isPendin
       <Stack>
         <Stack gap={4} mb="xs">
           <Title>{title}</Title>
-          <Text size="sm" c="dimmed">{hint}</Text>
+          <Text size="sm" c="dimmed">
+            {hint}
+          </Text>
         </Stack>
         {children}
-        {isLocked && <Notice tone="warning">{t('auth.locked', { time: remainingTime })}</Notice>}
+        {isLocked && (
+          <Notice tone="warning">
+            {t('auth.locked', { time: remainingTime })}
+          </Notice>
+        )}
         {hasErrorCode(error, 'forbidden') ? (
           <Notice tone="warning">{t('auth.adminsOnly')}</Notice>
         ) : (
           <ErrorNotice error={isLockoutError ? null : error} />
         )}
-        <Button type="submit" loading={isPending} disabled={isLocked}>{submitLabel}</Button>
+        <Button type="submit" loading={isPending} disabled={isLocked}>
+          {submitLabel}
+        </Button>
         <Group justify="space-between">{links}</Group>
       </Stack>
     </form>

@@ -1,6 +1,6 @@
 /** Sign-in by e-mail and password. */
 import { zodResolver } from '@hookform/resolvers/zod';
-import { Anchor, PasswordInput, TextInput } from '@mantine/core';
+import { Anchor, PasswordInput } from '@mantine/core';
 import { currentPasswordSchema, emailSchema } from '@ramal/core';
 import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
@@ -10,18 +10,30 @@ import { z } from 'zod';
 import { services } from '../../api';
 import { Notice } from '../../components';
 import { useSession } from '../../hooks';
+import { EmailField } from './authFields';
 import { AuthForm } from './AuthForm';
-import { DEVICE_NAME, startAdminSession } from './startAdminSession';
+import { getDeviceFields, startAdminSession } from './startAdminSession';
 
-const formSchema = z.object({ email: emailSchema, password: currentPasswordSchema });
+const formSchema = z.object({
+  email: emailSchema,
+  password: currentPasswordSchema,
+});
 
 export function SignInPage() {
   const { t } = useTranslation();
   const { endReason } = useSession();
-  const { register, handleSubmit, formState: { errors } } = useForm({ resolver: zodResolver(formSchema) });
+  const {
+    control, register, handleSubmit,
+    formState: { errors },
+  } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { email: '', password: '' },
+  });
   const signIn = useMutation({
     mutationFn: (values: z.output<typeof formSchema>) =>
-      services.auth.signIn({ body: { ...values, device_name: DEVICE_NAME } }).then(startAdminSession),
+      services.auth
+        .signIn({ body: { ...values, ...getDeviceFields() } })
+        .then(startAdminSession),
   });
 
   return (
@@ -33,13 +45,19 @@ export function SignInPage() {
       onSubmit={handleSubmit(values => signIn.mutate(values))}
       links={
         <>
-          <Anchor component={Link} to="/forgot-password">{t('auth.forgotPassword')}</Anchor>
-          <Anchor component={Link} to="/activate">{t('auth.haveInvitation')}</Anchor>
+          <Anchor component={Link} to="/forgot-password">
+            {t('auth.forgotPassword')}
+          </Anchor>
+          <Anchor component={Link} to="/activate">
+            {t('auth.haveInvitation')}
+          </Anchor>
         </>
       }
     >
-      {endReason === 'expired' && signIn.isIdle && <Notice>{t('auth.sessionExpired')}</Notice>}
-      <TextInput type="email" label={t('auth.email')} autoComplete="username" autoFocus error={errors.email && t('common.invalidEmail')} {...register('email')} />
+      {endReason === 'expired' && signIn.isIdle && (
+        <Notice>{t('auth.sessionExpired')}</Notice>
+      )}
+      <EmailField control={control} name="email" />
       <PasswordInput
         label={t('auth.password')}
         autoComplete="current-password"

@@ -1,12 +1,21 @@
-import { ApiError } from '@ramal/core';
+import { ApiError, type DeviceFields } from '@ramal/core';
 import { createApiServices } from '../../api/services';
 import { startSession } from '../../api/session';
+import { i18n, matchLocale } from '../../locales';
 
-/** How the session is listed among the admin's devices. */
-export const DEVICE_NAME = 'Back office';
+export function getDeviceFields(): DeviceFields {
+  return {
+    device_name: i18n.t('auth.backOffice'),
+    locale: matchLocale([i18n.language]),
+  };
+}
 
 /** Keeps `token` if it is an admin's. Any other role's is revoked and rejected as forbidden. */
-export async function startAdminSession({ token }: { token: string }): Promise<void> {
+export async function startAdminSession({
+  token,
+}: {
+  token: string;
+}): Promise<void> {
   const tokenServices = createApiServices(() => token);
   const { role } = await tokenServices.account.getAccount();
   if (role !== 'admin') {

@@ -1,0 +1,98 @@
+import type { audit as english } from '../en/audit';
+import type { Translation } from '../types';
+
+export const audit: Translation<typeof english> = {
+  subtitle:
+    'Quién hizo qué y cuándo. Los registros no se pueden editar ni borrar.',
+  actor: 'Quién',
+  description: 'Qué',
+  action: 'Acción',
+  allActions: 'Todas',
+  erasedSubject: 'una cuenta borrada',
+  anyone: 'Cualquier persona',
+  system: 'El servidor',
+  roles: {
+    admin: 'Administración',
+    distributor: 'Distribuidor',
+    seller: 'Vendedor',
+  },
+  empty: 'Aún no hay actividad',
+  emptyHint:
+    'Aquí aparece cada cambio en los negocios, el dinero, el catálogo y las cuentas.',
+  actions: {
+    pin_codes_revealed: 'Pines revelados',
+    business_created: 'Negocio creado',
+    business_updated: 'Datos o cupo cambiados',
+    business_activated: 'Invitación aceptada',
+    business_suspended: 'Negocio suspendido',
+    business_reactivated: 'Negocio reactivado',
+    business_removed: 'Negocio retirado',
+    business_promoted: 'Convertido en distribuidor',
+    invitation_resent: 'Invitación reenviada',
+    balance_transferred: 'Saldo transferido',
+    balance_reclaimed: 'Saldo recuperado',
+    deposit_recorded: 'Consignación registrada',
+    deposit_reversed: 'Consignación reversada',
+    business_moved: 'Negocio trasladado',
+    owner_invited: 'Nuevo responsable invitado',
+    debt_written_off: 'Deuda condonada',
+    discrepancy_resolved: 'Diferencia resuelta',
+    statement_reconciled: 'Extracto conciliado',
+    product_created: 'Producto agregado',
+    product_updated: 'Producto editado',
+    operator_switched: 'Operador apagado o encendido',
+    catalog_imported: 'Catálogo importado',
+    password_changed: 'Contraseña cambiada',
+    password_reset: 'Contraseña restablecida',
+    pin_changed: 'Clave cambiada',
+    pin_reset: 'Clave restablecida',
+    deletion_requested: 'Eliminación solicitada',
+    deletion_cancelled: 'Eliminación cancelada',
+    account_erased: 'Cuenta borrada',
+  },
+  sentences: {
+    pin_codes_revealed: 'Reveló los pines de la venta {{subject}}',
+    business_created: 'Creó {{business}} e invitó a su responsable',
+    business_updated: 'Editó {{business}}: {{fields}}',
+    business_activated: 'Aceptó la invitación para manejar {{business}}',
+    business_suspended: 'Suspendió a {{business}}',
+    business_reactivated: 'Reactivó a {{business}}',
+    business_removed: 'Retiró de la red a {{business}}',
+    business_promoted: 'Convirtió a {{business}} en distribuidor',
+    invitation_resent: 'Reenvió la invitación de {{business}}',
+    balance_transferred: 'Transfirió {{amount}} a {{business}}',
+    balance_reclaimed: 'Recuperó {{amount}} de {{business}}',
+    deposit_recorded:
+      'Registró una consignación de {{amount}} de {{business}}, comprobante {{subject}}',
+    deposit_reversed:
+      'Reversó una consignación de {{amount}} de {{business}}, comprobante {{subject}}',
+    business_moved: 'Trasladó {{business}} a {{subject}}',
+    owner_invited: 'Invitó a {{subject}} como responsable de {{business}}',
+    debt_written_off: 'Condonó {{amount}} de la deuda de {{business}}',
+    discrepancy_resolved:
+      'Asumió una diferencia de {{amount}} en la venta {{subject}}',
+    statement_reconciled: 'Concilió el extracto {{subject}}',
+    product_created: 'Agregó el producto {{subject}}',
+    product_updated: 'Editó el producto {{subject}}: {{fields}}',
+    operator_switched: 'Encendió {{operator}}',
+    catalog_imported:
+      'Importó un catálogo. Nuevos: {{addedCount}}; modificados: {{changedCount}}',
+    password_changed: 'Cambió su contraseña',
+    password_reset: 'Restableció su contraseña con un código',
+    pin_changed: 'Cambió su clave de transacciones',
+    pin_reset: 'Restableció la clave de transacciones de {{subject}}',
+    deletion_requested: 'Pidió eliminar sus datos',
+    deletion_cancelled: 'Canceló la solicitud de eliminación de {{subject}}',
+    account_erased: 'Borró los datos personales de una cuenta',
+    credit_limit_changed:
+      'Cambió el cupo de {{business}} de {{previousAmount}} a {{amount}}',
+    allowance_changed:
+      'Cambió el cupo para otorgar de {{business}} de {{previousAmount}} a {{amount}}',
+    moved_to_top_level: 'Pasó a {{business}} al primer nivel',
+    discrepancy_charged:
+      'Cobró {{amount}} a {{business}} por la venta {{subject}}',
+    discrepancy_refunded:
+      'Devolvió {{amount}} a {{business}} por la venta {{subject}}',
+    operator_switched_off: 'Apagó {{operator}}',
+  },
+};
