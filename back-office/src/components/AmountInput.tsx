@@ -39,6 +39,7 @@ export function AmountInput({
       {...inputProps}
       value={value}
       onChange={event => onChange(event.target.value)}
+      onFocus={event => event.target.select()}
       onBlur={reformatAmount}
     />
   );

@@ -1,6 +1,7 @@
 /** A table described by its columns. It scrolls sideways when they do not fit. */
 import { Table, Text, VisuallyHidden } from '@mantine/core';
 import type { MouseEvent, ReactNode } from 'react';
+import { useFormatters } from '../hooks';
 import classes from './components.module.css';
 
 export interface Column<Row> {
@@ -8,6 +9,8 @@ export interface Column<Row> {
   render(row: Row): ReactNode;
   /** `numeric` and `actions` align right, `actions` hides its header, and none of the three wraps. */
   kind?: 'numeric' | 'singleLine' | 'actions';
+  /** Hides the column when the table is narrow, as on a tablet. */
+  secondary?: boolean;
 }
 
 export interface DataTableProps<Row> {
@@ -24,6 +27,12 @@ const CELL_CLASSES = {
   actions: classes.numericCell,
   singleLine: classes.singleLineCell,
 };
+
+function getCellClassName<Row>({ kind, secondary }: Column<Row>): string {
+  return [kind && CELL_CLASSES[kind], secondary && classes.secondaryCell]
+    .filter(Boolean)
+    .join(' ');
+}
 
 /** False for a click on a control, inside a portal, or at the end of a text selection. */
 function isRowClick({ target, currentTarget }: MouseEvent): boolean {
@@ -52,16 +61,16 @@ export function DataTable<Row>({
       <Table aria-label={label} highlightOnHover={Boolean(onRowClick)}>
         <Table.Thead>
           <Table.Tr>
-            {columns.map(({ header, kind }) => (
+            {columns.map(column => (
               <Table.Th
-                key={header}
+                key={column.header}
                 scope="col"
-                className={kind && CELL_CLASSES[kind]}
+                className={getCellClassName(column)}
               >
-                {kind === 'actions' ? (
-                  <VisuallyHidden>{header}</VisuallyHidden>
+                {column.kind === 'actions' ? (
+                  <VisuallyHidden>{column.header}</VisuallyHidden>
                 ) : (
-                  header
+                  column.header
                 )}
               </Table.Th>
             ))}
@@ -74,9 +83,12 @@ export function DataTable<Row>({
               className={onRowClick && classes.clickableRow}
               onClick={event => isRowClick(event) && onRowClick?.(row)}
             >
-              {columns.map(({ header, kind, render }) => (
-                <Table.Td key={header} className={kind && CELL_CLASSES[kind]}>
-                  {render(row)}
+              {columns.map(column => (
+                <Table.Td
+                  key={column.header}
+                  className={getCellClassName(column)}
+                >
+                  {column.render(row)}
                 </Table.Td>
               ))}
             </Table.Tr>
@@ -106,5 +118,18 @@ export function CellText({
         </Text>
       )}
     </>
+  );
+}
+
+/** A day with its time under it, which keeps a date column narrow. */
+export function DateTimeCell({ instant }: { instant: string }) {
+  const { formatDay, formatTime, getDay } = useFormatters();
+  return (
+    <time dateTime={instant} className={classes.singleLineCell}>
+      {formatDay(getDay(instant))}
+      <Text component="span" display="block" size="xs" c="dimmed">
+        {formatTime(instant)}
+      </Text>
+    </time>
   );
 }

@@ -32,7 +32,7 @@ export function Page({
             {badges}
           </Group>
           {subtitle && (
-            <Text size="xs" c="dimmed">
+            <Text size="xs" c="dimmed" className={classes.subtitle}>
               {subtitle}
             </Text>
           )}

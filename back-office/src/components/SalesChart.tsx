@@ -37,7 +37,9 @@ export function SalesChart({ days }: SalesChartProps) {
 
   return (
     <BarChart
-      role="group" aria-label={t('overview.chartTitle')} h="100%"
+      role="group"
+      aria-label={t('overview.chartTitle')}
+      h="100%"
       data={days.map(sales => ({
         ...sales,
         color: sales.day === today ? 'var(--ramal-chart-highlight)' : undefined,
@@ -59,7 +61,6 @@ export function SalesChart({ days }: SalesChartProps) {
       barProps={{ radius: 3 }}
       barChartProps={{
         barCategoryGap: '16%',
-        
       }}
       yAxisProps={{ domain: [0, 'dataMax'] }}
       xAxisProps={{

@@ -19,6 +19,17 @@
 .tableScroller {
   position: relative;
   overflow-x: auto;
+  container-type: inline-size;
+}
+
+@container (max-width: 52rem) {
+  .secondaryCell {
+    display: none;
+  }
+}
+
+.subtitle::first-letter {
+  text-transform: uppercase;
 }
 
 .statCard {

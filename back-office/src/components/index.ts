@@ -2,7 +2,7 @@ export { AmountInput } from './AmountInput';
 export { BackLink } from './BackLink';
 export { BusinessLink } from './BusinessLink';
 export { BusinessFilter, BusinessSelect } from './BusinessSelect';
-export { CellText, DataTable, type Column } from './DataTable';
+export { CellText, DataTable, DateTimeCell, type Column } from './DataTable';
 export { DetailList, type Detail } from './DetailList';
 export { DigitsInput } from './DigitsInput';
 export { DownloadButton } from './DownloadButton';

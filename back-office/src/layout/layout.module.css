@@ -90,6 +90,9 @@
 }
 
 .hero {
+  position: sticky;
+  top: 0;
+  max-height: 100dvh;
   display: flex;
   flex-direction: column;
   justify-content: space-between;
@@ -140,6 +143,7 @@
   }
 
   .hero {
+    position: static;
     padding: 1rem;
   }
 }

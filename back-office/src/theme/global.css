@@ -66,6 +66,11 @@ h1 {
   color: inherit;
 }
 
+.mantine-Checkbox-input:not(:checked, [data-error]),
+.mantine-Radio-radio:not(:checked, [data-error]) {
+  border-color: var(--ramal-field-border);
+}
+
 .mantine-Checkbox-icon,
 .mantine-Radio-icon {
   color: var(--ramal-on-filled);

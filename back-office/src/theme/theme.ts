@@ -137,6 +137,7 @@ export const theme = createTheme({
         overlayProps: OVERLAY_PROPS,
       },
     },
+    Select: { defaultProps: { comboboxProps: { shadow: 'md' } } },
     Table: { defaultProps: { verticalSpacing: 10, horizontalSpacing: 'xs' } },
     ThemeIcon: { defaultProps: { variant: 'light', size: 44 } },
   },

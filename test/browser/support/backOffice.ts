@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { createServer, type Socket } from 'node:net';
 import { pipeline } from 'node:stream';
 import { connect } from 'node:tls';
-import type { Browser, Page } from '@playwright/test';
+import type { Browser, Locator, Page } from '@playwright/test';
 import { listenOnLoopback } from '../../../dev/loopback';
 
 export interface BackOfficeOptions {
@@ -91,4 +91,58 @@ export async function enterDigits(page: Page, label: string, digits: string) {
 export async function confirmWithPin(page: Page, pin: string) {
   await enterDigits(page, 'Your transaction PIN', pin);
   await page.keyboard.press('Enter');
+}
+
+/** Fills the fields whose labels are the keys of `values`. */
+export async function fillFields(
+  scope: Page | Locator,
+  values: Record<string, string>,
+) {
+  for (const [label, value] of Object.entries(values)) {
+    await scope.getByLabel(label, { exact: true }).fill(value);
+  }
+}
+
+/** Searches for a business in the open dialog's picker and chooses it. */
+export async function chooseBusiness(page: Page, name: string) {
+  await page.getByRole('dialog').getByRole('combobox').fill(name);
+  await page.getByRole('option', { name }).click();
+}
+
+/** Opens the deposit dialog and completes its first step. */
+export async function reviewDeposit(
+  page: Page,
+  deposit: { distributorName: string; amount: string; slip: string },
+) {
+  await page.getByRole('button', { name: 'Record deposit' }).click();
+  await chooseBusiness(page, deposit.distributorName);
+  await fillFields(page.getByRole('dialog'), {
+    Amount: deposit.amount,
+    'Bank slip': deposit.slip,
+  });
+  await page.getByRole('button', { name: 'Review' }).click();
+}
+
+export async function submitAdminActivation(
+  page: Page,
+  {
+    email,
+    code,
+    password,
+    pin,
+    repeatedPin = pin,
+  }: {
+    email: string;
+    code: string;
+    password: string;
+    pin: string;
+    repeatedPin?: string;
+  },
+) {
+  await enterDigits(page, 'Invitation code', code);
+  await fillFields(page, { 'E-mail': email, 'New password': password });
+  await enterDigits(page, 'Transaction PIN', pin);
+  await enterDigits(page, 'Repeat the PIN', repeatedPin);
+  await page.getByRole('checkbox').check();
+  await page.getByRole('button', { name: 'Activate account' }).click();
 }

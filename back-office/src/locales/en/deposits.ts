@@ -2,6 +2,7 @@ export const deposits = {
   subtitle: 'Money paid into the bank, credited to a distributor’s balance.',
   searchPlaceholder: 'Bank slip or distributor',
   time: 'Time',
+  recordedBy: 'Recorded by',
   slip: 'Bank slip',
   slipHint:
     'The number on the bank’s receipt. A slip can be recorded only once.',

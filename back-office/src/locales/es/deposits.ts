@@ -6,6 +6,7 @@ export const deposits: Translation<typeof english> = {
     'Dinero recibido en el banco y abonado al saldo de un distribuidor.',
   searchPlaceholder: 'Comprobante o distribuidor',
   time: 'Hora',
+  recordedBy: 'Registró',
   slip: 'Comprobante',
   slipHint:
     'El número del recibo del banco. Cada comprobante se registra una sola vez.',

@@ -12,6 +12,7 @@ import {
   BusinessFilter,
   BusinessLink,
   CellText,
+  DateTimeCell,
   DayRangeFilter,
   EmptyState,
   FilterBar,
@@ -21,12 +22,12 @@ import {
   SelectFilter,
   type Column,
 } from '../../components';
-import { useFilters, useFormatters } from '../../hooks';
+import { useFilters } from '../../hooks';
 import { useAuditSentence } from './useAuditSentence';
 
 export function AuditLogPage() {
   const { t } = useTranslation();
-  const { formatDateTime } = useFormatters();
+
   const getSentence = useAuditSentence();
   const { filters, setFilters, clearFilters } = useFilters(
     auditFiltersSchema.shape,
@@ -47,11 +48,11 @@ export function AuditLogPage() {
   const columns: Column<AuditLogEntry>[] = [
     {
       header: t('common.date'),
-      kind: 'singleLine',
-      render: entry => formatDateTime(entry.created_at),
+      render: entry => <DateTimeCell instant={entry.created_at} />,
     },
     {
       header: t('audit.actor'),
+      kind: 'singleLine',
       render: ({ actor_name, actor_role }) =>
         actor_role ? (
           <CellText detail={t(`audit.roles.${actor_role}`)}>
@@ -64,6 +65,7 @@ export function AuditLogPage() {
     { header: t('audit.description'), render: getSentence },
     {
       header: t('common.business'),
+      secondary: true,
       render: ({ business_id, business_name }) =>
         business_id && <BusinessLink id={business_id} name={business_name} />,
     },

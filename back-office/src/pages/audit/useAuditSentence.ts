@@ -70,7 +70,9 @@ export function useAuditSentence(): (entry: AuditLogEntry) => string {
           details.previous_credit_allowance_minor,
       ),
       fields: formatFields(entry),
-operator: String(details.operator_name), addedCount: Number(details.added_count), changedCount: Number(details.changed_count),
+      operator: String(details.operator_name),
+      addedCount: Number(details.added_count),
+      changedCount: Number(details.changed_count),
     });
   };
 }

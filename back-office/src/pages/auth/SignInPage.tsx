@@ -23,7 +23,9 @@ export function SignInPage() {
   const { t } = useTranslation();
   const { endReason } = useSession();
   const {
-    control, register, handleSubmit,
+    control,
+    register,
+    handleSubmit,
     formState: { errors },
   } = useForm({
     resolver: zodResolver(formSchema),

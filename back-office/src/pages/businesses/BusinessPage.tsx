@@ -38,7 +38,7 @@ function AncestorLinks({ business }: { business: BusinessDetail | undefined }) {
           </Anchor>
         ))}
         {business && (
-          <Text size="sm" c="dimmed" aria-current="page" truncate>
+          <Text size="sm" c="dimmed" lh="sm" aria-current="page" truncate>
             {business.name}
           </Text>
         )}

@@ -15,7 +15,9 @@ export function BusinessNotices({ business }: { business: BusinessDetail }) {
       {suspended_by && (
         <Notice tone="warning">{t(`suspendedBy.${suspended_by}`)}</Notice>
       )}
-      {owner_status === 'invited' && email && <Notice>{t('invited', { email })}</Notice>}
+      {owner_status === 'invited' && email && (
+        <Notice>{t('invited', { email })}</Notice>
+      )}
       {owner_status === 'deletion_requested' && (
         <Notice>{t('deletionRequested')}</Notice>
       )}

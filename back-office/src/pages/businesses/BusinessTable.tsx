@@ -54,17 +54,21 @@ export function BusinessTable({ filters, ...tableProps }: BusinessTableProps) {
     },
     {
       header: t('businesses.lastSale'),
+      kind: 'singleLine',
+      secondary: true,
       render: ({ last_sale_at }) =>
         last_sale_at ? formatDateTime(last_sale_at) : '—',
     },
     filters.kind === 'top_level' || filters.kind === 'distributor'
       ? {
           header: t('businesses.allowance'),
+          secondary: true,
           kind: 'numeric',
           render: business => formatMoney(business.credit_allowance_minor),
         }
       : {
           header: t('businesses.creditLimit'),
+          secondary: true,
           kind: 'numeric',
           render: business => formatMoney(business.credit_limit_minor),
         },

@@ -31,8 +31,8 @@ export function ConfirmActionDialog({
 }: BusinessDialogProps & { action: keyof typeof REQUESTS }) {
   const { t } = useTranslation();
   const { id, name } = business;
-const email = business.email ?? '';
-const mutation = useMutation({
+  const email = business.email ?? '';
+  const mutation = useMutation({
     mutationFn: () => REQUESTS[action](id),
     onSuccess() {
       showToast(t(`businesses.${action}.success`, { name, email }));

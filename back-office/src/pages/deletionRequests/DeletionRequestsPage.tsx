@@ -9,6 +9,7 @@ import { services } from '../../api';
 import {
   BusinessLink,
   CellText,
+  DateTimeCell,
   EmptyState,
   Page,
   PagedTable,
@@ -20,7 +21,7 @@ import { CancelDeletionDialog } from './CancelDeletionDialog';
 
 export function DeletionRequestsPage() {
   const { t } = useTranslation();
-  const { formatDateTime, formatDay, formatMoney, getDay } = useFormatters();
+  const { formatDay, formatMoney, getDay } = useFormatters();
   const {
     filters: { status = 'pending' },
     setFilters,
@@ -47,7 +48,8 @@ export function DeletionRequestsPage() {
     },
     {
       header: t('deletionRequests.requestedAt'),
-      render: request => formatDateTime(request.requested_at),
+      secondary: true,
+      render: request => <DateTimeCell instant={request.requested_at} />,
     },
     {
       header: t('deletionRequests.dueAt'),
@@ -59,6 +61,7 @@ export function DeletionRequestsPage() {
     },
     {
       header: t('deletionRequests.balanceToSettle'),
+      secondary: true,
       kind: 'numeric',
       render: ({ balance_minor }) =>
         balance_minor ? formatMoney(balance_minor) : '—',

@@ -1,5 +1,5 @@
 /** Every deposit, with the actions that record and reverse one. */
-import { Button, Text } from '@mantine/core';
+import { Button } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { depositFiltersSchema, type Deposit } from '@ramal/core/admin';
 import { Banknote } from 'lucide-react';
@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { services } from '../../api';
 import {
   BusinessFilter,
+  DateTimeCell,
   DayRangeFilter,
   EmptyState,
   FilterBar,
@@ -18,7 +19,7 @@ import {
   SelectFilter,
   type Column,
 } from '../../components';
-import { useFilters, useFormatters } from '../../hooks';
+import { useFilters } from '../../hooks';
 import { RecordDepositDialog } from './RecordDepositDialog';
 import { ReverseDepositDialog } from './ReverseDepositDialog';
 import { useDepositColumns } from './useDepositColumns';
@@ -27,7 +28,6 @@ const STATUSES = depositFiltersSchema.shape.status.unwrap().options;
 
 export function DepositsPage() {
   const { t } = useTranslation();
-  const { formatDateTime } = useFormatters();
   const { filters, setFilters, clearFilters } = useFilters(
     depositFiltersSchema.shape,
   );
@@ -37,16 +37,14 @@ export function DepositsPage() {
   const columns: Column<Deposit>[] = [
     {
       header: t('common.date'),
-      render: deposit => (
-        <>
-          {formatDateTime(deposit.created_at)}
-          <Text size="xs" c="dimmed">
-            {deposit.created_by_name}
-          </Text>
-        </>
-      ),
+      render: deposit => <DateTimeCell instant={deposit.created_at} />,
     },
     ...useDepositColumns(),
+    {
+      header: t('deposits.recordedBy'),
+      secondary: true,
+      render: deposit => deposit.created_by_name,
+    },
     {
       header: t('common.actions'),
       kind: 'actions',

@@ -50,6 +50,7 @@ export function useDepositColumns(): Column<Deposit>[] {
     },
     {
       header: t('businesses.balanceAfter'),
+      secondary: true,
       kind: 'numeric',
       render: deposit => formatMoney(deposit.balance_after_minor),
     },
