@@ -1,14 +1,11 @@
-import type { Product } from '@ramal/core';
-import { useDeferredValue, useEffect, useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import {
-  getProductSearchText,
   searchOperatorGroups,
   type OperatorGroup,
 } from '../utils/productSearch';
 
 /** The rows that fill a phone's screen. */
 const FIRST_SCREEN_ROW_COUNT = 9;
-const INDEXING_BATCH_SIZE = 250;
 
 function takeFirstScreen(groups: readonly OperatorGroup[]): OperatorGroup[] {
   const visibleGroups: OperatorGroup[] = [];
@@ -49,22 +46,7 @@ export function useProductSearch(
   return isFilterSettled ? matchingGroups : takeFirstScreen(matchingGroups);
 }
 
-/** Prepares the search text of `products` in short tasks, ahead of the first keystroke. */
-export function useSearchIndexing(
-  products: readonly Product[] | undefined,
-): void {
-  useEffect(() => {
-    let timer = setTimeout(() => indexBatch(0), 0);
-
-    function indexBatch(startIndex: number): void {
-      const endIndex = startIndex + INDEXING_BATCH_SIZE;
-      const batch = products?.slice(startIndex, endIndex) ?? [];
-      batch.forEach(product => getProductSearchText(product));
-      if (batch.length > 0) {
-        timer = setTimeout(() => indexBatch(endIndex), 0);
-      }
-    }
-
-    return () => clearTimeout(timer);
-  }, [products]);
+/** Keys results by index, so that a keystroke updates the mounted rows instead of replacing them. */
+export function getResultKey(_result: unknown, index: number): string {
+  return String(index);
 }

@@ -1,8 +1,9 @@
 /** The signed-in screens: the tabs, and every screen pushed over them. */
 
+import { CatalogIndexer } from '../components/catalog';
 import { NotificationHost } from '../components/notifications';
 import { SaleMonitor } from '../components/sales';
-import { useLiveUpdates } from '../hooks';
+import { useAccount, useLiveUpdates } from '../hooks';
 import { MainStack } from './MainStack';
 import { historyRoutes } from './routes/historyRoutes';
 import { networkRoutes } from './routes/networkRoutes';
@@ -13,6 +14,7 @@ import { TabNavigator } from './TabNavigator';
 
 export function MainNavigator() {
   useLiveUpdates();
+  const canSell = useAccount().business_id !== null;
   return (
     <>
       <MainStack.Navigator screenOptions={{ headerShown: false }}>
@@ -24,6 +26,7 @@ export function MainNavigator() {
         {saleRoutes}
       </MainStack.Navigator>
       <SaleMonitor />
+      {canSell && <CatalogIndexer />}
       <NotificationHost />
     </>
   );

@@ -1,3 +1,4 @@
+export { CatalogIndexer } from './CatalogIndexer';
 export { CategoryGrid, CategoryGridSkeleton } from './CategoryGrid';
 export { MostSoldProducts } from './MostSoldProducts';
 export { NoMatchingProducts } from './NoMatchingProducts';

@@ -9,7 +9,7 @@ import { SkeletonRows } from './Skeleton';
 import { useScrollProps, type RefreshHandler } from './useScrollProps';
 
 type ListProps<Item> = {
-  getKey: (item: Item) => string;
+  getKey: (item: Item, index: number) => string;
   renderItem: (item: Item) => ReactElement;
   /** Search, chips and notices that scroll with the list. */
   header?: ReactNode;

@@ -22,10 +22,7 @@ import { PinLockNotice, SuspensionNotice } from '../../components/network';
 import { HeaderBalance, SaleOutcomeCards } from '../../components/sales';
 import { useCatalog, useIsOnline, useLastSyncedText } from '../../hooks';
 import { useOperatorGroups } from '../../hooks/useCatalog';
-import {
-  useProductSearch,
-  useSearchIndexing,
-} from '../../hooks/useProductSearch';
+import { getResultKey, useProductSearch } from '../../hooks/useProductSearch';
 import { useSaleTracker } from '../../hooks/useSaleTracker';
 
 export function CategoriesScreen() {
@@ -35,9 +32,9 @@ export function CategoriesScreen() {
   const lastSyncedText = useLastSyncedText(catalog.dataUpdatedAt);
   const [query, setQuery] = useState('');
   const isSearching = query.trim() !== '';
-  const groups = useProductSearch(useOperatorGroups(), query);
+  const allGroups = useOperatorGroups();
+  const groups = useProductSearch(isSearching ? allGroups : [], query);
   const { submissionCount } = useSaleTracker();
-  useSearchIndexing(catalog.data?.products);
 
   // The next customer starts from the categories, not from the previous search.
   useEffect(
@@ -67,8 +64,8 @@ export function CategoriesScreen() {
       }
     >
       <ScreenList<Product>
-        items={isSearching ? groups.flatMap(group => group.products) : []}
-        getKey={product => product.id}
+        items={groups.flatMap(group => group.products)}
+        getKey={getResultKey}
         renderItem={product => <ProductRow product={product} showOperator />}
         onRefresh={catalog.refetch}
         header={

@@ -24,7 +24,7 @@ import {
   useWatchedRecord,
 } from '../../hooks';
 import { useOperatorGroups } from '../../hooks/useCatalog';
-import { useProductSearch } from '../../hooks/useProductSearch';
+import { getResultKey, useProductSearch } from '../../hooks/useProductSearch';
 import type { MainScreenProps } from '../../navigation/types';
 
 export function ProductListScreen({
@@ -40,11 +40,13 @@ export function ProductListScreen({
   const [operatorName, setOperatorName] = useState<string>();
   useWatchedRecord(categoryId);
   const groups = useOperatorGroups(categoryId);
-  const sections = useProductSearch(groups, query, operatorName).map(group => ({
-    key: group.operatorName,
-    title: group.operatorName,
-    data: group.products,
-  }));
+  const sections = useProductSearch(groups, query, operatorName).map(
+    (group, index) => ({
+      key: getResultKey(group, index),
+      title: group.operatorName,
+      data: group.products,
+    }),
+  );
 
   function clearFilters() {
     setQuery('');
@@ -84,7 +86,7 @@ export function ProductListScreen({
     >
       <ScreenSectionList
         sections={sections}
-        getKey={product => product.id}
+        getKey={getResultKey}
         renderItem={product => <ProductRow product={product} />}
         onRefresh={catalog.refetch}
         header={

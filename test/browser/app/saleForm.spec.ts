@@ -216,7 +216,7 @@ test('a PIN lock blocks Confirm with a countdown', async ({
   await openSaleForm(page, product);
 
   await expect(getButton(page, 'Confirm')).toBeDisabled();
-  await expect(getVisibleText(page, /wrong PINs.* 1[45]:\d\d/)).toBeVisible();
+  await expect(getVisibleText(page, /PIN locked.* 1[45]:\d\d/)).toBeVisible();
 });
 
 test('offline, Home shows the saved balance and Confirm is disabled', async ({
