@@ -1,5 +1,6 @@
 /** Labels shared by the back office and the files that it imports and exports. */
 import type { ProductField, ProductFields } from '../contract/admin/products';
+import type { FindingKind } from '../contract/admin/reconciliations';
 import type { Locale } from '../rules';
 
 export type Labels<Key extends string> = Record<Key, Record<Locale, string>>;
@@ -66,4 +67,22 @@ export const STATEMENT_COLUMN_LABELS = {
   date: { en: 'Date', es: 'Fecha' },
   amount: { en: 'Amount', es: 'Valor' },
   status: { en: 'Status', es: 'Estado' },
+} satisfies Labels<string>;
+
+export const FINDING_KIND_LABELS: Labels<FindingKind> = {
+  amount_differs: { en: 'Different amount', es: 'Valor diferente' },
+  missing_at_provider: {
+    en: 'Missing at the provider',
+    es: 'Falta en el proveedor',
+  },
+  missing_in_network: { en: 'Missing in Ramal', es: 'Falta en Ramal' },
+  unsettled: { en: 'Still pending', es: 'Aún pendiente' },
+};
+
+export const FINDING_FIELD_LABELS = {
+  reference: STATEMENT_COLUMN_LABELS.reference,
+  kind: { en: 'Result', es: 'Resultado' },
+  statement_row: { en: 'Statement row', es: 'Fila del extracto' },
+  sale_value_minor: { en: 'In Ramal', es: 'En Ramal' },
+  provider_value_minor: { en: 'At the provider', es: 'En el proveedor' },
 } satisfies Labels<string>;

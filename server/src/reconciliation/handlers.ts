@@ -5,6 +5,7 @@ import type {
 import type { Handlers } from '../http/handlers';
 import { checkSaleNow } from './checkSaleNow';
 import { listDiscrepancies } from './discrepancyQueries';
+import { exportFindings } from './exportFindings';
 import {
   createReconciliation,
   previewReconciliation,
@@ -35,4 +36,6 @@ export const reconciliationHandlers: Handlers<typeof reconciliationRoutes> = {
     getReconciliation(context.db, params.id),
   listFindings: ({ context, params, query }) =>
     listFindings(context.db, params.id, query),
+  exportFindings: ({ context, params, query }) =>
+    exportFindings(context, params.id, query.locale),
 };

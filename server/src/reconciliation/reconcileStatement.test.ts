@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { addDays, getDayStart, getNetworkDay } from '@ramal/core';
+import { readSheet } from 'read-excel-file/node';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { COLOMBIAN_NETWORK, MEXICAN_NETWORK } from '../../../dev/networks';
 import { buildSaleRequest, PIN_PRODUCT } from '../../../test/support/fixtures';
@@ -346,6 +347,23 @@ describe('reconciling a statement', () => {
     const preview = await previewStatement(file, { to_day: addDays(day, 2) });
 
     expect(preview.uncovered_days).toEqual([addDays(day, 1)]);
+  });
+
+  test('exports every finding in the requested language', async () => {
+    const lines = Array.from({ length: 2_001 }, (_, index) =>
+      buildLine({ reference: `X-${index}` }),
+    );
+    const { id } = await reconcileStatement(buildStatement(...lines));
+    const { api } = await server.createAdmin();
+
+    const file = await api.reconciliations.exportFindings({
+      params: { id },
+      query: { locale: 'es' },
+    });
+
+    const [, ...rows] = await readSheet(file);
+    expect(rows).toHaveLength(lines.length);
+    expect(rows[0]).toEqual(['X-0', 'Falta en Ramal', 2, null, 10_000]);
   });
 
   test('past runs are listed newest first', async () => {

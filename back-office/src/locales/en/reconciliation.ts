@@ -8,9 +8,8 @@ export const reconciliation = {
   matched: 'Matched',
   matchedValue: 'Matched value',
   matchedDetail: '{{amount}} delivered',
-  saleValue: 'In Ramal',
-  providerValue: 'At the provider',
-  statementRow: 'Statement row',
+  export: 'Export differences',
+  exportFileName: 'ramal-differences-{{day}}.xlsx',
   findings: 'Differences',
   allKinds: 'All differences',
   findingCount_one: '{{number}} difference',
@@ -22,12 +21,6 @@ export const reconciliation = {
   emptyTitle: 'No statements yet',
   emptyMessage:
     'Upload the provider’s statement to check it against your sales.',
-  kinds: {
-    amount_differs: 'Different amount',
-    missing_at_provider: 'Missing at the provider',
-    missing_in_network: 'Missing in Ramal',
-    unsettled: 'Still pending',
-  },
   kindDetails: {
     amount_differs: 'Includes reversals',
     missing_at_provider: 'Sold, but not in the statement',

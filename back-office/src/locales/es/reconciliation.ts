@@ -11,9 +11,8 @@ export const reconciliation: Translation<typeof english> = {
   matched: 'Coinciden',
   matchedValue: 'Valor conciliado',
   matchedDetail: '{{amount}} entregados',
-  saleValue: 'En Ramal',
-  providerValue: 'En el proveedor',
-  statementRow: 'Fila del extracto',
+  export: 'Exportar diferencias',
+  exportFileName: 'ramal-diferencias-{{day}}.xlsx',
   findings: 'Diferencias',
   allKinds: 'Todas las diferencias',
   findingCount_one: '{{number}} diferencia',
@@ -25,12 +24,6 @@ export const reconciliation: Translation<typeof english> = {
   emptyTitle: 'Aún no hay extractos',
   emptyMessage:
     'Carga el extracto del proveedor para compararlo con tus ventas.',
-  kinds: {
-    amount_differs: 'Valor diferente',
-    missing_at_provider: 'Falta en el proveedor',
-    missing_in_network: 'Falta en Ramal',
-    unsettled: 'Aún pendiente',
-  },
   kindDetails: {
     amount_differs: 'Incluye las reversadas',
     missing_at_provider: 'Vendidas, pero no en el extracto',

@@ -1,6 +1,6 @@
 /** The open or the resolved discrepancies, newest first. */
 import { Badge, Button, SegmentedControl } from '@mantine/core';
-import type { Discrepancy } from '@ramal/core/admin';
+import { FINDING_FIELD_LABELS, type Discrepancy } from '@ramal/core/admin';
 import { CircleCheck } from 'lucide-react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +14,7 @@ import {
   Panel,
   type Column,
 } from '../../components';
-import { useFilters, useFormatters } from '../../hooks';
+import { useFilters, useFormatters, useLocale } from '../../hooks';
 import { SaleLink } from '../sales/SaleLink';
 import { ResolveDiscrepancyDialog } from './ResolveDiscrepancyDialog';
 
@@ -22,6 +22,7 @@ const FILTER_SCHEMAS = { status: z.enum(['open', 'resolved']) };
 
 export function DiscrepancyList() {
   const { t } = useTranslation();
+  const locale = useLocale();
   const navigate = useNavigate();
   const { formatDateTime, formatMoney } = useFormatters();
   const { filters, setFilters } = useFilters(FILTER_SCHEMAS);
@@ -46,12 +47,12 @@ export function DiscrepancyList() {
       ),
     },
     {
-      header: t('reconciliation.saleValue'),
+      header: FINDING_FIELD_LABELS.sale_value_minor[locale],
       kind: 'numeric',
       render: ({ sale_value_minor }) => formatMoney(sale_value_minor),
     },
     {
-      header: t('reconciliation.providerValue'),
+      header: FINDING_FIELD_LABELS.provider_value_minor[locale],
       kind: 'numeric',
       render: ({ provider_value_minor }) =>
         provider_value_minor === null ? '—' : formatMoney(provider_value_minor),

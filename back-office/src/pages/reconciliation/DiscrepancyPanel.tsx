@@ -7,12 +7,12 @@ import {
   Stack,
   ThemeIcon,
 } from '@mantine/core';
-import type { Discrepancy } from '@ramal/core/admin';
+import { FINDING_FIELD_LABELS, type Discrepancy } from '@ramal/core/admin';
 import { Scale } from 'lucide-react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CellText, DetailList, Panel } from '../../components';
-import { useFormatters } from '../../hooks';
+import { useFormatters, useLocale } from '../../hooks';
 import { ResolveDiscrepancyDialog } from './ResolveDiscrepancyDialog';
 
 export function DiscrepancyPanel({
@@ -21,6 +21,7 @@ export function DiscrepancyPanel({
   discrepancy: Discrepancy;
 }) {
   const { t } = useTranslation();
+  const locale = useLocale();
   const { formatDateTime, formatMoney } = useFormatters();
   const [isResolving, setIsResolving] = useState(false);
   const { kind, source, resolution, resolved_at, provider_value_minor } =
@@ -58,11 +59,11 @@ export function DiscrepancyPanel({
               value: formatDateTime(discrepancy.created_at),
             },
             {
-              label: t('reconciliation.saleValue'),
+              label: FINDING_FIELD_LABELS.sale_value_minor[locale],
               value: formatMoney(discrepancy.sale_value_minor),
             },
             {
-              label: t('reconciliation.providerValue'),
+              label: FINDING_FIELD_LABELS.provider_value_minor[locale],
               value:
                 provider_value_minor === null
                   ? '—'

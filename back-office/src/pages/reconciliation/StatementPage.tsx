@@ -1,7 +1,12 @@
 /** A saved reconciliation: its totals and every order that did not match. */
 import { Button, NativeSelect } from '@mantine/core';
 import type { PageQuery } from '@ramal/core';
-import { countFindings, FINDING_KINDS, type Finding } from '@ramal/core/admin';
+import {
+  countFindings,
+  FINDING_KIND_LABELS,
+  FINDING_KINDS,
+  type Finding,
+} from '@ramal/core/admin';
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { Link, useParams } from 'react-router';
@@ -9,12 +14,13 @@ import { z } from 'zod';
 import { hasErrorCode, services } from '../../api';
 import {
   BackLink,
+  DownloadButton,
   Page,
   PagedTable,
   Panel,
   QueryState,
 } from '../../components';
-import { useFilters, useFormatters } from '../../hooks';
+import { useFilters, useFormatters, useLocale } from '../../hooks';
 import { NotFoundPage } from '../NotFoundPage';
 import { AllMatched } from './AllMatched';
 import { StatementTotals } from './StatementTotals';
@@ -25,6 +31,7 @@ const FILTER_SCHEMAS = { kind: z.enum(FINDING_KINDS) };
 
 export function StatementPage() {
   const { t } = useTranslation();
+  const locale = useLocale();
   const { id = '' } = useParams();
   const { formatDateTime } = useFormatters();
   const formatPeriod = usePeriodFormatter();
@@ -62,7 +69,7 @@ export function StatementPage() {
         { value: '', label: t('reconciliation.allKinds') },
         ...FINDING_KINDS.map(value => ({
           value,
-          label: t(`reconciliation.kinds.${value}`),
+          label: FINDING_KIND_LABELS[value][locale],
         })),
       ]}
       value={filters.kind ?? ''}
@@ -82,10 +89,26 @@ export function StatementPage() {
         <BackLink to="/reconciliation" label={t('navigation.reconciliation')} />
       }
       actions={
-        Boolean(run?.new_discrepancy_count) && (
-          <Button component={Link} to="/reconciliation" variant="outline">
-            {t('reconciliation.seeDiscrepancies')}
-          </Button>
+        run &&
+        countFindings(run) > 0 && (
+          <>
+            <DownloadButton
+              fileName={t('reconciliation.exportFileName', { day: run.to_day })}
+              fetchFile={() =>
+                services.reconciliations.exportFindings({
+                  params: { id },
+                  query: { locale },
+                })
+              }
+            >
+              {t('reconciliation.export')}
+            </DownloadButton>
+            {run.new_discrepancy_count > 0 && (
+              <Button component={Link} to="/reconciliation">
+                {t('reconciliation.seeDiscrepancies')}
+              </Button>
+            )}
+          </>
         )
       }
     >

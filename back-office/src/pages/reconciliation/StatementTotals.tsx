@@ -1,9 +1,12 @@
 /** How many orders of a statement match, differ or are missing on either side. */
 import { SimpleGrid } from '@mantine/core';
-import type { ReconciliationTotals } from '@ramal/core/admin';
+import {
+  FINDING_KIND_LABELS,
+  type ReconciliationTotals,
+} from '@ramal/core/admin';
 import { useTranslation } from 'react-i18next';
 import { Notice, StatCard } from '../../components';
-import { useFormatters } from '../../hooks';
+import { useFormatters, useLocale } from '../../hooks';
 
 const MISMATCH_KINDS = [
   'amount_differs',
@@ -13,6 +16,7 @@ const MISMATCH_KINDS = [
 
 export function StatementTotals({ totals }: { totals: ReconciliationTotals }) {
   const { t } = useTranslation();
+  const locale = useLocale();
   const { formatCount, formatMoney } = useFormatters();
   return (
     <>
@@ -28,7 +32,7 @@ export function StatementTotals({ totals }: { totals: ReconciliationTotals }) {
         {MISMATCH_KINDS.map(kind => (
           <StatCard
             key={kind}
-            label={t(`reconciliation.kinds.${kind}`)}
+            label={FINDING_KIND_LABELS[kind][locale]}
             value={formatCount(totals[`${kind}_count`])}
             detail={t(`reconciliation.kindDetails.${kind}`)}
             tone={totals[`${kind}_count`] > 0 ? 'danger' : undefined}

@@ -1,13 +1,18 @@
 import { Badge } from '@mantine/core';
-import type { Finding } from '@ramal/core/admin';
+import {
+  FINDING_FIELD_LABELS,
+  FINDING_KIND_LABELS,
+  type Finding,
+} from '@ramal/core/admin';
 import { useTranslation } from 'react-i18next';
 import { CellText, type Column } from '../../components';
-import { useFormatters } from '../../hooks';
+import { useFormatters, useLocale } from '../../hooks';
 import { SaleLink } from '../sales/SaleLink';
 
 /** The columns of the orders that do not match, in a preview and in a saved run. */
 export function useFindingColumns(): Column<Finding>[] {
   const { t } = useTranslation();
+  const locale = useLocale();
   const { formatMoney } = useFormatters();
   const formatValue = (valueMinor: number | null) =>
     valueMinor === null ? '—' : formatMoney(valueMinor);
@@ -26,10 +31,10 @@ export function useFindingColumns(): Column<Finding>[] {
     },
     {
       header: t('reconciliation.result'),
-      render: ({ kind }) => t(`reconciliation.kinds.${kind}`),
+      render: ({ kind }) => FINDING_KIND_LABELS[kind][locale],
     },
     {
-      header: t('reconciliation.statementRow'),
+      header: FINDING_FIELD_LABELS.statement_row[locale],
       kind: 'singleLine',
       render: ({ statement_row }) => statement_row ?? '—',
     },
@@ -49,12 +54,12 @@ export function useFindingColumns(): Column<Finding>[] {
       },
     },
     {
-      header: t('reconciliation.saleValue'),
+      header: FINDING_FIELD_LABELS.sale_value_minor[locale],
       kind: 'numeric',
       render: finding => formatValue(finding.sale_value_minor),
     },
     {
-      header: t('reconciliation.providerValue'),
+      header: FINDING_FIELD_LABELS.provider_value_minor[locale],
       kind: 'numeric',
       render: finding => formatValue(finding.provider_value_minor),
     },

@@ -1,9 +1,8 @@
 /** Importing and exporting the catalog as a spreadsheet. */
 import { z } from 'zod';
-import { LOCALES } from '../../rules';
 import { defineRoutes } from '../route';
 import { productFieldsSchema } from './products';
-import { fileReportSchema } from './uploads';
+import { exportQuerySchema, fileReportSchema } from './uploads';
 
 export const MAX_CATALOG_ROWS = 20_000;
 
@@ -62,7 +61,7 @@ export const catalogFileRoutes = defineRoutes({
     path: '/admin/catalog/export',
     summary: 'Download every product as an .xlsx file that can be imported',
     access: ['admin'],
-    query: z.object({ locale: z.enum(LOCALES).default('es') }),
+    query: exportQuerySchema,
     response: 'file',
   },
 });

@@ -12,7 +12,7 @@ import {
   timestampSchema,
 } from '../fields';
 import { defineRoutes } from '../route';
-import { fileReportSchema } from './uploads';
+import { exportQuerySchema, fileReportSchema } from './uploads';
 
 export const MAX_STATEMENT_ROWS = 200_000;
 export const MAX_STATEMENT_DAYS = 62;
@@ -154,5 +154,14 @@ export const reconciliationRoutes = defineRoutes({
     params: idParamsSchema,
     query: findingQuerySchema,
     response: createPageSchema(findingSchema),
+  },
+  exportFindings: {
+    method: 'GET',
+    path: '/admin/reconciliations/:id/export',
+    summary: 'Download the orders that did not match as an .xlsx file',
+    access: ['admin'],
+    params: idParamsSchema,
+    query: exportQuerySchema,
+    response: 'file',
   },
 });

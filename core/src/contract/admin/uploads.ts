@@ -1,6 +1,6 @@
-/** What the routes that take a CSV or .xlsx file have in common. */
+/** What the routes that take or return a spreadsheet have in common. */
 import { z } from 'zod';
-import { TABLE_PROBLEM_CODES } from '../../rules';
+import { LOCALES, TABLE_PROBLEM_CODES } from '../../rules';
 import { PRODUCT_RULE_CODES } from '../../rules/productTerms';
 
 export const MAX_UPLOAD_MEBIBYTES = 32;
@@ -29,3 +29,7 @@ export const fileReportSchema = z.object({
   ignored_headers: z.array(z.string()),
 });
 export type FileReport = z.output<typeof fileReportSchema>;
+
+export const exportQuerySchema = z.object({
+  locale: z.enum(LOCALES).default('es'),
+});
