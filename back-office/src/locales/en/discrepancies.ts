@@ -65,8 +65,6 @@ export const discrepancies = {
   resolution: 'Resolution',
   finalHint: 'You can’t change this afterwards.',
   noteHint: 'Optional. The shop sees it beside a charge.',
-  balanceNow: 'Balance now',
-  balanceAfter: 'Balance after',
   debtWarning: 'This leaves the business in debt.',
   resolvedMessage: 'Discrepancy resolved',
   resolvedAt: 'Resolved',

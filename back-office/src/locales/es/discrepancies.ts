@@ -68,8 +68,6 @@ export const discrepancies: Translation<typeof english> = {
   resolution: 'Solución',
   finalHint: 'Después no podrás cambiarla.',
   noteHint: 'Opcional. El punto de venta la ve junto a un cobro.',
-  balanceNow: 'Saldo actual',
-  balanceAfter: 'Saldo después',
   debtWarning: 'El negocio quedará con una deuda.',
   resolvedMessage: 'Discrepancia resuelta',
   resolvedAt: 'Resuelta',

@@ -1,5 +1,5 @@
 /** What an import would do: its counts, then each product with its old and new values. */
-import { Badge, SimpleGrid } from '@mantine/core';
+import { Badge } from '@mantine/core';
 import type { ImportPlan, ProductChange } from '@ramal/core/admin';
 import { CircleCheck } from 'lucide-react';
 import type { ReactNode } from 'react';
@@ -9,6 +9,7 @@ import {
   EmptyState,
   Panel,
   StatCard,
+  StatGrid,
   type Column,
 } from '../../components';
 import { useFormatters } from '../../hooks';
@@ -60,7 +61,7 @@ export function ImportPlanView({
 
   return (
     <>
-      <SimpleGrid cols={{ base: 2, md: 4 }} spacing="sm">
+      <StatGrid>
         {COUNT_NAMES.map(name => (
           <StatCard
             key={name}
@@ -69,7 +70,7 @@ export function ImportPlanView({
             detail={t(`catalog.import.counts.${name}.detail`)}
           />
         ))}
-      </SimpleGrid>
+      </StatGrid>
       {changes.length === 0 ? (
         <Panel>
           <EmptyState

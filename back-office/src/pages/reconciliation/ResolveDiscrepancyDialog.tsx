@@ -13,6 +13,7 @@ import { useTranslation } from 'react-i18next';
 import { services } from '../../api';
 import { MoneyDialog } from '../../components';
 import { useFormatters } from '../../hooks';
+import { useBalancePreview } from '../businesses/useBalancePreview';
 
 interface ResolveDiscrepancyDialogProps {
   discrepancy: Discrepancy;
@@ -35,6 +36,7 @@ export function ResolveDiscrepancyDialog({
 }: ResolveDiscrepancyDialogProps) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
+  const previewBalance = useBalancePreview();
   const resolutions = listApplicableResolutions(discrepancy);
   const amount = formatMoney(discrepancy.amount_minor);
   const form = useForm({
@@ -49,11 +51,11 @@ export function ResolveDiscrepancyDialog({
     resolution: Resolution;
     note: string;
   }) {
-    const business = await services.businesses.getBusiness({
-      params: { id: discrepancy.business_id },
-    });
     const changeMinor = BALANCE_SIGNS[resolution] * discrepancy.amount_minor;
-    const balanceAfterMinor = business.balance_minor + changeMinor;
+    const { business, balanceAfterMinor, details } = await previewBalance(
+      discrepancy.business_id,
+      changeMinor,
+    );
     return {
       details: [
         { label: t('discrepancies.sale'), value: discrepancy.reference },
@@ -65,15 +67,7 @@ export function ResolveDiscrepancyDialog({
           }),
         },
         { label: t('common.note'), value: note || null },
-        {
-          label: t('discrepancies.balanceNow'),
-          value: formatMoney(business.balance_minor),
-        },
-        {
-          label: t('discrepancies.balanceAfter'),
-          value: formatMoney(balanceAfterMinor),
-          emphasized: true,
-        },
+        ...(changeMinor === 0 ? [] : details),
       ],
       warning:
         changeMinor < 0 && balanceAfterMinor < 0

@@ -81,7 +81,7 @@ export function StatementPage() {
       title={run ? formatPeriod(run) : t('navigation.reconciliation')}
       subtitle={
         run &&
-        [run.file_name, formatDateTime(run.created_at), run.created_by_name]
+        [formatDateTime(run.created_at), run.created_by_name, run.file_name]
           .filter(Boolean)
           .join(' · ')
       }

@@ -1,11 +1,10 @@
 /** How many orders of a statement match, differ or are missing on either side. */
-import { SimpleGrid } from '@mantine/core';
 import {
   FINDING_KIND_LABELS,
   type ReconciliationTotals,
 } from '@ramal/core/admin';
 import { useTranslation } from 'react-i18next';
-import { Notice, StatCard } from '../../components';
+import { Notice, StatCard, StatGrid } from '../../components';
 import { useFormatters, useLocale } from '../../hooks';
 
 const MISMATCH_KINDS = [
@@ -20,7 +19,7 @@ export function StatementTotals({ totals }: { totals: ReconciliationTotals }) {
   const { formatCount, formatMoney } = useFormatters();
   return (
     <>
-      <SimpleGrid cols={{ base: 2, md: 4 }} spacing="sm">
+      <StatGrid>
         <StatCard
           label={t('reconciliation.matched')}
           value={formatCount(totals.matched_count)}
@@ -38,7 +37,7 @@ export function StatementTotals({ totals }: { totals: ReconciliationTotals }) {
             tone={totals[`${kind}_count`] > 0 ? 'danger' : undefined}
           />
         ))}
-      </SimpleGrid>
+      </StatGrid>
       {totals.unsettled_count > 0 && (
         <Notice>
           {t('reconciliation.unsettledNotice', {

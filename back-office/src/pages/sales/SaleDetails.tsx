@@ -1,5 +1,5 @@
 /** What was sold, to which number and by whom. The API sends admins no PIN code. */
-import { Anchor, Divider, Text } from '@mantine/core';
+import { Divider, Text } from '@mantine/core';
 import {
   formatSaleTarget,
   getSaleEarnings,
@@ -7,8 +7,7 @@ import {
   type TransactionDetailFields,
 } from '@ramal/core';
 import { useTranslation } from 'react-i18next';
-import { Link } from 'react-router';
-import { DetailList, Panel } from '../../components';
+import { BusinessLink, DetailList, Panel } from '../../components';
 import { useFormatters } from '../../hooks';
 
 export function SaleDetails({
@@ -39,9 +38,7 @@ export function SaleDetails({
           {
             label: t('common.business'),
             value: (
-              <Anchor component={Link} to={`/distributors/${sale.business_id}`}>
-                {sale.business_name}
-              </Anchor>
+              <BusinessLink id={sale.business_id} name={sale.business_name} />
             ),
           },
           { label: t('sales.soldBy'), value: sale.created_by_name || null },

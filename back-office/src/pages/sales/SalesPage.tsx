@@ -14,6 +14,7 @@ import { useTranslation } from 'react-i18next';
 import { useNavigate } from 'react-router';
 import { services } from '../../api';
 import {
+  BusinessFilter,
   CellText,
   DayRangeFilter,
   DownloadButton,
@@ -27,7 +28,6 @@ import {
   type Column,
 } from '../../components';
 import { useFilters, useFormatters, useLocale } from '../../hooks';
-import { BusinessFilterChip } from './BusinessFilterChip';
 import { SaleLink } from './SaleLink';
 import { SaleStatusBadge } from './SaleStatusBadge';
 
@@ -133,6 +133,10 @@ export function SalesPage() {
           value={filters.q}
           onChange={q => setFilters({ q })}
         />
+        <BusinessFilter
+          value={filters.business_id}
+          onChange={business_id => setFilters({ business_id })}
+        />
         <SelectFilter
           label={t('common.status')}
           options={saleStatusSchema.options.map(value => ({
@@ -144,12 +148,6 @@ export function SalesPage() {
         />
         <DayRangeFilter value={filters} onChange={setFilters} />
       </FilterBar>
-      {filters.business_id && (
-        <BusinessFilterChip
-          businessId={filters.business_id}
-          onClear={() => setFilters({ business_id: null })}
-        />
-      )}
       <Panel>
         <PagedTable
           label={t('navigation.sales')}
