@@ -22,25 +22,31 @@ import { useWallet } from './useWallet';
 
 const INVALID_DATA_REFETCH_DELAY_MS = 3_000;
 
-/** Fetches only while the screen is focused, and once for a burst of changes to the businesses. */
+/** Refetches once for a burst of changes to the businesses. */
+function getRefetchDelay({
+  state,
+}: {
+  state: Pick<QueryState, 'isInvalidated' | 'status'>;
+}): number | false {
+  return (
+    state.isInvalidated &&
+    state.status === 'success' &&
+    INVALID_DATA_REFETCH_DELAY_MS
+  );
+}
+
+/** Totals are fetched only while their screen is focused. */
 function useAggregateOptions() {
-  return {
-    enabled: useIsFocused(),
-    refetchInterval: ({
-      state,
-    }: {
-      state: Pick<QueryState, 'isInvalidated' | 'status'>;
-    }) =>
-      state.isInvalidated &&
-      state.status === 'success' &&
-      INVALID_DATA_REFETCH_DELAY_MS,
-  };
+  return { enabled: useIsFocused(), refetchInterval: getRefetchDelay };
 }
 
 export function useBusinesses(filters: BusinessFilters) {
   return useInfiniteQuery({
     ...getBusinessListQuery(useServices(), filters),
-    ...useAggregateOptions(),
+    enabled: useIsFocused(),
+    // A refetch reloads every page, so a longer list relies on the live updates of its rows.
+    refetchInterval: query =>
+      query.state.data?.pages.length === 1 && getRefetchDelay(query),
     placeholderData: keepPreviousData,
   });
 }

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { dumpDatabase } from '../../../test/support/dumpDatabase';
+import { createWrongDigits } from '../../../test/support/mail';
 import {
   buildActivationRequest,
   buildBusinessRequest,
@@ -224,7 +225,7 @@ describe('activation', () => {
 
   it('locks after 5 wrong codes', async () => {
     const { email, code } = await inviteShop();
-    const wrongCode = code === '00000000' ? '11111111' : '00000000';
+    const wrongCode = createWrongDigits(code);
     await collectOutcomes(
       Array.from({ length: 5 }, () => activateAccount(email, wrongCode)),
     );
@@ -249,18 +250,16 @@ describe('activation', () => {
 
   it('activates an invited admin', async () => {
     const email = 'new-admin@example.com';
-    await server.db
-      .transaction()
-      .execute(db =>
-        inviteUser(server.context, db, {
-          role: 'admin',
-          business_id: null,
-          display_name: 'Lucía',
-          phone: '',
-          email,
-          locale: 'en',
-        }),
-      );
+    await server.db.transaction().execute(db =>
+      inviteUser(server.context, db, {
+        role: 'admin',
+        business_id: null,
+        display_name: 'Lucía',
+        phone: '',
+        email,
+        locale: 'en',
+      }),
+    );
     const { code } = await receiveInvitation(server, email);
 
     expect(await activateAndGetAccount(email, code)).toMatchObject({

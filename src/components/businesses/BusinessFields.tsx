@@ -96,7 +96,7 @@ export function BusinessFields({ form, business }: BusinessFieldsProps) {
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
-        readOnly={!canEditEmail}
+        editable={canEditEmail}
         hint={t(
           canEditEmail
             ? 'businesses.form.emailHint'

@@ -9,6 +9,7 @@ import {
   type ViewProps,
 } from 'react-native';
 import { SPACING, type ColorName } from '../../config/theme';
+import { estimateLongestWordWidth } from '../../utils/textWidth';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Divider } from './Layout';
@@ -63,14 +64,16 @@ export function ListRow({
   ...viewProps
 }: ListRowProps) {
   const { fontScale } = useWindowDimensions();
+  const titleWidth = Math.max(
+    MIN_TITLE_WIDTH,
+    estimateLongestWordWidth(title, 'bodyStrong'),
+  );
   const rowStyle = [styles.row, !flush && styles.padded];
   const content = (
     <>
       {leading}
       <View style={styles.body}>
-        <View
-          style={[styles.titles, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}
-        >
+        <View style={[styles.titles, { flexBasis: titleWidth * fontScale }]}>
           <AppText variant="bodyStrong" color={disabled ? 'muted' : titleColor}>
             {title}
           </AppText>

@@ -4,13 +4,8 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import {
-  AVERAGE_GLYPH_WIDTH_EM,
-  GUTTER,
-  SIZES,
-  SPACING,
-  TEXT_STYLES,
-} from '../../config/theme';
+import { GUTTER, SIZES, SPACING } from '../../config/theme';
+import { estimateLongestWordWidth } from '../../utils/textWidth';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
@@ -22,15 +17,8 @@ type ScreenHeaderProps = {
   right?: ReactNode;
 };
 
+/** Below this width, or that of the title's longest word, `right` wraps under the title. */
 const MIN_TITLE_WIDTH = 120;
-
-/** The width below which `right` wraps under the title, so that no word breaks. */
-function estimateTitleWidth(title: string, fontSize: number): number {
-  const wordWidths = title
-    .split(' ')
-    .map(word => word.length * fontSize * AVERAGE_GLYPH_WIDTH_EM);
-  return Math.max(MIN_TITLE_WIDTH, ...wordWidths);
-}
 
 export function ScreenHeader({
   title,
@@ -41,9 +29,9 @@ export function ScreenHeader({
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
   const titleVariant = onBack ? 'title' : 'largeTitle';
-  const titleWidth = estimateTitleWidth(
-    title,
-    TEXT_STYLES[titleVariant].fontSize,
+  const titleWidth = Math.max(
+    MIN_TITLE_WIDTH,
+    estimateLongestWordWidth(title, titleVariant),
   );
   return (
     <View style={[styles.header, onBack && styles.headerWithBack]}>

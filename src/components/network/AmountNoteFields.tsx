@@ -56,7 +56,7 @@ export function AmountNoteFields({
       <AmountField
         label={t('common.amount')}
         currency={network}
-        readOnly={readOnly}
+        editable={!readOnly}
         {...amount}
       />
       {!readOnly && presets.length > 0 && (
@@ -66,7 +66,7 @@ export function AmountNoteFields({
         label={t('network.note')}
         hint={noteHint}
         maxLength={MAX_NOTE_LENGTH}
-        readOnly={readOnly}
+        editable={!readOnly}
         {...note}
       />
     </>

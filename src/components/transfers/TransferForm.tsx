@@ -58,6 +58,7 @@ export function TransferForm({
 
   const { form, clearDraft, amountMinor } = useAmountForm({
     draft: { name: direction, scope: business.id },
+    // After a restart the locked form shows the order that is in doubt.
     initialValues: inDoubtOrders.find(order => order.kind === direction),
     maxAmountMinor: isReclaim
       ? balances.childBalanceMinor

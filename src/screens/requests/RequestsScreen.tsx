@@ -2,14 +2,13 @@
 
 import type { BalanceRequest } from '@ramal/core';
 import {
-  useFocusEffect,
   useNavigation,
   useRoute,
   type RouteProp,
 } from '@react-navigation/native';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import Plus from 'lucide-react-native/icons/plus';
-import { Fragment, useCallback, useState } from 'react';
+import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OfflineBanner, PagedList } from '../../components/app';
 import {
@@ -69,16 +68,6 @@ export function RequestsScreen() {
   // The request outlives `action`, so that its sheet stays mounted while it closes.
   const [selectedRequest, setSelectedRequest] = useState<BalanceRequest>();
   const [action, setAction] = useState<RequestAction | null>(null);
-
-  // Each open request shows its sender's balance, which changes without the request changing.
-  const { refetch } = query;
-  useFocusEffect(
-    useCallback(() => {
-      if (view === 'open') {
-        void refetch({ cancelRefetch: false });
-      }
-    }, [refetch, view]),
-  );
 
   function showView(nextView: RequestView) {
     navigation.navigate('Tabs', {

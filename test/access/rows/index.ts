@@ -1,0 +1,23 @@
+/** One export for each resource of the contract, under the resource's name. */
+export { account } from './account';
+export { activation } from './activation';
+export { auditLog } from './auditLog';
+export { auth } from './auth';
+export { balanceRequests } from './balanceRequests';
+export { businessAdministration } from './businessAdministration';
+export { businesses } from './businesses';
+export { catalog } from './catalog';
+export { catalogFiles } from './catalogFiles';
+export { deletionRequests } from './deletionRequests';
+export { deposits } from './deposits';
+export { discrepancies } from './discrepancies';
+export { funding } from './funding';
+export { notifications } from './notifications';
+export { overview } from './overview';
+export { products } from './products';
+export { reconciliations } from './reconciliations';
+export { sales } from './sales';
+export { sync } from './sync';
+export { transactions } from './transactions';
+export { transfers } from './transfers';
+export { wallet } from './wallet';
