@@ -4,8 +4,8 @@ import {
   type OperatorGroup,
 } from '../utils/productSearch';
 
-/** The rows that fill a phone's screen. */
-const FIRST_SCREEN_ROW_COUNT = 9;
+/** The rows that fit above a phone's keyboard. */
+const FIRST_SCREEN_ROW_COUNT = 5;
 
 function takeFirstScreen(groups: readonly OperatorGroup[]): OperatorGroup[] {
   const visibleGroups: OperatorGroup[] = [];
@@ -23,8 +23,8 @@ function takeFirstScreen(groups: readonly OperatorGroup[]): OperatorGroup[] {
 }
 
 /**
- * Filters `groups` by `query` and `operatorName`. The render that follows a change of
- * either gets one screen of rows, and the rest follow in an interruptible render.
+ * Filters `groups` by `query` and `operatorName`. The first render, and the one after a change of
+ * either, gets one screen of rows, and the rest follow in an interruptible render.
  */
 export function useProductSearch(
   groups: readonly OperatorGroup[],
@@ -32,7 +32,7 @@ export function useProductSearch(
   operatorName?: string,
 ): OperatorGroup[] {
   const filterKey = JSON.stringify([query, operatorName]);
-  const isFilterSettled = useDeferredValue(filterKey) === filterKey;
+  const isFilterSettled = useDeferredValue(filterKey, '') === filterKey;
   const matchingGroups = useMemo(
     () =>
       searchOperatorGroups(
