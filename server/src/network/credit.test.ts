@@ -9,6 +9,7 @@ import {
   WRONG_PIN,
 } from '../../../test/support/networkFixtures';
 import { setUpTestServer } from '../../../test/support/setUpTestServer';
+import { waitForLockWaiters } from '../../../test/support/waitForLockWaiters';
 
 const server = setUpTestServer();
 
@@ -64,6 +65,29 @@ describe('the transaction PIN', () => {
         buildBusinessRequest({ credit_limit_minor: 1 }),
       ),
     ).rejects.toMatchObject({ code: 'pin_required' });
+  });
+
+  it('covers a change that a concurrent request turns into a raise', async () => {
+    const { shop, setLimit } = await setUpFullAllowance();
+
+    const { request } = await server.db.transaction().execute(async db => {
+      await db
+        .selectFrom('wallets')
+        .select('id')
+        .where('business_id', '=', shop.businessId)
+        .forNoKeyUpdate()
+        .execute();
+      await db
+        .updateTable('businesses')
+        .set({ credit_limit_minor: 0 })
+        .where('id', '=', shop.businessId)
+        .execute();
+      const blockedRequest = setLimit(shop, 30_000);
+      await waitForLockWaiters(server.db, 1);
+      return { request: blockedRequest };
+    });
+
+    expect(await request).toMatchObject({ credit_limit_minor: 30_000 });
   });
 
   it('is not required to lower a limit', async () => {

@@ -176,14 +176,18 @@ export async function updateBusiness(
 ): Promise<Business> {
   const business = await getManagedBusiness(context.db, user, businessId);
   const requestedLimitMinor = body.credit_limit_minor ?? 0;
-  const needsPin = requestedLimitMinor > business.credit_limit_minor;
-  if (needsPin) {
+  const shouldVerifyPin =
+    body.pin !== undefined || requestedLimitMinor > business.credit_limit_minor;
+  if (shouldVerifyPin) {
     await verifyPinForCredit(context, user, body.pin);
   }
 
   await changeBusiness(context, user, business, async change => {
     // A concurrent request may have lowered the limit, which makes this one a raise.
-    if (!needsPin && requestedLimitMinor > change.business.credit_limit_minor) {
+    if (
+      !shouldVerifyPin &&
+      requestedLimitMinor > change.business.credit_limit_minor
+    ) {
       throw createPinRequiredError();
     }
     await applyFields(change, body);
