@@ -66,7 +66,7 @@ function createClockJump(maxMs: number): Action {
 
 /** Each fault with its probability per operation. */
 const FAULTS: [number, Action][] = [
-  [0.04, settleHeldOrder],
+  [0.055, settleHeldOrder],
   [0.005, cutDatabaseConnections],
   [0.001, ({ provider }) => provider.setStatusOutage(true)],
   [0.01, ({ provider }) => provider.setStatusOutage(false)],

@@ -49,15 +49,12 @@ async function reconcileSales(
     }
   }
 
-  const openQuery = context.db
+  const openDiscrepancies = await context.db
     .selectFrom('discrepancies')
     .select('id')
     .where('resolved_at', 'is', null)
-    .limit(1);
-  while (
-    (await openQuery.executeTakeFirst()) &&
-    !simulation.report.hasViolations()
-  ) {
+    .execute();
+  for (let index = 0; index < openDiscrepancies.length; index++) {
     await resolveDiscrepancy(simulation, random);
   }
 }

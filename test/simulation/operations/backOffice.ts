@@ -6,7 +6,7 @@ export const recordDeposit: Action = (simulation, random) => {
   const { admin, distributors } = simulation.network;
   const body = {
     business_id: random.pickItem(distributors).businessId,
-    amount_minor: random.nextInteger(1, 900_000),
+    amount_minor: random.nextInteger(1, 750_000),
     pin: admin.pin,
   };
   return submitMoneyRequest(simulation, random, {
@@ -66,9 +66,15 @@ export const reverseDeposit: Action = (simulation, random) => {
   });
 };
 
-export const writeOffDebt: Action = (simulation, random) => {
-  const { admin, businesses } = simulation.network;
-  const params = { id: random.pickItem(businesses).businessId };
+export const writeOffDebt: Action = async (simulation, random) => {
+  const { admin } = simulation.network;
+  const lowestWallets = await simulation.context.db
+    .selectFrom('wallets')
+    .select('business_id')
+    .orderBy('balance_minor')
+    .limit(4)
+    .execute();
+  const params = { id: random.pickItem(lowestWallets).business_id };
   const body = { amount_minor: random.nextInteger(1, 10_000), pin: admin.pin };
   return submitMoneyRequest(simulation, random, {
     operation: 'debt_write_off',
