@@ -16,8 +16,16 @@ export default defineConfig({
           defaultHandler(level, log);
         }
       },
-      // src/contentSecurity.ts must run before any chunk that defines a schema.
-      output: { strictExecutionOrder: true },
+      output: {
+        // Libraries change less often than the pages, so they stay cached across upgrades.
+        codeSplitting: {
+          groups: [
+            { name: 'libraries', test: /node_modules/, tags: ['$initial'] },
+          ],
+        },
+        // src/contentSecurity.ts must run before any chunk that defines a schema.
+        strictExecutionOrder: true,
+      },
     },
   },
 });

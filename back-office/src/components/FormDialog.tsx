@@ -9,6 +9,7 @@ import {
 } from '@mantine/core';
 import { useEffect, useState, type FormEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import classes from './components.module.css';
 import { ErrorNotice } from './Notice';
 
 interface FormDialogProps {
@@ -96,42 +97,44 @@ export function FormDialog({
             </Text>
           )}
           {children}
-          <ErrorNotice error={error} />
-          {isConfirmingDiscard ? (
-            <Group key="discard" justify="flex-end" gap="sm" mt="xs">
-              <Text role="alert" size="sm" fw={600} flex={1}>
-                {t('common.discardQuestion')}
-              </Text>
-              <Button
-                variant="outline"
-                autoFocus
-                onClick={() => setIsConfirmingDiscard(false)}
-              >
-                {t('common.keepEditing')}
-              </Button>
-              <Button color="danger" onClick={onClose}>
-                {t('common.discard')}
-              </Button>
-            </Group>
-          ) : (
-            <Group key="submit" justify="flex-end" gap="sm" mt="xs">
-              <Button
-                variant="outline"
-                disabled={isPending}
-                onClick={onBack ?? requestClose}
-              >
-                {t(onBack ? 'common.back' : 'common.cancel')}
-              </Button>
-              <Button
-                type="submit"
-                color={destructive ? 'danger' : 'brand'}
-                loading={isPending}
-                disabled={submitDisabled}
-              >
-                {submitLabel}
-              </Button>
-            </Group>
-          )}
+          <Stack className={classes.dialogFooter}>
+            <ErrorNotice error={error} />
+            {isConfirmingDiscard ? (
+              <Group key="discard" justify="flex-end" gap="sm">
+                <Text role="alert" size="sm" fw={600} flex={1}>
+                  {t('common.discardQuestion')}
+                </Text>
+                <Button
+                  variant="outline"
+                  autoFocus
+                  onClick={() => setIsConfirmingDiscard(false)}
+                >
+                  {t('common.keepEditing')}
+                </Button>
+                <Button color="danger" onClick={onClose}>
+                  {t('common.discard')}
+                </Button>
+              </Group>
+            ) : (
+              <Group key="submit" justify="flex-end" gap="sm">
+                <Button
+                  variant="outline"
+                  disabled={isPending}
+                  onClick={onBack ?? requestClose}
+                >
+                  {t(onBack ? 'common.back' : 'common.cancel')}
+                </Button>
+                <Button
+                  type="submit"
+                  color={destructive ? 'danger' : 'brand'}
+                  loading={isPending}
+                  disabled={submitDisabled}
+                >
+                  {submitLabel}
+                </Button>
+              </Group>
+            )}
+          </Stack>
         </Stack>
       </form>
     </Modal>

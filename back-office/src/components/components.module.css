@@ -77,3 +77,13 @@
     grid-template-columns: minmax(0, 1fr);
   }
 }
+
+/* Stays in view while a long form scrolls. The margins extend it over the dialog's padding. */
+.dialogFooter {
+  position: sticky;
+  bottom: 0;
+  z-index: 3;
+  margin: -0.25rem -1.5rem -1.5rem;
+  padding: 0.75rem 1.5rem 1.5rem;
+  background: var(--ramal-card);
+}

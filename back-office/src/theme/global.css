@@ -92,3 +92,12 @@ h1 {
   background-color: var(--mantine-color-brand-light);
   color: inherit;
 }
+
+.mantine-Switch-input:not(:checked) + .mantine-Switch-track {
+  background-color: var(--ramal-field-border);
+}
+
+/* Keeps a focused field clear of a dialog's sticky header and footer. */
+.mantine-Modal-content {
+  scroll-padding-block: 7rem;
+}

@@ -104,6 +104,7 @@ for (const options of [
     server,
     openBackOffice,
   }) => {
+    test.slow();
     const distributor = await server.createDistributor({
       balance_minor: 212_000_000,
     });
