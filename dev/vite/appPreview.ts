@@ -1,5 +1,5 @@
 import { resolve } from 'node:path';
-import type { InlineConfig } from 'vite';
+import { createLogger, type InlineConfig, type Logger } from 'vite';
 import {
   createServerOptions,
   startDevServer,
@@ -20,6 +20,19 @@ const EXTENSIONS = [
   '.json',
 ];
 
+/** Omits the proxy error that a closing page causes on its open socket. */
+function createPreviewLogger(): Logger {
+  const logger = createLogger('warn');
+  return {
+    ...logger,
+    error(message, options) {
+      if (!/ws proxy.*(ECONNRESET|EPIPE)/s.test(message)) {
+        logger.error(message, options);
+      }
+    },
+  };
+}
+
 /** Renders the phone app with react-native-web. `serverOptions` is omitted for a build. */
 export function createAppPreviewConfig(
   serverOptions?: WebServerOptions,
@@ -28,6 +41,7 @@ export function createAppPreviewConfig(
   return {
     configFile: false,
     logLevel: 'warn',
+    customLogger: createPreviewLogger(),
     root: resolve(PROJECT_DIRECTORY, 'dev/preview'),
     cacheDir: resolve(PROJECT_DIRECTORY, 'dev/.local/vite/app'),
     define: { global: 'globalThis', __DEV__: 'false' },

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { getNotificationCenter } from '../services/notifications/notificationCenter';
@@ -6,17 +5,12 @@ import {
   getNotificationListQuery,
   UNREAD_COUNT_QUERY,
 } from '../services/queries/notifications';
-import { useIsInForeground } from './useIsInForeground';
+import { useIsScreenVisible } from './useIsScreenVisible';
 import { useRuntime } from './useRuntime';
 import { useServices, useSession } from './useSession';
 
 export function useNotificationCenter() {
   return getNotificationCenter(useSession(), useRuntime());
-}
-
-function useIsScreenVisible(): boolean {
-  const isFocused = useIsFocused();
-  return useIsInForeground() && isFocused;
 }
 
 /** `data` holds every loaded page. While the calling screen is visible, nothing is announced. */

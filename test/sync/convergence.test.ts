@@ -7,6 +7,7 @@ import { notifyBusiness } from '../../server/src/ledger/events';
 import { postLedgerEntry } from '../../server/src/ledger/postLedgerEntry';
 import { runWalletTransaction } from '../../server/src/ledger/walletTransaction';
 import { LISTENER_APPLICATION_NAME } from '../../server/src/sync/changeListener';
+import { getRequestListQuery } from '../../src/services/queries/balanceRequests';
 import { getLiveConnection } from '../../src/services/sync/liveConnection';
 import { buildSaleRequest } from '../support/fixtures';
 import { setUpTestServer } from '../support/setUpTestServer';
@@ -18,6 +19,15 @@ const WRITER_COUNT = 8;
 const OPERATION_COUNT = 400;
 
 const server = setUpTestServer();
+
+async function fillCache(phone) {
+  const { session, backgroundRefresh } = await phone.startProcess();
+  await backgroundRefresh.runTask();
+  await session.queryClient.infiniteQuery(
+    getRequestListQuery(session.services, 'sent'),
+  );
+  await session.saveCache();
+}
 
 async function startClient(user, urls) {
   let connectionCount = 0;
@@ -38,7 +48,7 @@ async function startClient(user, urls) {
     return latestRestart;
   }
 
-  await (await phone.startProcess()).backgroundRefresh.runTask();
+  await fillCache(phone);
   await restartProcess();
   return client;
 }
@@ -116,12 +126,16 @@ async function runIgnoringRefusal(operation, input) {
 async function readServerState({ api }) {
   const query = { limit: 200 };
   const notifications = await api.notifications.listNotifications({ query });
+  const sentRequests = await api.balanceRequests.listBalanceRequests({
+    query: { ...query, direction: 'outgoing' },
+  });
   return {
     cursor: (await api.sync.getChanges({ query: {} })).cursor,
     status: (await api.account.getAccount()).business.status,
     wallet: await api.wallet.getWallet(),
     products: (await api.catalog.getCatalog()).products,
     transactions: (await api.transactions.listTransactions({ query })).items,
+    sentRequests: sentRequests.items,
     notifications: notifications.items,
     unreadCount: notifications.items.filter(item => !item.read).length,
   };

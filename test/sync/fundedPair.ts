@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { buildTransferRequest, createBranch } from '../support/networkFixtures';
 import type { TestServer } from '../support/testServer';
 
 /** A distributor with 100,000, one of its shops, and a function that transfers between them. */
@@ -6,28 +6,17 @@ export async function createFundedPair(
   server: TestServer,
   shopOptions: Parameters<TestServer['createShop']>[0] = {},
 ) {
-  const distributor = await server.createDistributor({
-    balance_minor: 100_000,
-  });
-  const shop = await server.createShop({
-    ...shopOptions,
-    parent_business_id: distributor.businessId,
+  const { distributor, shop } = await createBranch(server, {
+    shop: shopOptions,
   });
 
   /** A negative amount is a reclaim. */
   function transferBalance(amountMinor: number, note = '') {
-    const [from, to] =
+    const [sender, receiver] =
       amountMinor > 0 ? [distributor, shop] : [shop, distributor];
-    return distributor.api.transfers.createTransfer({
-      body: {
-        client_request_id: randomUUID(),
-        from_business_id: from.businessId,
-        to_business_id: to.businessId,
-        amount_minor: Math.abs(amountMinor),
-        note,
-        pin: distributor.pin,
-      },
-    });
+    return distributor.api.transfers.createTransfer(
+      buildTransferRequest(sender, receiver, Math.abs(amountMinor), { note }),
+    );
   }
 
   return { distributor, shop, transferBalance };

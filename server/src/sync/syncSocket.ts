@@ -5,7 +5,7 @@ import {
   syncSubscriptionSchema,
   type SyncSubscription,
 } from '@ramal/core';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, preHandlerHookHandler } from 'fastify';
 import { authenticateToken } from '../accounts/sessions';
 import { SECOND_MS } from '../clock';
 import type { ServerContext } from '../context';
@@ -66,6 +66,8 @@ function handleConnection(
   hub: SyncHub,
   socket: WebSocket,
 ): void {
+  // The plugin's error listener would retain the HTTP request for the life of the connection.
+  socket.removeAllListeners('error').on('error', () => socket.terminate());
   const timer = setTimeout(() => socket.terminate(), SUBSCRIPTION_TIMEOUT_MS);
   socket.once('close', () => clearTimeout(timer));
   // Each ping is answered automatically, which also fills the send buffer.
@@ -98,6 +100,14 @@ function handleConnection(
   });
 }
 
+/** The TCP socket would otherwise retain the unused HTTP response, several KB per connection. */
+const detachResponse: preHandlerHookHandler = (request, reply, done) => {
+  if (request.ws) {
+    reply.raw.detachSocket(request.socket);
+  }
+  done();
+};
+
 /** Serves the sync socket. Its first message carries the token, which keeps it out of URLs and logs. */
 export async function registerSyncSocket(
   app: FastifyInstance,
@@ -116,11 +126,15 @@ export async function registerSyncSocket(
     },
   });
 
-  app.get(SYNC_SOCKET_PATH, { websocket: true }, socket => {
-    if (app.websocketServer.clients.size > MAX_CONNECTIONS) {
-      closeSocket(socket, 'overloaded');
-    } else {
-      handleConnection(context, hub, socket);
-    }
-  });
+  app.get(
+    SYNC_SOCKET_PATH,
+    { websocket: true, preHandler: detachResponse },
+    socket => {
+      if (app.websocketServer.clients.size > MAX_CONNECTIONS) {
+        closeSocket(socket, 'overloaded');
+      } else {
+        handleConnection(context, hub, socket);
+      }
+    },
+  );
 }

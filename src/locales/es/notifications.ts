@@ -6,7 +6,7 @@ export const notifications: Translation<typeof english> = {
   unreadCount_one: '{{count}} sin leer',
   unreadCount_other: '{{count}} sin leer',
   allRead: 'Estás al día',
-  markAllRead: 'Marcar leídas',
+  markAllRead: 'Leer todas',
   new: 'Nuevas',
   earlier: 'Anteriores',
   emptyTitle: 'Aún no tienes notificaciones',

@@ -3,7 +3,11 @@
 import { useMutation } from '@tanstack/react-query';
 import Bell from 'lucide-react-native/icons/bell';
 import { useTranslation } from 'react-i18next';
-import { OfflineBanner, QueryState } from '../../components/app';
+import {
+  OfflineBanner,
+  QueryState,
+  usePagingProps,
+} from '../../components/app';
 import {
   Button,
   EmptyState,
@@ -48,6 +52,7 @@ export function NotificationsScreen({
   const { t } = useTranslation();
   const { role } = useAccount();
   const query = useNotifications();
+  const pagingProps = usePagingProps(query);
   const unreadCount = useUnreadCount();
   const isOnline = useIsOnline();
   const now = useNow();
@@ -64,12 +69,6 @@ export function NotificationsScreen({
       data: notifications.filter(({ read }) => read),
     },
   ];
-
-  function loadNextPage() {
-    if (isOnline && query.hasNextPage && !query.isFetching) {
-      void query.fetchNextPage();
-    }
-  }
 
   return (
     <Screen
@@ -95,8 +94,7 @@ export function NotificationsScreen({
         )}
         header={!isOnline && <OfflineBanner />}
         onRefresh={query.refetch}
-        onEndReached={loadNextPage}
-        loadingMore={query.isFetchingNextPage}
+        {...pagingProps}
         empty={
           <QueryState query={query}>
             {() => (

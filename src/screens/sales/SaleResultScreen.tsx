@@ -1,12 +1,12 @@
 /** The result of a sale. A pending one turns into its outcome in place. */
 
-import { useIsFocused } from '@react-navigation/native';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Screen } from '../../components/common';
 import { SaleOutcome } from '../../components/sales';
 import { useWatchedRecord } from '../../hooks';
+import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
 import { useSaleTracker, useTrackedSales } from '../../hooks/useSaleTracker';
 import type { MainScreenProps } from '../../navigation/types';
 import { isFailed, type SaleOrder } from '../../services/sales/saleOrder';
@@ -18,7 +18,7 @@ export function SaleResultScreen({
   const { t } = useTranslation();
   const { clientRequestId } = route.params;
   const tracker = useSaleTracker();
-  const isFocused = useIsFocused();
+  const isVisible = useIsScreenVisible();
   const attempt = useTrackedSales().find(
     sale => sale.attempt.client_request_id === clientRequestId,
   )?.attempt;
@@ -30,10 +30,10 @@ export function SaleResultScreen({
   );
 
   useEffect(() => {
-    if (isFocused && attempt) {
+    if (isVisible && attempt) {
       tracker.markOutcomeSeen(attempt.client_request_id);
     }
-  }, [attempt, isFocused, tracker]);
+  }, [attempt, isVisible, tracker]);
 
   function reopenForm({
     product_id,

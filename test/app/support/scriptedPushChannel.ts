@@ -1,4 +1,4 @@
-import type { SyncBatch, SyncEvent } from '@ramal/core';
+import type { SyncBatch } from '@ramal/core';
 import type {
   NotificationPermission,
   PushHandler,
@@ -19,7 +19,6 @@ export function createScriptedPushChannel(
   return {
     handlers,
     emitBatch,
-    emitEvent: (event: SyncEvent) => emitBatch({ events: [event] }),
     getPermission: async () => permission,
     subscribe(handler: PushHandler) {
       handlers.add(handler);

@@ -1,14 +1,22 @@
 import { buildSaleRequest } from '../../support/fixtures';
+import { createBranch, requestBalance } from '../../support/networkFixtures';
 import { createFundedPair } from '../../sync/fundedPair';
 import {
   expect,
   openTab,
+  readDeviceOutput,
   readStoredText,
   setAirplaneMode,
   setAppState,
   test,
 } from '../support';
 import { recordRequests, waitForFirstSync } from './liveSteps';
+import {
+  expectVisibleText,
+  openBusiness,
+  submitTransfer,
+} from './networkSteps';
+import { createNamedProduct, getButton, openSaleForm } from './sellingSteps';
 
 test('a sale on another phone updates Home without a request', async ({
   server,
@@ -121,4 +129,90 @@ test("an admin's History polls", async ({ server, openPhone }) => {
       page.getByRole('button', { name: /Live Admin airtime/ }),
     ).toBeVisible({ timeout: 2_000 });
   }).toPass();
+});
+
+test('a product switched off is greyed out within 5 seconds', async ({
+  server,
+  openPhone,
+}) => {
+  const product = await createNamedProduct(server);
+  const admin = await server.createAdmin();
+  const page = await openPhone(await server.createShop());
+  await openTab(page, 'Sell');
+  await page.getByTestId('category-airtime').click();
+  await page.getByRole('searchbox').fill(product.name);
+  const row = page.getByTestId(`product-${product.id}`);
+  await expect(row).toBeEnabled();
+  await admin.api.products.updateProduct({
+    params: { id: product.id },
+    body: { available: false },
+  });
+  await expect(row).toBeDisabled({ timeout: 5_000 });
+  await expect(row).toContainText('Unavailable');
+});
+
+test('an offline cold start has the balance, history and catalog, and cannot sell', async ({
+  server,
+  openPhone,
+}) => {
+  const product = await createNamedProduct(server);
+  const page = await openPhone(
+    await server.createShop({ balance_minor: 50_000 }),
+  );
+  await waitForFirstSync(page);
+  await setAirplaneMode(page, true);
+  await page.reload();
+  await expect(page.getByTestId('home-balance')).toHaveText('$50,000');
+  await expect(page.getByText(/^Last synced today/)).toBeVisible();
+  await openTab(page, 'History');
+  await expect(page.getByRole('button', { name: /Deposit/ })).toBeVisible();
+  await openSaleForm(page, product);
+  await expect(getButton(page, 'Confirm')).toBeDisabled();
+  await expectVisibleText(page, 'Selling needs a connection.');
+});
+
+test("a transfer reaches the shop's phone with its notification", async ({
+  server,
+  openPhone,
+}) => {
+  const { distributor, shop } = await createBranch(server);
+  const [page, shopPage] = await Promise.all([
+    openPhone(distributor),
+    openPhone(shop),
+  ]);
+  await waitForFirstSync(shopPage);
+  await openBusiness(page);
+  await getButton(page, 'Transfer balance').click();
+  await submitTransfer(page, '30000', distributor.pin);
+  await expect(page.getByTestId('home-balance')).toHaveText('$70,000');
+  await expect(shopPage.getByTestId('home-balance')).toHaveText('$30,000');
+  await expect
+    .poll(() => readDeviceOutput(shopPage))
+    .toMatchObject({ notifications: [{ title: 'You received $30,000' }] });
+});
+
+test("a distributor sees its shop's balance move", async ({
+  server,
+  openPhone,
+}) => {
+  const product = await createNamedProduct(server);
+  const { distributor, shop } = await createBranch(server, {
+    shop: { balance_minor: 50_000 },
+  });
+  const page = await openPhone(distributor);
+  await openBusiness(page);
+  await expect(page.getByTestId('business-balance')).toHaveText('$50,000');
+  await shop.api.sales.createSale(buildSaleRequest(product));
+  await expect(page.getByTestId('business-balance')).toHaveText('$40,500');
+});
+
+test("a shop's request appears in its distributor's open list", async ({
+  server,
+  openPhone,
+}) => {
+  const { distributor, shop } = await createBranch(server);
+  const page = await openPhone(distributor);
+  await openTab(page, 'Requests');
+  await requestBalance(shop, 20_000, 'Para el puente');
+  await expectVisibleText(page, /Para el puente/);
 });

@@ -1,3 +1,4 @@
+import { createBranch, requestBalance } from '../../support/networkFixtures';
 import { createFundedPair } from '../../sync/fundedPair';
 import {
   expect,
@@ -10,6 +11,7 @@ import {
   test,
 } from '../support';
 import { waitForFirstSync } from './liveSteps';
+import { createNamedProduct, expectResult, sellTopUp } from './sellingSteps';
 
 let shop;
 let transferBalance;
@@ -160,4 +162,50 @@ test('with notifications denied, a live change is announced in the app', async (
   const page = await openSyncedPhone({ notificationPermission: 'denied' });
   await transferBalance(30_000);
   await expect(page.getByText('You received $30,000')).toBeVisible();
+});
+
+test.describe('a pending sale that settles', () => {
+  let page;
+  let settleSale;
+
+  test.beforeEach(async ({ server }) => {
+    const product = await createNamedProduct(server);
+    await server.depositBalance(shop.businessId, 50_000);
+    page = await openSyncedPhone();
+    server.provider.setMode('pending');
+    await sellTopUp(page, product);
+    await expectResult(page, 'Processing');
+    settleSale = () => {
+      server.provider.setMode('succeed');
+      server.clock.advance(5_000);
+    };
+  });
+
+  test('is marked as read while its result is on screen', async () => {
+    settleSale();
+    await expect
+      .poll(() => shop.api.notifications.listNotifications({ query: {} }))
+      .toMatchObject({ items: [{ type: 'sale_succeeded', read: true }] });
+    expect(await readTrayTitles(page)).toEqual([]);
+  });
+
+  test('is announced after the seller has left its result', async () => {
+    await page.getByRole('button', { name: 'New sale' }).click();
+    settleSale();
+    await expect
+      .poll(() => readTrayTitles(page))
+      .toEqual(['Pending sale went through']);
+  });
+});
+
+test("a request's notification opens the Requests tab", async ({
+  server,
+  openPhone,
+}) => {
+  const branch = await createBranch(server);
+  await requestBalance(branch.shop);
+  const page = await openPhone(branch.distributor);
+  await page.getByTestId('notification-bell').click();
+  await page.getByRole('button', { name: /New balance request/ }).click();
+  await expect(page.getByRole('button', { name: /^Approve/ })).toBeVisible();
 });

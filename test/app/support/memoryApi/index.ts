@@ -17,6 +17,7 @@ import {
   createMemoryState,
   type MemoryState,
 } from './state';
+import { syncHandlers } from './syncHandlers';
 
 export type { MemoryUser } from './state';
 
@@ -29,6 +30,7 @@ const HANDLERS = {
   ...accountHandlers,
   ...networkHandlers,
   ...saleHandlers,
+  ...syncHandlers,
 } as UntypedHandlers;
 
 const ROUTES = Object.values(appContract).flatMap(group =>
