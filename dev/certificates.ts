@@ -70,7 +70,10 @@ export async function createCertificates({
       new x509.KeyUsagesExtension(x509.KeyUsageFlags.digitalSignature, true),
       new x509.ExtendedKeyUsageExtension([x509.ExtendedKeyUsage.serverAuth]),
       new x509.SubjectAlternativeNameExtension(
-        hosts.map(host => ({ type: isIP(host) ? 'ip' : 'dns', value: host })),
+        hosts.map<x509.JsonGeneralName>(host => ({
+          type: isIP(host) ? 'ip' : 'dns',
+          value: host,
+        })),
       ),
       await x509.AuthorityKeyIdentifierExtension.create(
         authorityKeys.publicKey,

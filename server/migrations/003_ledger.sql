@@ -37,14 +37,12 @@ CREATE INDEX ledger_entries_by_txn ON ledger_entries (txn_id) WHERE kind <> 'sal
 CREATE TRIGGER ledger_is_append_only BEFORE UPDATE OR DELETE OR TRUNCATE ON ledger_entries
   EXECUTE FUNCTION reject_modification();
 
--- The ledger summed per network day. The version range turns a date filter into an index range.
+-- The ledger summed per network day.
 CREATE TABLE daily_ledger_totals (
   wallet_id uuid NOT NULL REFERENCES wallets,
   day date NOT NULL,
   kind ledger_entry_kind NOT NULL,
   amount_minor bigint NOT NULL,
-  first_wallet_version bigint NOT NULL,
-  last_wallet_version bigint NOT NULL,
   PRIMARY KEY (wallet_id, day, kind)
 ) WITH (fillfactor = 80);
 
@@ -136,14 +134,11 @@ BEGIN
     INSERT INTO events (business_id, sequence, type, record_id, created_at)
     VALUES (v_wallet.business_id, v_wallet.event_sequence, 'ledger_entry', p_entry_id, p_now)
   )
-  INSERT INTO daily_ledger_totals AS totals
-    (wallet_id, day, kind, amount_minor, first_wallet_version, last_wallet_version)
-  SELECT p_wallet_id, (v_wallet.updated_at AT TIME ZONE time_zone)::date, p_kind, p_amount_minor,
-    v_wallet.version, v_wallet.version
+  INSERT INTO daily_ledger_totals AS totals (wallet_id, day, kind, amount_minor)
+  SELECT p_wallet_id, (v_wallet.updated_at AT TIME ZONE time_zone)::date, p_kind, p_amount_minor
   FROM network
   ON CONFLICT (wallet_id, day, kind) DO UPDATE SET
-    amount_minor = totals.amount_minor + excluded.amount_minor,
-    last_wallet_version = excluded.last_wallet_version;
+    amount_minor = totals.amount_minor + excluded.amount_minor;
 
   IF v_wallet.low_balance_threshold_minor > 0
     AND v_wallet.balance_minor < v_wallet.low_balance_threshold_minor

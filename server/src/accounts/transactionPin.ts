@@ -16,7 +16,7 @@ export const PIN_POLICY: LockoutPolicy = {
 };
 
 export function hashTransactionPin(
-  { settings }: ServerContext,
+  { settings }: Pick<ServerContext, 'settings'>,
   userId: string,
   pin: string,
 ): string {

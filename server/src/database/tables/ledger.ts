@@ -35,8 +35,6 @@ export interface LedgerTables {
     day: string;
     kind: LedgerEntryKind;
     amount_minor: number;
-    first_wallet_version: number;
-    last_wallet_version: number;
   }>;
   events: ReadOnlyTable<{
     business_id: string;
