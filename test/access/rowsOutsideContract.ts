@@ -60,24 +60,32 @@ async function readSyncEvents({ token }: Caller, { server, admin }: Scenario) {
     : waitForBatch(batch => batch.events.length > 0);
 }
 
+const PUBLIC_PATHS = [
+  '/',
+  '/delete-account',
+  '/delete-account/inter-400.woff2',
+  '/delete-account/inter-600.woff2',
+  '/delete-account/inter-700.woff2',
+  '/health',
+  '/office',
+  '/openapi.json',
+  '/ready',
+];
+
 export const ROWS_OUTSIDE_CONTRACT: Record<string, AccessRow> = {
-  'GET /health': { expected: PUBLIC, sendRequest: prepareRequest('/health') },
-  'GET /ready': { expected: PUBLIC, sendRequest: prepareRequest('/ready') },
+  ...Object.fromEntries(
+    PUBLIC_PATHS.map(path => [
+      `GET ${path}`,
+      { expected: PUBLIC, sendRequest: prepareRequest(path) },
+    ]),
+  ),
   'GET /metrics': {
     expected: NO_USER,
     sendRequest: prepareRequest('/metrics'),
   },
-  'GET /openapi.json': {
-    expected: PUBLIC,
-    sendRequest: prepareRequest('/openapi.json'),
-  },
   'GET /sync/socket': {
     expected: { ...OWN_RECORDS, parent: 'sees_owner' },
     sendRequest: readSyncEvents,
-  },
-  'GET /delete-account': {
-    expected: PUBLIC,
-    sendRequest: prepareRequest('/delete-account'),
   },
   'POST /delete-account': {
     expected: PUBLIC,
@@ -87,8 +95,6 @@ export const ROWS_OUTSIDE_CONTRACT: Record<string, AccessRow> = {
       'email=unknown%40example.com',
     ),
   },
-  'GET /': { expected: PUBLIC, sendRequest: prepareRequest('/') },
-  'GET /office': { expected: PUBLIC, sendRequest: prepareRequest('/office') },
   'GET /office/*': {
     expected: PUBLIC,
     sendRequest: prepareFileRequest('/office/'),

@@ -19,7 +19,9 @@ const TEXTS: Record<Locale, (details: InvitationDetails) => InvitationText> = {
       businessName
         ? `${distributorName ?? 'The network'} has invited you to sell top-ups and PINs with Ramal as ${businessName}.`
         : 'You have been invited to administer the network in Ramal.',
-      'Open the Ramal app, choose to activate your account, and enter this e-mail address with this code:',
+      businessName
+        ? 'Open the Ramal app, tap “Activate your account”, and enter this e-mail address with this code:'
+        : 'Open the back office, choose “I have an invitation”, and enter this e-mail address with this code:',
     ],
     footnote:
       'The code works once and expires in 7 days. Don’t share it with anyone. If you weren’t expecting this invitation, ignore this message.',
@@ -31,7 +33,9 @@ const TEXTS: Record<Locale, (details: InvitationDetails) => InvitationText> = {
       businessName
         ? `${distributorName ?? 'La red'} te invitó a vender recargas y pines con Ramal a nombre de ${businessName}.`
         : 'Te invitaron a administrar la red en Ramal.',
-      'Abre la app de Ramal, elige activar tu cuenta e ingresa este correo con este código:',
+      businessName
+        ? 'Abre la app de Ramal, toca “Activa tu cuenta” e ingresa este correo con este código:'
+        : 'Abre el panel de administración, elige “Tengo una invitación” e ingresa este correo con este código:',
     ],
     footnote:
       'El código sirve una sola vez y vence en 7 días. No lo compartas con nadie. Si no esperabas esta invitación, ignora este mensaje.',

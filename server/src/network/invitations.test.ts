@@ -1,49 +1,22 @@
 import { describe, expect, it } from 'vitest';
 import { dumpDatabase } from '../../../test/support/dumpDatabase';
-import { createWrongDigits } from '../../../test/support/mail';
+import { createInvitationFixtures } from '../../../test/support/invitationFixtures';
 import {
-  buildActivationRequest,
   buildBusinessRequest,
-  collectOutcomes,
   createBranch,
   patchBusiness,
   receiveInvitation,
 } from '../../../test/support/networkFixtures';
 import { setUpTestServer } from '../../../test/support/setUpTestServer';
-import { DAY_MS, MINUTE_MS } from '../clock';
+import { MINUTE_MS } from '../clock';
 import { runWalletTransaction } from '../ledger/walletTransaction';
 import { sendDueMail } from '../mail/outbox';
 import { getBusinessState } from './businessState';
 import { replaceOwner } from './businessUsers';
-import { inviteUser } from './invitations';
 
 const server = setUpTestServer();
-
-async function inviteShop(fields = {}) {
-  const distributor = await server.createDistributor();
-  const business = await distributor.api.businesses.createBusiness(
-    buildBusinessRequest(fields),
-  );
-  const invitation = await receiveInvitation(server, business.email);
-  return {
-    distributor,
-    business,
-    shop: { businessId: business.id },
-    email: business.email,
-    ...invitation,
-  };
-}
-
-function activateAccount(email, code) {
-  return server.api.activation.activateAccount(
-    buildActivationRequest(email, code),
-  );
-}
-
-async function activateAndGetAccount(email, code) {
-  const { token } = await activateAccount(email, code);
-  return server.createClient(token).account.getAccount();
-}
+const { inviteShop, activateAccount, activateAndGetAccount } =
+  createInvitationFixtures(server);
 
 describe('creating a business', () => {
   it('makes a pending child of the caller with an empty wallet', async () => {
@@ -153,119 +126,6 @@ describe('the invitation mail', () => {
 
     expect(code).toHaveLength(8);
     expect(dump).not.toContain(code);
-  });
-});
-
-describe('activation', () => {
-  it('activates the business and signs its seller in', async () => {
-    const { email, code } = await inviteShop();
-
-    expect(await activateAndGetAccount(email, code)).toMatchObject({
-      role: 'seller',
-      display_name: 'Rosa Peña',
-      business: { status: 'active' },
-    });
-  });
-
-  it('sets the password', async () => {
-    const { email, code } = await inviteShop();
-    await activateAccount(email, code);
-    const { password } = buildActivationRequest(email, code).body;
-
-    await expect(
-      server.api.auth.signIn({ body: { email, password } }),
-    ).resolves.toHaveProperty('token');
-  });
-
-  it('records when the privacy notice was accepted', async () => {
-    const { email, code } = await inviteShop();
-    await activateAccount(email, code);
-
-    const user = await server.db
-      .selectFrom('users')
-      .selectAll()
-      .where('email', '=', email)
-      .executeTakeFirstOrThrow();
-    expect(user.privacy_accepted_at).toBe(server.clock.now().toISOString());
-  });
-
-  it('is refused without the privacy notice', async () => {
-    const { email, code } = await inviteShop();
-    const { body } = buildActivationRequest(email, code);
-
-    await expect(
-      server.api.activation.activateAccount({
-        body: { ...body, accept_privacy: false },
-      }),
-    ).rejects.toMatchObject({ details: { field: 'accept_privacy' } });
-  });
-
-  it('accepts a code once, even in parallel', async () => {
-    const { email, code } = await inviteShop();
-
-    const outcomes = await collectOutcomes([
-      activateAccount(email, code),
-      activateAccount(email, code),
-    ]);
-
-    expect(outcomes.sort()).toEqual(['invalid_code', 'ok']);
-  });
-
-  it.each([
-    [7 * DAY_MS - 1, 'ok'],
-    [7 * DAY_MS, 'invalid_code'],
-  ])('after %i ms ends as %s', async (elapsedMs, outcome) => {
-    const { email, code } = await inviteShop();
-    server.clock.advance(elapsedMs);
-
-    expect(await collectOutcomes([activateAccount(email, code)])).toEqual([
-      outcome,
-    ]);
-  });
-
-  it('locks after 5 wrong codes', async () => {
-    const { email, code } = await inviteShop();
-    const wrongCode = createWrongDigits(code);
-    await collectOutcomes(
-      Array.from({ length: 5 }, () => activateAccount(email, wrongCode)),
-    );
-
-    await expect(activateAccount(email, code)).rejects.toMatchObject({
-      code: 'sign_in_locked',
-    });
-  });
-
-  it("activates a top-level distributor's owner", async () => {
-    const admin = await server.createAdmin();
-    const { email } = await admin.api.funding.createDistributor(
-      buildBusinessRequest({ credit_allowance_minor: 500_000 }),
-    );
-    const { code } = await receiveInvitation(server, email);
-
-    expect(await activateAndGetAccount(email, code)).toMatchObject({
-      role: 'distributor',
-      business: { parent_business_id: null, credit_allowance_minor: 500_000 },
-    });
-  });
-
-  it('activates an invited admin', async () => {
-    const email = 'new-admin@example.com';
-    await server.db.transaction().execute(db =>
-      inviteUser(server.context, db, {
-        role: 'admin',
-        business_id: null,
-        display_name: 'Lucía',
-        phone: '',
-        email,
-        locale: 'en',
-      }),
-    );
-    const { code } = await receiveInvitation(server, email);
-
-    expect(await activateAndGetAccount(email, code)).toMatchObject({
-      role: 'admin',
-      business: null,
-    });
   });
 });
 

@@ -36,6 +36,14 @@ export const reconciliations: AccessRows<'reconciliations'> = {
       return api.reconciliations.getReconciliation({ params: { id } });
     },
   },
+  exportFindings: {
+    expected: ADMIN,
+    async sendRequest({ api }, { admin }) {
+      const { id } =
+        await admin.api.reconciliations.createReconciliation(STATEMENT_UPLOAD);
+      return api.reconciliations.exportFindings({ params: { id }, query: {} });
+    },
+  },
   listFindings: {
     expected: ADMIN,
     async sendRequest({ api }, { admin }) {
