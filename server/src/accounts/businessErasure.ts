@@ -1,5 +1,5 @@
 /** Erases personal data from a business's record and from the records that quote it. */
-import type { Business } from '@ramal/core';
+import { normalizeSearchText, type Business } from '@ramal/core';
 import { sql } from 'kysely';
 import type { Database } from '../database/connection';
 import { buildSearchText } from '../network/insertBusiness';
@@ -34,37 +34,65 @@ const NOTE_COLUMNS = [
   },
   { table: 'adjustments', column: 'note', businessColumns: ['business_id'] },
   { table: 'discrepancies', column: 'note', businessColumns: ['business_id'] },
-  { table: 'discrepancies', column: 'note', businessColumns: ['business_id'] },
 ];
 
-const ANY_TEXT_PATTERN = '_%';
+interface TextRow {
+  id: string;
+  text: string;
+}
 
-/** Erases the business's notes, and others' notifications about it, that match a LIKE pattern. */
-async function eraseMatchingText(
+type TextPredicate = (text: string) => boolean;
+
+function getMatchingIds(rows: TextRow[], isMatch: TextPredicate): string[] {
+  return rows.filter(row => isMatch(row.text)).map(row => row.id);
+}
+
+async function eraseNotes(
   db: Database,
   businessId: string,
-  patterns: string[],
+  isMatch: TextPredicate,
 ): Promise<void> {
   for (const { table, column, businessColumns } of NOTE_COLUMNS) {
+    const { rows } = await sql<TextRow>`
+      SELECT id, ${sql.ref(column)} AS text FROM ${sql.table(table)}
+      WHERE ${businessId}::uuid IN (${sql.join(businessColumns.map(sql.ref))})
+        AND ${sql.ref(column)} <> ''`.execute(db);
     await sql`
       UPDATE ${sql.table(table)} SET ${sql.ref(column)} = ''
-      WHERE ${businessId}::uuid IN (${sql.join(businessColumns.map(sql.ref))})
-        AND ${sql.ref(column)} ILIKE ANY (${patterns})`.execute(db);
+      WHERE id = ANY (${getMatchingIds(rows, isMatch)})`.execute(db);
   }
-  await db
-    .deleteFrom('notifications')
-    .where('related_business_id', '=', businessId)
-    .where(sql<boolean>`payload::text ILIKE ANY (${patterns})`)
-    .execute();
-  await db
-    .deleteFrom('notifications')
-    .where(
-      'user_id',
-      'in',
-      db.selectFrom('users').select('id').where('business_id', '=', businessId),
-    )
-    .where(sql<boolean>`payload::text ILIKE ANY (${patterns})`)
-    .execute();
+}
+
+/** Covers the notifications of the business's users, and others' notifications about it. */
+async function deleteNotifications(
+  db: Database,
+  businessId: string,
+  isMatch: TextPredicate,
+): Promise<void> {
+  const { rows } = await sql<TextRow>`
+    SELECT id, payload::text AS text FROM notifications
+    WHERE related_business_id = ${businessId}
+      OR user_id = ANY (ARRAY(SELECT id FROM users WHERE business_id = ${businessId}))`.execute(
+    db,
+  );
+  await sql`
+    DELETE FROM notifications
+    WHERE id = ANY (${getMatchingIds(rows, isMatch)})`.execute(db);
+}
+
+/** Folds case and accents and puts a space around each word, so that only whole words match. */
+function normalizeWords(text: string): string {
+  return ` ${normalizeSearchText(text)} `.replace(/[^\p{L}\p{N}]+/gu, ' ');
+}
+
+function mentionsUser(text: string, user: User): boolean {
+  const words = normalizeWords(text);
+  const hasNameOrEmail = [user.display_name, user.email]
+    .map(normalizeWords)
+    .some(phrase => phrase !== ' ' && words.includes(phrase));
+  const hasPhone =
+    user.phone !== '' && text.replace(/\D/g, '').includes(user.phone);
+  return hasNameOrEmail || hasPhone;
 }
 
 async function updateDetails(
@@ -93,10 +121,8 @@ export async function eraseMentions(
     contact_name: contact_name === user.display_name ? '' : contact_name,
     phone: phone === user.phone ? '' : phone,
   });
-  const patterns = [user.display_name, user.phone, user.email]
-    .filter(text => text !== '')
-    .map(text => `%${text.replace(/[\\%_]/g, '\\$&')}%`);
-  await eraseMatchingText(db, id, patterns);
+  await eraseNotes(db, id, text => mentionsUser(text, user));
+  await deleteNotifications(db, id, text => mentionsUser(text, user));
 }
 
 /** For a business whose last user is erased. Lists then show it by the end of its id. */
@@ -111,7 +137,8 @@ export async function eraseBusinessData(
     phone: '',
     city: '',
   });
-  await eraseMatchingText(db, businessId, [ANY_TEXT_PATTERN]);
+  await eraseNotes(db, businessId, () => true);
+  await deleteNotifications(db, businessId, () => true);
 
   // An unsettled sale still settles: its status is requested by reference.
   await db

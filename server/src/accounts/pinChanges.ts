@@ -6,7 +6,7 @@ import { redeemCode } from './codeAttempts';
 import { requestCode } from './codeRequests';
 import { queueAccountMail } from './mail/accountMail';
 import { verifyPassword } from './passwords';
-import { recordSignInAttempt } from './signInAttempts';
+import { runSignInAttempt } from './signInAttempts';
 import { hashTransactionPin, verifyTransactionPin } from './transactionPin';
 import { getUser, type User } from './users';
 
@@ -47,15 +47,13 @@ export async function changePin(
 ): Promise<void> {
   await verifyTransactionPin(context, userId, current_pin);
   const user = await getUser(context.db, userId);
-  await context.db
-    .transaction()
-    .execute(db =>
-      storeTransactionPin(context, db, user, {
-        pin: new_pin,
-        action: 'pin_changed',
-        actorUserId: userId,
-      }),
-    );
+  await context.db.transaction().execute(db =>
+    storeTransactionPin(context, db, user, {
+      pin: new_pin,
+      action: 'pin_changed',
+      actorUserId: userId,
+    }),
+  );
 }
 
 async function verifyUserPassword(
@@ -65,11 +63,11 @@ async function verifyUserPassword(
 ): Promise<User> {
   const user = await getUser(context.db, userId);
   const isCorrect = await verifyPassword(user.password_hash, password);
-  return recordSignInAttempt(context, {
+  return runSignInAttempt(context, {
     email: user.email,
     failureCode: 'wrong_password',
     isPreliminary: true,
-    verifiedUser: isCorrect ? user : undefined,
+    verify: async () => (isCorrect ? user : undefined),
   });
 }
 

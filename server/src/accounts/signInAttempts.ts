@@ -93,17 +93,3 @@ export async function runSignInAttempt<Result>(
   }
   return attempt.result;
 }
-
-/** Counts a password that was checked beforehand, so that no lock is held while it is hashed. */
-export function recordSignInAttempt<User>(
-  context: ServerContext,
-  {
-    verifiedUser,
-    ...attempt
-  }: Omit<SignInAttempt<User>, 'verify'> & { verifiedUser: User | undefined },
-): Promise<User> {
-  return runSignInAttempt(context, {
-    ...attempt,
-    verify: async () => verifiedUser,
-  });
-}
