@@ -18,6 +18,9 @@ import { BUSINESS_ROLES, defineRoutes, ROLES } from './route';
 /** The time from a deletion request to the erasure, during which an admin can cancel it. */
 export const ERASURE_DELAY_DAYS = 14;
 
+/** The most transactions, and the most notifications, in a copy of a user's data. A phone holds the file in memory. */
+export const DATA_EXPORT_ROW_LIMIT = 2_000;
+
 /** Fixed when the network is set up. */
 export const networkSettingsSchema = z.object({
   currency: z.string(),

@@ -1,12 +1,10 @@
 /** A user's copy of their own data. It holds no credentials and no PIN codes. */
+import { DATA_EXPORT_ROW_LIMIT } from '@ramal/core';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
 import { loadTransactions } from '../history/loadTransactions';
 import type { FileDownload } from '../http/handlers';
 import { getBusiness } from '../network/businessQueries';
-
-/** Keeps the file within a phone's memory. History's export covers older transactions. */
-const MAX_ROWS_PER_LIST = 2_000;
 
 async function loadBusinessData(db: Database, businessId: string) {
   const wallet = await db
@@ -19,7 +17,7 @@ async function loadBusinessData(db: Database, businessId: string) {
     .select('id')
     .where('wallet_id', '=', wallet.id)
     .orderBy('wallet_version', 'desc')
-    .limit(MAX_ROWS_PER_LIST)
+    .limit(DATA_EXPORT_ROW_LIMIT)
     .execute();
   return {
     business: await getBusiness(db, businessId),
@@ -35,7 +33,6 @@ async function loadBusinessData(db: Database, businessId: string) {
       ])
       .where('business_id', '=', businessId)
       .orderBy('created_at', 'desc')
-      .limit(MAX_ROWS_PER_LIST)
       .execute(),
     total_transaction_count: wallet.version,
     transactions: await loadTransactions(
@@ -66,7 +63,10 @@ export async function exportPersonalData(
     .executeTakeFirstOrThrow();
   const data = {
     exported_at: clock.now(),
-    max_rows_per_list: MAX_ROWS_PER_LIST,
+    row_limits: {
+      transactions: DATA_EXPORT_ROW_LIMIT,
+      notifications: DATA_EXPORT_ROW_LIMIT,
+    },
     network,
     user,
     devices: await db
@@ -74,14 +74,13 @@ export async function exportPersonalData(
       .select(['device_name', 'created_at', 'last_used_at'])
       .where('user_id', '=', userId)
       .orderBy('id', 'desc')
-      .limit(MAX_ROWS_PER_LIST)
       .execute(),
     notifications: await db
       .selectFrom('notifications')
       .select(['type', 'payload', 'created_at'])
       .where('user_id', '=', userId)
       .orderBy('created_at', 'desc')
-      .limit(MAX_ROWS_PER_LIST)
+      .limit(DATA_EXPORT_ROW_LIMIT)
       .execute(),
     ...(user.business_id && (await loadBusinessData(db, user.business_id))),
   };

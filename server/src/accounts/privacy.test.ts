@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { describe, expect, test } from 'vitest';
 import { getResponseBody } from '../../../test/support/attempts';
 import {
@@ -44,6 +45,16 @@ describe("the copy of a user's data", () => {
     const text = await exportText(shop);
     expect(text).not.toContain(pinCode);
     expect(text).not.toMatch(/hash|encrypted|argon2/);
+  });
+
+  test('is cut at the row limit that it states', async () => {
+    const shop = await server.createShop();
+    await sql`
+      INSERT INTO notifications (user_id, type, payload, created_at)
+      SELECT ${shop.userId}, 'business_suspended', '{}', ${server.clock.now()}
+      FROM generate_series(1, 2001)`.execute(server.db);
+    const { notifications, row_limits } = JSON.parse(await exportText(shop));
+    expect(notifications).toHaveLength(row_limits.notifications);
   });
 
   test("an admin's holds no business", async () => {

@@ -30,6 +30,8 @@ export const privacy = {
     },
   },
   export: 'Get a copy of my data',
+  exportHint:
+    'The copy has your latest {{limit}} transactions and notifications. For older transactions, export History to Excel.',
   exportFileName: 'ramal-my-data.json',
   deletion: {
     request: 'Request data deletion',

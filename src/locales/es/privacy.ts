@@ -33,6 +33,8 @@ export const privacy: Translation<typeof english> = {
     },
   },
   export: 'Descargar mis datos',
+  exportHint:
+    'La copia trae tus últimos {{limit}} movimientos y notificaciones. Para los movimientos anteriores, exporta el Historial a Excel.',
   exportFileName: 'ramal-mis-datos.json',
   deletion: {
     request: 'Eliminar mis datos',

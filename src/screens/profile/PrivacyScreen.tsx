@@ -1,11 +1,13 @@
 /** The privacy notice, a copy of the user's data, and its deletion. */
 
+import { DATA_EXPORT_ROW_LIMIT } from '@ramal/core';
 import { useMutation } from '@tanstack/react-query';
 import Download from 'lucide-react-native/icons/download';
 import { useTranslation } from 'react-i18next';
 import {
   AppText,
   Button,
+  Column,
   Screen,
   ScreenHeader,
   useSnackbar,
@@ -13,6 +15,7 @@ import {
 import { DeletionRow, PrivacyNotice } from '../../components/profile';
 import {
   useErrorMessage,
+  useFormatters,
   useIsOnline,
   usePlatform,
   useServices,
@@ -26,6 +29,7 @@ export function PrivacyScreen({ navigation }: MainScreenProps<'Privacy'>) {
   const { share } = usePlatform();
   const isOnline = useIsOnline();
   const describeError = useErrorMessage();
+  const { formatCount } = useFormatters();
   const showSnackbar = useSnackbar();
   const dataExport = useMutation({
     async mutationFn() {
@@ -43,7 +47,10 @@ export function PrivacyScreen({ navigation }: MainScreenProps<'Privacy'>) {
       header={
         <ScreenHeader title={t('privacy.title')} onBack={navigation.goBack} />
       }
-      footer={
+    >
+      <AppText color="muted">{t('privacy.introduction')}</AppText>
+      <PrivacyNotice />
+      <Column gap="sm">
         <Button
           icon={Download}
           label={t('privacy.export')}
@@ -53,10 +60,12 @@ export function PrivacyScreen({ navigation }: MainScreenProps<'Privacy'>) {
           }
           onPress={dataExport.mutate}
         />
-      }
-    >
-      <AppText color="muted">{t('privacy.introduction')}</AppText>
-      <PrivacyNotice />
+        <AppText variant="caption" color="muted" align="center">
+          {t('privacy.exportHint', {
+            limit: formatCount(DATA_EXPORT_ROW_LIMIT),
+          })}
+        </AppText>
+      </Column>
       <DeletionRow />
     </Screen>
   );
