@@ -40,6 +40,16 @@ test('serves the API at the returned address', async () => {
   expect(await getHealth(url)).toEqual({ status: 'ok' });
 });
 
+test("serves the deletion page's font from its package", async () => {
+  const { url } = await startProcess();
+
+  const { body } = await request(`${url}/delete-account/inter-400.woff2`, {
+    dispatcher: server.dispatcher,
+  });
+
+  expect((await body.text()).slice(0, 4)).toBe('wOF2');
+});
+
 test('exits with code 0 on SIGTERM despite an idle connection', async () => {
   const serverProcess = await startProcess();
   await getHealth(serverProcess.url);
