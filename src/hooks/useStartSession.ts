@@ -1,4 +1,5 @@
-import { ApiError, type DeviceFields } from '@ramal/core';
+import type { DeviceFields } from '@ramal/core';
+import { recoverLostResponse } from '../services';
 import { useLocale } from './useLocale';
 import { useRuntime } from './useRuntime';
 
@@ -17,15 +18,14 @@ export function useStartSession() {
     requestToken: RequestToken,
     newCredentials?: { email: string; password: string },
   ): Promise<void> {
-    const { token } = await requestToken(device).catch((error: unknown) => {
-      const isCodeInvalid =
-        error instanceof ApiError && error.code === 'invalid_code';
-      if (!newCredentials || !isCodeInvalid) {
-        throw error;
-      }
-      return publicServices.auth
-        .signIn({ body: { ...newCredentials, ...device } })
-        .catch(() => Promise.reject(error));
+    const { token } = await recoverLostResponse(requestToken(device), {
+      replayErrorCode: 'invalid_code',
+      confirmChange:
+        newCredentials &&
+        (() =>
+          publicServices.auth.signIn({
+            body: { ...newCredentials, ...device },
+          })),
     });
     await sessionManager.startSession(token);
   };

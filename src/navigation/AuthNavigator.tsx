@@ -8,23 +8,16 @@ import { ForgotPasswordScreen } from '../screens/auth/ForgotPasswordScreen';
 import { SignInCodeScreen } from '../screens/auth/SignInCodeScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { createQueryClient } from '../services/session/queryClient';
-import type { SignOutReason } from '../services/session/sessionManager';
 import type { AuthParamList } from './types';
 
 const AuthStack = createNativeStackNavigator<AuthParamList>();
 
-type AuthNavigatorProps = { signOutReason?: SignOutReason };
-
-export function AuthNavigator({ signOutReason }: AuthNavigatorProps) {
+export function AuthNavigator() {
   const [queryClient] = useState(createQueryClient);
   return (
     <QueryClientProvider client={queryClient}>
       <AuthStack.Navigator screenOptions={{ headerShown: false }}>
-        <AuthStack.Screen
-          name="SignIn"
-          component={SignInScreen}
-          initialParams={{ signOutReason }}
-        />
+        <AuthStack.Screen name="SignIn" component={SignInScreen} />
         <AuthStack.Screen name="Activation" component={ActivationScreen} />
         <AuthStack.Screen
           name="ForgotPassword"

@@ -29,7 +29,7 @@ export function RootNavigator() {
       return (
         <SnackbarProvider>
           <NavigationContainer theme={theme}>
-            <AuthNavigator signOutReason={state.reason} />
+            <AuthNavigator />
           </NavigationContainer>
         </SnackbarProvider>
       );

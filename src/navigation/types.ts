@@ -2,7 +2,6 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { BusinessFilterName } from '../components/businesses';
 import type { RequestView } from '../services/queries/balanceRequests';
-import type { SignOutReason } from '../services/session/sessionManager';
 import type { HistoryParamList } from './routes/historyRoutes';
 import type { NetworkParamList } from './routes/networkRoutes';
 import type { NotificationParamList } from './routes/notificationRoutes';
@@ -10,7 +9,7 @@ import type { ProfileParamList } from './routes/profileRoutes';
 import type { SaleParamList } from './routes/saleRoutes';
 
 export type AuthParamList = {
-  SignIn: { signOutReason?: SignOutReason } | undefined;
+  SignIn: undefined;
   SignInCode: { email: string };
   ForgotPassword: { email: string };
   Activation: { email: string };

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createMemoryApi } from './support/memoryApi';
 import { renderSignedInApp } from './support/renderApp';
+import { enterText, pressButton } from './support/userActions';
 
 const PIN_PRODUCT = {
   category_id: 'pins',
@@ -16,17 +17,6 @@ const TV_PRODUCT = {
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
-
-async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
-
-function enterText(label, text) {
-  return act(async () =>
-    fireEvent.changeText(screen.getByLabelText(label), text),
-  );
-}
 
 function advanceTime(durationMs) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));

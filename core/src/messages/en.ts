@@ -16,7 +16,7 @@ export const errorMessages: Record<ErrorCode, string> = {
 
   invalid_credentials: 'The e-mail or password is wrong.',
   invalid_code: 'This code is wrong or has expired.',
-  wrong_password: 'The password is wrong.',
+  wrong_password: 'That isn’t your current password.',
   wrong_pin: 'Wrong PIN.',
   too_many_codes:
     'Too many codes were requested for this e-mail. Try again later.',

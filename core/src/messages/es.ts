@@ -15,7 +15,7 @@ export const errorMessages: Record<ErrorCode, string> = {
 
   invalid_credentials: 'El correo o la contraseña no son correctos.',
   invalid_code: 'El código no es correcto o ya venció.',
-  wrong_password: 'La contraseña no es correcta.',
+  wrong_password: 'Esa no es tu contraseña actual.',
   wrong_pin: 'Clave incorrecta.',
   too_many_codes:
     'Se pidieron demasiados códigos para este correo. Intenta más tarde.',

@@ -21,16 +21,20 @@ export function AttemptNotice({
   return errorMessage ? <Notice tone="danger" message={errorMessage} /> : null;
 }
 
+/** Shows the notice above itself, where neither the keyboard nor scrolling hides it. */
 export function AttemptButton({
   attempt,
   disabledReason,
   ...buttonProps
 }: AttemptButtonProps) {
   return (
-    <Button
-      {...buttonProps}
-      loading={attempt.isPending}
-      disabledReason={attempt.lockout?.retryText ?? disabledReason}
-    />
+    <>
+      <AttemptNotice attempt={attempt} />
+      <Button
+        {...buttonProps}
+        loading={attempt.isPending}
+        disabledReason={attempt.lockout?.retryText ?? disabledReason}
+      />
+    </>
   );
 }

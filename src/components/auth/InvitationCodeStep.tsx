@@ -12,7 +12,7 @@ import type { z } from 'zod';
 import { useFieldProps, useServices } from '../../hooks';
 import { useAttempt } from '../../hooks/useAttempt';
 import { CodeBoxes } from '../common';
-import { AttemptButton, AttemptNotice } from './Attempt';
+import { AttemptButton } from './Attempt';
 import { EmailField } from './CredentialFields';
 import { StepScreen, type StepFlowProps } from './StepScreen';
 
@@ -73,7 +73,6 @@ export function InvitationCodeStep({
         hint={t('auth.activation.codeHint')}
         onComplete={() => submitForm()}
       />
-      <AttemptNotice attempt={attempt} />
     </StepScreen>
   );
 }

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useFieldProps } from '../../hooks';
 import { useAttempt } from '../../hooks/useAttempt';
-import { AttemptButton, AttemptNotice } from './Attempt';
+import { AttemptButton } from './Attempt';
 import { NewPasswordField } from './CredentialFields';
 import { StepScreen, type StepFlowProps } from './StepScreen';
 
@@ -52,7 +52,6 @@ export function NewPasswordStep({
         autoFocus
         onSubmitEditing={() => submitForm()}
       />
-      <AttemptNotice attempt={attempt} />
     </StepScreen>
   );
 }

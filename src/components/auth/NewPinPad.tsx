@@ -2,18 +2,21 @@
 
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { AttemptStatus } from '../../hooks/useAttempt';
 import { PinPad } from '../common';
 
 type NewPinPadProps = {
   /** Called once both entries match. */
   onComplete: (pin: string) => void;
-  loading?: boolean;
+  /** The call that saves the PIN, when `onComplete` makes one. */
+  attempt?: AttemptStatus;
 };
 
-export function NewPinPad({ onComplete, loading }: NewPinPadProps) {
+export function NewPinPad({ onComplete, attempt }: NewPinPadProps) {
   const { t } = useTranslation();
   const [firstEntry, setFirstEntry] = useState<string | null>(null);
   const [isMismatch, setIsMismatch] = useState(false);
+  const failureMessage = attempt?.lockout?.message ?? attempt?.errorMessage;
 
   function handleEntry(pin: string) {
     const isRepetition = firstEntry !== null;
@@ -27,13 +30,13 @@ export function NewPinPad({ onComplete, loading }: NewPinPadProps) {
   return (
     <PinPad
       label={t(
-        firstEntry === null && !loading
+        firstEntry === null && !attempt?.isPending
           ? 'auth.newPin.enter'
           : 'auth.newPin.repeat',
       )}
       hint={t('auth.newPin.hint')}
-      error={isMismatch ? t('auth.newPin.mismatch') : undefined}
-      loading={loading}
+      error={isMismatch ? t('auth.newPin.mismatch') : failureMessage}
+      loading={attempt?.isPending}
       onComplete={handleEntry}
     />
   );

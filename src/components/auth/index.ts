@@ -1,5 +1,5 @@
-export { AttemptButton, AttemptNotice } from './Attempt';
-export { CodeEntry } from './CodeEntry';
+export { AttemptButton } from './Attempt';
+export { CodeStep } from './CodeStep';
 export { EmailField, NewPasswordField } from './CredentialFields';
 export { InvitationCodeStep } from './InvitationCodeStep';
 export { NewPasswordStep } from './NewPasswordStep';

@@ -10,14 +10,12 @@ import {
   useFormatters,
   useIsOnline,
   useRuntime,
-  useServices,
   useWallet,
 } from '../../hooks';
 import { ConfirmSheet, MenuRow, Notice } from '../common';
 
 export function DeletionRow() {
   const { t } = useTranslation();
-  const services = useServices();
   const { sessionManager } = useRuntime();
   const isOnline = useIsOnline();
   const describeError = useErrorMessage();
@@ -25,8 +23,7 @@ export function DeletionRow() {
   const balanceMinor = useWallet().data?.balance_minor ?? 0;
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const deletion = useMutation({
-    mutationFn: () => services.account.requestDeletion(),
-    onSuccess: () => sessionManager.signOut('deletionRequested'),
+    mutationFn: () => sessionManager.requestDeletion(),
   });
 
   return (

@@ -8,7 +8,6 @@ export const auth = {
   signIn: 'Sign in',
   forgotPassword: 'Forgot password?',
   invited: 'Invited by your distributor?',
-  lockedOut: 'Too many failed attempts. Wait 5 minutes.',
   retryIn: 'Try again in {{time}}',
   signOutReasons: {
     expired:
@@ -22,10 +21,11 @@ export const auth = {
   oneTimeCodeHint: 'We’ll e-mail you a code. You don’t need your password.',
   codeSignInTitle: 'Sign in with a code',
   sendCode: 'Send me the code',
+  enterExistingCode: 'I already have a code',
   checkEmail: 'Check your e-mail',
   codeSent: 'We sent a code to {{email}}.',
   codeSentIfKnown:
-    'If {{email}} has an active Ramal account, we just sent it a code.',
+    'If {{email}} has an active Ramal account, we sent it a code.',
   code: '{{length}}-digit code',
   codeHint: 'It expires in 10 minutes. Check your spam folder too.',
   codeIncomplete: 'Enter all {{length}} digits.',

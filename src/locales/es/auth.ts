@@ -11,7 +11,6 @@ export const auth: Translation<typeof english> = {
   signIn: 'Ingresar',
   forgotPassword: '¿Olvidaste tu contraseña?',
   invited: '¿Te invitó tu distribuidor?',
-  lockedOut: 'Demasiados intentos fallidos. Espera 5 minutos.',
   retryIn: 'Intenta de nuevo en {{time}}',
   signOutReasons: {
     expired:
@@ -22,13 +21,15 @@ export const auth: Translation<typeof english> = {
   stepProgress: 'Paso {{step}} de {{total}}',
 
   oneTimeCode: 'Código',
-  oneTimeCodeHint: 'Te enviamos un código al correo. No necesitas contraseña.',
+  oneTimeCodeHint:
+    'Te enviaremos un código al correo. No necesitas contraseña.',
   codeSignInTitle: 'Ingresar con código',
   sendCode: 'Enviarme el código',
+  enterExistingCode: 'Ya tengo un código',
   checkEmail: 'Revisa tu correo',
   codeSent: 'Te enviamos un código a {{email}}.',
   codeSentIfKnown:
-    'Si {{email}} tiene una cuenta activa en Ramal, le acabamos de enviar un código.',
+    'Si {{email}} tiene una cuenta activa en Ramal, le enviamos un código.',
   code: 'Código de {{length}} dígitos',
   codeHint: 'Vence en 10 minutos. Revisa también el correo no deseado.',
   codeIncomplete: 'Escribe los {{length}} dígitos.',

@@ -4,7 +4,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   AttemptButton,
-  AttemptNotice,
   InvitationCodeStep,
   NewPasswordStep,
   NewPinPad,
@@ -91,17 +90,14 @@ export function ActivationScreen({ route }: AuthScreenProps<'Activation'>) {
           heading={t('privacy.noticeTitle')}
           message={t('privacy.introduction')}
           footer={
-            <>
-              <AttemptNotice attempt={activation} />
-              <AttemptButton
-                attempt={activation}
-                label={t('auth.activation.submit')}
-                disabledReason={
-                  isAccepted ? undefined : t('auth.activation.privacyRequired')
-                }
-                onPress={activation.submit}
-              />
-            </>
+            <AttemptButton
+              attempt={activation}
+              label={t('auth.activation.submit')}
+              disabledReason={
+                isAccepted ? undefined : t('auth.activation.privacyRequired')
+              }
+              onPress={activation.submit}
+            />
           }
         >
           <PrivacyNotice />

@@ -7,12 +7,12 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
   AttemptButton,
-  AttemptNotice,
-  CodeEntry,
+  CodeStep,
   EmailField,
   NewPasswordStep,
   StepScreen,
 } from '../../components/auth';
+import { Button } from '../../components/common';
 import { useFieldProps, useServices } from '../../hooks';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useStartSession } from '../../hooks/useStartSession';
@@ -80,22 +80,22 @@ export function ForgotPasswordScreen({
             enterKeyHint="send"
             onSubmitEditing={() => submitEmail()}
           />
-          <AttemptNotice attempt={codeRequest} />
+          <Button
+            variant="link"
+            label={t('auth.enterExistingCode')}
+            onPress={handleSubmit(showNextStep)}
+          />
         </StepScreen>
       );
     case 'code':
       return (
-        <StepScreen
+        <CodeStep
           {...flowProps}
-          heading={t('auth.checkEmail')}
           message={t('auth.codeSentIfKnown', { email })}
-        >
-          <CodeEntry
-            submitLabel={t('common.continue')}
-            submitCode={verifyCode}
-            resendCode={requestCode}
-          />
-        </StepScreen>
+          submitLabel={t('common.continue')}
+          submitCode={verifyCode}
+          resendCode={requestCode}
+        />
       );
     default:
       return (

@@ -12,11 +12,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
-import {
-  AttemptButton,
-  AttemptNotice,
-  EmailField,
-} from '../../components/auth';
+import { AttemptButton, EmailField } from '../../components/auth';
 import {
   AppText,
   Button,
@@ -30,7 +26,7 @@ import {
   Spacer,
 } from '../../components/common';
 import { SPACING } from '../../config/theme';
-import { useFieldProps, useServices } from '../../hooks';
+import { useFieldProps, useRuntime, useServices, useStore } from '../../hooks';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useStartSession } from '../../hooks/useStartSession';
 import type { AuthScreenProps } from '../../navigation/types';
@@ -50,7 +46,7 @@ const formSchema = z.discriminatedUnion('method', [
 
 type FormValues = z.output<typeof formSchema>;
 
-export function SignInScreen({ navigation, route }: AuthScreenProps<'SignIn'>) {
+export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>) {
   const { t } = useTranslation();
   const services = useServices();
   const startSession = useStartSession();
@@ -79,7 +75,9 @@ export function SignInScreen({ navigation, route }: AuthScreenProps<'SignIn'>) {
   const usesPassword = method === 'password';
   const attempt = usesPassword ? passwordSignIn : codeRequest;
   const submitForm = handleSubmit(attempt.submit);
-  const signOutReason = route.params?.signOutReason;
+  const sessionState = useStore(useRuntime().sessionManager.state);
+  const signOutReason =
+    sessionState.status === 'signedOut' && sessionState.reason;
 
   return (
     <Screen>
@@ -135,12 +133,21 @@ export function SignInScreen({ navigation, route }: AuthScreenProps<'SignIn'>) {
           </Row>
         </Column>
       )}
-      <AttemptNotice attempt={attempt} />
       <AttemptButton
         attempt={attempt}
         label={t(usesPassword ? 'auth.signIn' : 'auth.sendCode')}
         onPress={submitForm}
       />
+      {/* A phone with little memory kills the app while the user reads the mail. */}
+      {!usesPassword && (
+        <Button
+          variant="link"
+          label={t('auth.enterExistingCode')}
+          onPress={handleSubmit(({ email }) =>
+            navigation.navigate('SignInCode', { email }),
+          )}
+        />
+      )}
       <Spacer />
       <Column gap="none">
         <AppText variant="caption" color="muted" align="center">

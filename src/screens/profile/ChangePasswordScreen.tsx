@@ -10,11 +10,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { OfflineBanner } from '../../components/app';
-import {
-  AttemptButton,
-  AttemptNotice,
-  NewPasswordField,
-} from '../../components/auth';
+import { AttemptButton, NewPasswordField } from '../../components/auth';
 import {
   AppText,
   PasswordField,
@@ -25,6 +21,7 @@ import {
 import { useFieldProps, useServices } from '../../hooks';
 import { useAttempt } from '../../hooks/useAttempt';
 import type { MainScreenProps } from '../../navigation/types';
+import { recoverLostResponse } from '../../services';
 import { DEVICES_QUERY_KEY } from '../../services/queries/devices';
 
 export function ChangePasswordScreen({
@@ -42,14 +39,23 @@ export function ChangePasswordScreen({
     t('auth.passwordRequired'),
   );
   const newPasswordProps = useFieldProps(control, 'new_password');
-  const attempt = useAttempt(async (body: ChangePasswordBody) => {
-    await services.account.changePassword({ body });
-    void queryClient.invalidateQueries({ queryKey: DEVICES_QUERY_KEY });
-    showSnackbar(t('profile.password.changed'));
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
-  });
+  const attempt = useAttempt(
+    async (body: ChangePasswordBody, isRetryInDoubt) => {
+      const repeatWithNewPassword = () =>
+        services.account.changePassword({
+          body: { ...body, current_password: body.new_password },
+        });
+      await recoverLostResponse(services.account.changePassword({ body }), {
+        replayErrorCode: 'wrong_password',
+        confirmChange: isRetryInDoubt ? repeatWithNewPassword : undefined,
+      });
+      void queryClient.invalidateQueries({ queryKey: DEVICES_QUERY_KEY });
+      showSnackbar(t('profile.password.changed'));
+      if (navigation.isFocused()) {
+        navigation.goBack();
+      }
+    },
+  );
   const submitForm = handleSubmit(attempt.submit);
 
   return (
@@ -83,7 +89,6 @@ export function ChangePasswordScreen({
         {...newPasswordProps}
         onSubmitEditing={() => submitForm()}
       />
-      <AttemptNotice attempt={attempt} />
     </Screen>
   );
 }

@@ -2,7 +2,7 @@
 
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AttemptNotice, NewPinPad, StepScreen } from '../../components/auth';
+import { NewPinPad, StepScreen } from '../../components/auth';
 import { Button, PinPad, Spacer } from '../../components/common';
 import { PinChangedResult } from '../../components/profile';
 import { useServices } from '../../hooks';
@@ -11,6 +11,7 @@ import { usePinLock } from '../../hooks/usePinLock';
 import { usePinSubmission } from '../../hooks/usePinSubmission';
 import { useSteps } from '../../hooks/useSteps';
 import type { MainScreenProps } from '../../navigation/types';
+import { recoverLostResponse } from '../../services';
 
 export function ChangePinScreen({ navigation }: MainScreenProps<'ChangePin'>) {
   const { t } = useTranslation();
@@ -26,8 +27,10 @@ export function ChangePinScreen({ navigation }: MainScreenProps<'ChangePin'>) {
     showNextStep();
   });
   const change = useAttempt(async (pin: string) => {
-    await services.account.changePin({
-      body: { current_pin: currentPin, new_pin: pin },
+    const body = { current_pin: currentPin, new_pin: pin };
+    await recoverLostResponse(services.account.changePin({ body }), {
+      replayErrorCode: 'wrong_pin',
+      confirmChange: () => services.account.verifyPin({ body: { pin } }),
     });
     showNextStep();
   });
@@ -67,9 +70,8 @@ export function ChangePinScreen({ navigation }: MainScreenProps<'ChangePin'>) {
           heading={t('auth.newPin.heading')}
           message={t('auth.newPin.message')}
         >
-          <AttemptNotice attempt={change} />
           <Spacer />
-          <NewPinPad loading={change.isPending} onComplete={change.submit} />
+          <NewPinPad attempt={change} onComplete={change.submit} />
         </StepScreen>
       );
     default:

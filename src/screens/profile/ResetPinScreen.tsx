@@ -9,8 +9,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
   AttemptButton,
-  AttemptNotice,
-  CodeEntry,
+  CodeStep,
   NewPinPad,
   StepScreen,
 } from '../../components/auth';
@@ -26,6 +25,7 @@ import { useAccount, useFieldProps, useServices } from '../../hooks';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useSteps } from '../../hooks/useSteps';
 import type { MainScreenProps } from '../../navigation/types';
+import { recoverLostResponse } from '../../services';
 import { ACCOUNT_QUERY_KEY } from '../../services/queries/account';
 
 export function ResetPinScreen({ navigation }: MainScreenProps<'ResetPin'>) {
@@ -62,10 +62,20 @@ export function ResetPinScreen({ navigation }: MainScreenProps<'ResetPin'>) {
     showNextStep();
   }
 
-  const reset = useAttempt(async (pin: string) => {
-    const account = await services.account.resetPin({
-      body: { password, code: verifiedCode, new_pin: pin },
-    });
+  async function confirmReset(pin: string) {
+    await services.account.verifyPin({ body: { pin } });
+    return services.account.getAccount();
+  }
+
+  const reset = useAttempt(async (pin: string, isRetryInDoubt) => {
+    const body = { password, code: verifiedCode, new_pin: pin };
+    const account = await recoverLostResponse(
+      services.account.resetPin({ body }),
+      {
+        replayErrorCode: 'invalid_code',
+        confirmChange: isRetryInDoubt ? () => confirmReset(pin) : undefined,
+      },
+    );
     queryClient.setQueryData(ACCOUNT_QUERY_KEY, account);
     showNextStep();
   });
@@ -110,22 +120,17 @@ export function ResetPinScreen({ navigation }: MainScreenProps<'ResetPin'>) {
             enterKeyHint="send"
             onSubmitEditing={() => submitPassword()}
           />
-          <AttemptNotice attempt={codeRequest} />
         </StepScreen>
       );
     case 'code':
       return (
-        <StepScreen
+        <CodeStep
           {...flowProps}
-          heading={t('auth.checkEmail')}
           message={t('auth.codeSent', { email })}
-        >
-          <CodeEntry
-            submitLabel={t('common.continue')}
-            submitCode={verifyCode}
-            resendCode={requestCode}
-          />
-        </StepScreen>
+          submitLabel={t('common.continue')}
+          submitCode={verifyCode}
+          resendCode={requestCode}
+        />
       );
     case 'pin':
       return (
@@ -134,9 +139,8 @@ export function ResetPinScreen({ navigation }: MainScreenProps<'ResetPin'>) {
           heading={t('auth.newPin.heading')}
           message={t('auth.newPin.message')}
         >
-          <AttemptNotice attempt={reset} />
           <Spacer />
-          <NewPinPad loading={reset.isPending} onComplete={reset.submit} />
+          <NewPinPad attempt={reset} onComplete={reset.submit} />
         </StepScreen>
       );
     default:

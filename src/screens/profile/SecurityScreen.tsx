@@ -1,11 +1,11 @@
 /** Leads to the password change, and lists the signed-in devices so that a lost one can be signed out. */
 
-import type { Device } from '@ramal/core';
+import { ApiError, type Device } from '@ramal/core';
 import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
 import Lock from 'lucide-react-native/icons/lock';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { QueryState } from '../../components/app';
+import { QueryState, usePagingProps } from '../../components/app';
 import {
   AppText,
   Column,
@@ -27,6 +27,13 @@ import {
 import type { MainScreenProps } from '../../navigation/types';
 import { getDevicesQuery } from '../../services/queries/devices';
 
+/** A session that no longer exists is signed out, as the user asked. */
+function ignoreNotFound(error: unknown): void {
+  if (!(error instanceof ApiError && error.code === 'not_found')) {
+    throw error;
+  }
+}
+
 export function SecurityScreen({ navigation }: MainScreenProps<'Security'>) {
   const { t } = useTranslation();
   const services = useServices();
@@ -35,10 +42,11 @@ export function SecurityScreen({ navigation }: MainScreenProps<'Security'>) {
   const describeError = useErrorMessage();
   const showSnackbar = useSnackbar();
   const devices = useInfiniteQuery(getDevicesQuery(services));
+  const pagingProps = usePagingProps(devices);
   const [selectedDevice, setSelectedDevice] = useState<Device | null>(null);
   const revocation = useMutation({
     mutationFn: (id: string) =>
-      services.account.revokeDevice({ params: { id } }),
+      services.account.revokeDevice({ params: { id } }).catch(ignoreNotFound),
     onSuccess() {
       setSelectedDevice(null);
       showSnackbar(t('profile.devices.signedOut'));
@@ -88,10 +96,7 @@ export function SecurityScreen({ navigation }: MainScreenProps<'Security'>) {
         }
         empty={<QueryState query={devices}>{() => null}</QueryState>}
         onRefresh={devices.refetch}
-        onEndReached={() =>
-          devices.hasNextPage && devices.fetchNextPage({ cancelRefetch: false })
-        }
-        loadingMore={devices.isFetchingNextPage}
+        {...pagingProps}
       />
       <ConfirmSheet
         destructive

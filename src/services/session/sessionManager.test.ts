@@ -98,6 +98,25 @@ test('a late 401 for the previous session does not end the next one', async () =
   });
 });
 
+test("a deletion is the sign-out reason although another request's 401 arrives first", async () => {
+  const { sessionManager, session, handleRequest } =
+    await startSignedInRuntime();
+  handleRequest.mockImplementation(async ({ url }) =>
+    url === '/me/deletion-request'
+      ? new Promise(resolve => setTimeout(resolve, 100, { data: {} }))
+      : UNAUTHORIZED,
+  );
+  await Promise.allSettled([
+    sessionManager.requestDeletion(),
+    session.services.wallet.getWallet(),
+    jest.advanceTimersByTimeAsync(200),
+  ]);
+  expect(sessionManager.state.getValue()).toEqual({
+    status: 'signedOut',
+    reason: 'deletionRequested',
+  });
+});
+
 test('an offline mutation fails once and is not queued', async () => {
   const { session } = await startSignedInRuntime();
   const mutationFn = jest.fn().mockRejectedValue(new Error('Network Error'));

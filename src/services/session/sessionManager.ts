@@ -2,7 +2,7 @@ import { v4 as generateUuid } from 'uuid';
 import { parseJson } from '../../utils/json';
 import { logError } from '../../utils/logError';
 import { createStore, type ReadonlyStore } from '../../utils/store';
-import { createAppServices } from '../appServices';
+import { createAppServices, type AppServices } from '../appServices';
 import { getAccountQuery } from '../queries/account';
 import {
   openSession,
@@ -12,7 +12,7 @@ import {
 } from './session';
 
 /** Why a session ended, when Sign-in should explain it. */
-export type SignOutReason = 'expired' | 'deletionRequested';
+type SignOutReason = 'expired' | 'deletionRequested';
 
 export type SessionState =
   | { status: 'restoring' }
@@ -26,7 +26,9 @@ export interface SessionManager {
   /** Signs in with a token from the API. */
   startSession(token: string): Promise<void>;
   /** Wipes the device's data and, if the server is reachable, revokes the token. */
-  signOut(reason?: SignOutReason): Promise<void>;
+  signOut(): Promise<void>;
+  /** Deactivates the account on the server, then wipes the device's data. */
+  requestDeletion(): Promise<void>;
 }
 
 export function createSessionManager(
@@ -68,6 +70,13 @@ export function createSessionManager(
     });
   }
 
+  /** Unlike `session.services`, these are not aborted when the session closes. */
+  function createDetachedServices({ token }: Session): AppServices {
+    return createAppServices(request =>
+      httpClient.sendRequest(request, { token }),
+    );
+  }
+
   async function restoreSession(): Promise<void> {
     const credentials = parseJson(
       await platform.secureStore.getItem('session'),
@@ -102,15 +111,26 @@ export function createSessionManager(
       ]);
       state.setValue({ status: 'signedIn', session });
     },
-    async signOut(reason) {
+    async signOut() {
       const session = getSession();
       if (session) {
-        // Not `session.services`, whose requests are aborted when it closes.
-        const { auth } = createAppServices(request =>
-          httpClient.sendRequest(request, { token: session.token }),
-        );
-        void Promise.allSettled([auth.signOut()]);
-        await endSession(session, reason);
+        void Promise.allSettled([
+          createDetachedServices(session).auth.signOut(),
+        ]);
+        await endSession(session);
+      }
+    },
+    async requestDeletion() {
+      const session = getSession();
+      if (!session) {
+        return;
+      }
+      await createDetachedServices(session).account.requestDeletion();
+      if (getSession() === session) {
+        await endSession(session, 'deletionRequested');
+      } else if (getSession() === null) {
+        // The deletion revokes the token, and another request's 401 arrived first.
+        state.setValue({ status: 'signedOut', reason: 'deletionRequested' });
       }
     },
   };

@@ -30,7 +30,7 @@ const en = {
 const es: typeof en = {
   title: 'Elimina tu cuenta de Ramal',
   introduction:
-    'No necesitas la app. Te enviamos un código al correo para confirmar que la cuenta es tuya.',
+    'No necesitas la app. Te enviaremos un código al correo para confirmar que la cuenta es tuya.',
   consequences: [
     'Tu cuenta se desactiva de inmediato en todos tus dispositivos.',
     `A los ${ERASURE_DELAY_DAYS} días borramos tu nombre, celular, correo y notificaciones. Si eres el último usuario de tu negocio, también borramos sus datos, sus notas y los números de sus clientes.`,

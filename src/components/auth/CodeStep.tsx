@@ -1,4 +1,4 @@
-/** Boxes for a code that was just e-mailed. They submit themselves, and can ask for another code. */
+/** The step that takes an e-mailed code. It submits on the last digit, and can request another code. */
 
 import { ONE_TIME_CODE_LENGTH } from '@ramal/core';
 import { useState } from 'react';
@@ -7,20 +7,23 @@ import { useCountdown, useRuntime } from '../../hooks';
 import { useAttempt } from '../../hooks/useAttempt';
 import { Button, CodeBoxes, useSnackbar } from '../common';
 import { AttemptButton, AttemptNotice } from './Attempt';
+import { StepScreen, type StepFlowProps } from './StepScreen';
 
 const RESEND_DELAY_MS = 60_000;
 
-type CodeEntryProps = {
+type CodeStepProps = StepFlowProps & {
+  message: string;
   submitLabel: string;
   submitCode: (code: string) => Promise<unknown>;
   resendCode: () => Promise<unknown>;
 };
 
-export function CodeEntry({
+export function CodeStep({
   submitLabel,
   submitCode,
   resendCode,
-}: CodeEntryProps) {
+  ...stepProps
+}: CodeStepProps) {
   const { t } = useTranslation();
   const { clock } = useRuntime();
   const showSnackbar = useSnackbar();
@@ -52,7 +55,7 @@ export function CodeEntry({
       : attempt.errorMessage;
 
   return (
-    <>
+    <StepScreen {...stepProps} heading={t('auth.checkEmail')}>
       <CodeBoxes
         autoFocus
         label={t('auth.code', { length: ONE_TIME_CODE_LENGTH })}
@@ -63,9 +66,9 @@ export function CodeEntry({
         hint={t('auth.codeHint')}
         error={code === submittedCode ? error : undefined}
       />
-      {attempt.lockout && <AttemptNotice attempt={attempt} />}
       <AttemptButton
-        attempt={attempt}
+        // The boxes show the error message.
+        attempt={{ ...attempt, errorMessage: undefined }}
         label={submitLabel}
         onPress={() => handleSubmit(code)}
       />
@@ -82,6 +85,6 @@ export function CodeEntry({
         disabledReason={resend.lockout?.retryText}
         onPress={resend.submit}
       />
-    </>
+    </StepScreen>
   );
 }
