@@ -2,13 +2,19 @@ import type { NetworkSettings } from '@ramal/core';
 import AsyncLock from 'async-lock';
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
+import {
+  createSessionLoader,
+  type SessionLoader,
+} from './accounts/sessionLoader';
 import type { Clock } from './clock';
 import { connectDatabase, type Database } from './database/connection';
 import { migrateDatabase } from './database/migrate';
+import type { EncodedJson } from './http/encodedJson';
 import { createTaskTracker, type TaskTracker } from './jobs/taskTracker';
 import type { Mailer } from './mail/mailer';
 import { loadNetworkSettings } from './network/networkSettings';
 import type { Provider } from './provider/provider';
+import type { ProductTerms } from './sales/quoteSale';
 import { verifyKeys } from './security/verifyKeys';
 import type { Settings } from './settings';
 import {
@@ -34,6 +40,11 @@ export interface ServerContext extends ServerDependencies {
   changes: ChangePublisher;
   /** Queues writers by business id, so that a locked wallet occupies one connection at most. */
   walletQueue: AsyncLock;
+  /** By id, each product as this server last read it for a sale. An entry may be outdated. */
+  productCache: Map<string, ProductTerms>;
+  /** The response to GET /catalog, by catalog version. It holds one version at a time. */
+  catalogCache: Map<number, Promise<EncodedJson>>;
+  sessionLoader: SessionLoader;
   /** Work that outlives its request and that shutdown waits for. */
   backgroundTasks: TaskTracker;
 }
@@ -55,6 +66,9 @@ export async function openContext(
       network,
       changes: createChangePublisher(pool, logger),
       walletQueue: new AsyncLock({ maxPending: Infinity }),
+      productCache: new Map(),
+      catalogCache: new Map(),
+      sessionLoader: createSessionLoader(pool, dependencies.clock),
       backgroundTasks: createTaskTracker(),
     };
   } catch (error) {

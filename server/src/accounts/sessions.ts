@@ -2,10 +2,9 @@ import { createHash, randomBytes } from 'node:crypto';
 import { ApiError, type Locale, type Role } from '@ramal/core';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { v7 as createUuid } from 'uuid';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../clock';
+import { DAY_MS, HOUR_MS } from '../clock';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
-import { prepareStatement } from '../database/preparedStatement';
 
 const TOKEN_BYTES = 32;
 const IDLE_TIMEOUT_MS: Record<Role, number> = {
@@ -13,8 +12,6 @@ const IDLE_TIMEOUT_MS: Record<Role, number> = {
   distributor: 30 * DAY_MS,
   seller: 30 * DAY_MS,
 };
-/** A session's expiry is extended at most this often, so that most requests write nothing. */
-const RENEWAL_INTERVAL_MS = 5 * MINUTE_MS;
 
 interface SessionUserFields {
   id: string;
@@ -34,16 +31,6 @@ export interface BusinessUser extends SessionUserFields {
 }
 
 export type SessionUser = AdminUser | BusinessUser;
-
-const sessionStatement = prepareStatement<
-  SessionUser & { is_renewal_due: boolean }
->(
-  'find_session',
-  `SELECT u.id, u.role, u.business_id, u.locale, u.pin_locked_until,
-     s.id AS session_id, s.last_used_at < $3 AS is_renewal_due
-   FROM sessions s JOIN users u ON u.id = s.user_id
-   WHERE s.token_hash = $1 AND s.expires_at > $2 AND u.status = 'active'`,
-);
 
 function hashToken(token: string): Buffer {
   return createHash('sha256').update(token).digest();
@@ -78,22 +65,17 @@ export async function createSession(
 }
 
 export async function authenticateToken(
-  { db, pool, clock }: ServerContext,
+  { db, clock, sessionLoader }: ServerContext,
   token: string,
 ): Promise<SessionUser> {
-  const now = clock.now();
-  const user = await sessionStatement.findRow(pool, [
-    hashToken(token),
-    now,
-    addMilliseconds(now, -RENEWAL_INTERVAL_MS),
-  ]);
+  const user = await sessionLoader.load(hashToken(token));
   if (!user) {
     throw new ApiError('unauthorized', 'Token is unknown, expired or revoked');
   }
   if (user.is_renewal_due) {
     await db
       .updateTable('sessions')
-      .set(getActivityColumns(user.role, now))
+      .set(getActivityColumns(user.role, clock.now()))
       .where('id', '=', user.session_id)
       .execute();
   }

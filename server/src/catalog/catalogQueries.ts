@@ -5,12 +5,17 @@ const PRODUCT_COLUMNS = productSchema.keyof().options;
 const RECENT_ENTRY_COUNT = 200;
 const MOST_SOLD_COUNT = 5;
 
+export async function getCatalogVersion(db: Database): Promise<number> {
+  const network = await db
+    .selectFrom('network')
+    .select('catalog_version')
+    .executeTakeFirstOrThrow();
+  return network.catalog_version;
+}
+
 export async function getCatalog(db: Database): Promise<Catalog> {
   // Read first: products newer than this version are harmless, older ones would stay stale.
-  const { version } = await db
-    .selectFrom('network')
-    .select('catalog_version as version')
-    .executeTakeFirstOrThrow();
+  const version = await getCatalogVersion(db);
   const categories = await db
     .selectFrom('categories')
     .selectAll()

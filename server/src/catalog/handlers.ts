@@ -1,9 +1,10 @@
 import type { catalogRoutes } from '@ramal/core';
 import type { Handlers } from '../http/handlers';
-import { getCatalog, listMostSoldProductIds } from './catalogQueries';
+import { listMostSoldProductIds } from './catalogQueries';
+import { getCatalogResponse } from './catalogResponse';
 
 export const catalogHandlers: Handlers<typeof catalogRoutes> = {
-  getCatalog: ({ context }) => getCatalog(context.db),
+  getCatalog: ({ context }) => getCatalogResponse(context),
   getMostSoldProducts: async ({ context, user }) => ({
     product_ids: await listMostSoldProductIds(context.db, user.business_id),
   }),

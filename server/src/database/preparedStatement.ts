@@ -1,6 +1,7 @@
 import type { Pool, QueryResultRow } from 'pg';
 
 interface PreparedStatement<Row> {
+  listRows(pool: Pool, values: unknown[]): Promise<Row[]>;
   findRow(pool: Pool, values: unknown[]): Promise<Row | undefined>;
   /** For a statement that always returns a row. */
   getRow(pool: Pool, values: unknown[]): Promise<Row>;
@@ -11,9 +12,14 @@ export function prepareStatement<Row extends QueryResultRow>(
   name: string,
   text: string,
 ): PreparedStatement<Row> {
-  async function findRow(pool: Pool, values: unknown[]) {
+  async function listRows(pool: Pool, values: unknown[]) {
     const { rows } = await pool.query<Row>({ name, text, values });
-    return rows[0];
+    return rows;
+  }
+
+  async function findRow(pool: Pool, values: unknown[]) {
+    const [row] = await listRows(pool, values);
+    return row;
   }
 
   async function getRow(pool: Pool, values: unknown[]) {
@@ -24,5 +30,5 @@ export function prepareStatement<Row extends QueryResultRow>(
     return row;
   }
 
-  return { findRow, getRow };
+  return { listRows, findRow, getRow };
 }

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import { ApiError } from '@ramal/core';
 import Fastify, {
@@ -12,6 +11,7 @@ import {
   serializerCompiler,
   validatorCompiler,
 } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import { registerDeletionPage } from '../accounts/deletionPage/routes';
 import { MINUTE_MS, SECOND_MS } from '../clock';
 import type { ServerContext } from '../context';
@@ -30,6 +30,11 @@ import { getTransportOptions, registerTransportGuard } from './transport';
 
 const MAX_JSON_BODY_BYTES = 64 * 1024;
 const REQUEST_TIMEOUT_MS = 2 * MINUTE_MS;
+/** Pages replace it with their own policy. */
+const API_POLICY = {
+  useDefaults: false,
+  directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
+};
 
 /** Logs the route pattern instead of the URL, whose query may hold a customer's number. */
 const logResponse: onResponseHookHandler = (request, reply, done) => {
@@ -69,7 +74,11 @@ export async function buildApp(
   registerBodyParsers(app);
 
   registerTransportGuard(app, settings);
-  await app.register(helmet);
+  // Built once. @fastify/helmet builds this middleware again for each request.
+  const setSecurityHeaders = helmet({ contentSecurityPolicy: API_POLICY });
+  app.addHook('onRequest', (request, reply, done) =>
+    setSecurityHeaders(request.raw, reply.raw, () => done()),
+  );
   await app.register(rateLimit, {
     max: settings.rateLimits.requestsPerMinute,
     timeWindow: MINUTE_MS,

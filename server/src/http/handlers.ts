@@ -4,6 +4,7 @@ import type { FastifyRequest } from 'fastify';
 import type { z } from 'zod';
 import type { SessionUser } from '../accounts/sessions';
 import type { ServerContext } from '../context';
+import type { EncodedJson } from './encodedJson';
 
 export interface FileDownload {
   fileName: string;
@@ -29,7 +30,7 @@ type HandlerInput<Route extends RouteDefinition> = {
 
 type HandlerOutput<Route extends RouteDefinition> =
   Route['response'] extends z.ZodType
-    ? z.output<Route['response']>
+    ? z.output<Route['response']> | EncodedJson
     : FileDownload;
 
 /** One handler for each route of a resource in the contract. */

@@ -8,6 +8,7 @@ import { MAX_UPLOAD_BYTES } from '@ramal/core/admin';
 import type { FastifyInstance, FastifyRequest, FastifySchema } from 'fastify';
 import { authenticateToken, type SessionUser } from '../accounts/sessions';
 import type { ServerContext } from '../context';
+import { EncodedJson, sendEncodedJson } from './encodedJson';
 import type { FileDownload, Handlers } from './handlers';
 
 declare module 'fastify' {
@@ -92,6 +93,9 @@ export function registerRoutes<Routes extends RouteGroup>(
         const result = await context.backgroundTasks.track(
           handle({ context, user, request, params, query, body }),
         );
+        if (result instanceof EncodedJson) {
+          return sendEncodedJson(reply, result);
+        }
         if (route.response !== 'file') {
           return result;
         }

@@ -1,7 +1,6 @@
 /** The path of a sale: debit, provider call, settlement. */
 import { normalizeTarget, type CreateSaleBody, type Sale } from '@ramal/core';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
-import pTimeout from 'p-timeout';
 import type { BusinessUser } from '../accounts/sessions';
 import type { ServerContext } from '../context';
 import { replayOrRethrow } from '../ledger/clientRequests';
@@ -93,8 +92,13 @@ export async function createSale(
   }
 
   const fulfillment = fulfillSale(context, sale, responseDeadlineMs);
-  return pTimeout(context.backgroundTasks.track(fulfillment), {
-    milliseconds: Math.max(1, responseDeadlineMs - performance.now()),
-    fallback: () => sale,
+  let timer: NodeJS.Timeout | undefined;
+  const pendingSale = new Promise<Sale>(resolve => {
+    const delayMs = Math.max(1, responseDeadlineMs - performance.now());
+    timer = setTimeout(resolve, delayMs, sale);
   });
+  return Promise.race([
+    context.backgroundTasks.track(fulfillment),
+    pendingSale,
+  ]).finally(() => clearTimeout(timer));
 }

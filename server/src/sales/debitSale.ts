@@ -3,14 +3,8 @@ import { randomBytes } from 'node:crypto';
 import {
   ApiError,
   createSaleReference,
-  priceSale,
   SALE_REFERENCE_LENGTH,
-  validateSaleInput,
   type CreateSaleBody,
-  type ErrorCode,
-  type ProductPricing,
-  type SaleInputField,
-  type SaleInputProduct,
 } from '@ramal/core';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { v7 as createUuid } from 'uuid';
@@ -20,6 +14,7 @@ import { PIN_POLICY } from '../accounts/transactionPin';
 import type { ServerContext } from '../context';
 import { isUniqueViolation } from '../database/errors';
 import { prepareStatement } from '../database/preparedStatement';
+import { quoteSale } from './quoteSale';
 import {
   SALE_COLUMNS,
   toSale,
@@ -29,12 +24,6 @@ import {
 import { FIRST_CHECK_DELAY_MS } from './schedule';
 
 const MAX_ATTEMPTS = 5;
-
-const INPUT_ERROR_CODES: Record<SaleInputField, ErrorCode> = {
-  target: 'invalid_number',
-  amount_minor: 'invalid_amount',
-  quantity: 'invalid_quantity',
-};
 
 const REFUSAL_MESSAGES = {
   suspended: 'The business is not active',
@@ -46,60 +35,11 @@ type Refusal = keyof typeof REFUSAL_MESSAGES | 'product_changed';
 
 export type DebitedSale = UnsettledSale & { provider_code: string };
 
-interface ProductTerms extends SaleInputProduct, ProductPricing {
-  provider_code: string;
-  commission_bps: number;
-  available: boolean;
-  version: number;
-}
-
-const productStatement = prepareStatement<ProductTerms>(
-  'find_product_for_sale',
-  `SELECT input_type, prefixes, face_value_minor, min_minor, max_minor, account_min_length,
-     account_max_length, discount_bps, unit_cost_minor, provider_code, commission_bps,
-     available, version
-   FROM products WHERE id = $1`,
-);
-
 const debitStatement = prepareStatement<SaleRow & { refusal: Refusal | null }>(
   'create_sale',
   `SELECT refusal, ${SALE_COLUMNS.map(column => `(sale).${column}`).join()}
    FROM create_sale($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13)`,
 );
-
-async function quoteSale(
-  { pool, network }: ServerContext,
-  body: CreateSaleBody,
-) {
-  const product = await productStatement.findRow(pool, [body.product_id]);
-  if (!product) {
-    throw new ApiError('not_found', `No product has id ${body.product_id}`);
-  }
-  if (!product.available) {
-    throw new ApiError('unavailable', 'The product is unavailable');
-  }
-  const input = validateSaleInput(product, body, network.calling_code);
-  if (!input.ok) {
-    const { field, error } = input;
-    throw new ApiError(INPUT_ERROR_CODES[field], `${field}: ${error}`, {
-      field,
-    });
-  }
-  const { chargedMinor } = priceSale(
-    product,
-    input.amountMinor,
-    input.quantity,
-  );
-  const expectedMinor = body.expected_charged_minor ?? chargedMinor;
-  if (expectedMinor !== chargedMinor) {
-    throw new ApiError(
-      'price_changed',
-      `expected_charged_minor is ${expectedMinor}, but the charge is ${chargedMinor}`,
-      { charged_minor: chargedMinor },
-    );
-  }
-  return { ...input, chargedMinor, product };
-}
 
 /** Returns null, with nothing written, when the attempt has to be repeated. */
 async function attemptDebit(
@@ -126,6 +66,7 @@ async function attemptDebit(
       addMilliseconds(now, FIRST_CHECK_DELAY_MS),
     ]);
     if (refusal === 'product_changed') {
+      context.productCache.delete(body.product_id);
       return null;
     }
     if (refusal) {

@@ -4,16 +4,9 @@ import {
   type SyncEvent,
   type UserNotification,
 } from '@ramal/core';
+import { getCatalogVersion } from '../catalog/catalogQueries';
 import type { Database } from '../database/connection';
 import { MAX_PRODUCT_EVENTS } from './limits';
-
-export async function getCatalogVersion(db: Database): Promise<number> {
-  const network = await db
-    .selectFrom('network')
-    .select('catalog_version')
-    .executeTakeFirstOrThrow();
-  return network.catalog_version;
-}
 
 /** Returns null when more than MAX_PRODUCT_EVENTS products changed. */
 async function loadProductEvents(

@@ -1,6 +1,6 @@
 import { getNetworkDay } from '@ramal/core';
+import { getCatalogVersion } from '../catalog/catalogQueries';
 import type { ServerContext } from '../context';
-import { getCatalogVersion } from './catalogBatch';
 import type { ChangeTopic } from './changePublisher';
 
 interface ChangePollerCallbacks {
