@@ -1,6 +1,6 @@
 /** Narrows a product list to one operator. */
 
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { OperatorGroup } from '../../utils/productSearch';
 import { Chip, ChipRow } from '../common';
@@ -12,12 +12,19 @@ type OperatorChipsProps = {
   onSelect: (operatorName: string | undefined) => void;
 };
 
+/** The chips that fit a phone's width. The others render after the screen has appeared. */
+const INITIAL_CHIP_COUNT = 5;
+
 export const OperatorChips = memo(function MemoizedOperatorChips({
   groups,
   selectedName,
   onSelect,
 }: OperatorChipsProps) {
   const { t } = useTranslation();
+  const renderedGroups = useDeferredValue(
+    groups,
+    groups.slice(0, INITIAL_CHIP_COUNT),
+  );
   return (
     <ChipRow>
       <Chip
@@ -25,7 +32,7 @@ export const OperatorChips = memo(function MemoizedOperatorChips({
         selected={!selectedName}
         onPress={() => onSelect(undefined)}
       />
-      {groups.map(({ operatorName }) => (
+      {renderedGroups.map(({ operatorName }) => (
         <Chip
           key={operatorName}
           label={operatorName}

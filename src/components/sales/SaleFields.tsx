@@ -6,10 +6,10 @@ import {
   validateSaleTarget,
   type Product,
 } from '@ramal/core';
-import { useEffect } from 'react';
+import { useEffect, useRef, type RefObject } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, type TextInput } from 'react-native';
 import { useAccount, useFieldProps, useFormatters } from '../../hooks';
 import {
   describeAccountLength,
@@ -29,22 +29,32 @@ import {
 
 type SaleFieldsProps = { form: SaleFormApi; product: Product };
 
+type AmountInputProps = SaleFieldsProps & {
+  amountInputRef: RefObject<TextInput | null>;
+};
+
 export function SaleFields(props: SaleFieldsProps) {
+  const amountInputRef = useRef<TextInput>(null);
   const { input_type, face_value_minor } = props.product;
   return (
     <>
-      {input_type === 'phone' && <PhoneFields {...props} />}
+      {input_type === 'phone' && (
+        <PhoneFields {...props} amountInputRef={amountInputRef} />
+      )}
       {input_type === 'account' && <AccountField {...props} />}
-      {face_value_minor === null && <OpenAmountField {...props} />}
+      {face_value_minor === null && (
+        <OpenAmountField {...props} amountInputRef={amountInputRef} />
+      )}
       {input_type === 'none' && <QuantityField {...props} />}
     </>
   );
 }
 
-function PhoneFields({ form, product }: SaleFieldsProps) {
+function PhoneFields({ form, product, amountInputRef }: AmountInputProps) {
   const { t } = useTranslation();
   const callingCode = useAccount().network.calling_code;
-  const { control, setFocus, trigger, clearErrors } = form;
+  const repeatInputRef = useRef<TextInput>(null);
+  const { control, trigger, clearErrors } = form;
   const phone = useFieldProps(control, 'target');
   const repeatedPhone = useFieldProps(control, 'repeatedTarget');
   const isValid = validateSaleTarget(product, phone.value, callingCode).ok;
@@ -52,15 +62,15 @@ function PhoneFields({ form, product }: SaleFieldsProps) {
 
   // The form revalidates only the edited field, but either one can fix a mismatch.
   useEffect(() => {
-    if (isMatch) {
+    if (isMatch && repeatedPhone.error) {
       clearErrors('repeatedTarget');
     }
-  }, [clearErrors, isMatch]);
+  }, [clearErrors, isMatch, repeatedPhone.error]);
 
-  // Synchronous, so that the next keystroke goes to the next field.
+  // Not form.setFocus: it waits for a timer, so fast keystrokes would stay in the full field.
   function handlePhoneComplete() {
     if (validateSaleTarget(product, form.getValues('target'), callingCode).ok) {
-      setFocus('repeatedTarget');
+      repeatInputRef.current?.focus();
     } else {
       void trigger('target');
     }
@@ -70,7 +80,7 @@ function PhoneFields({ form, product }: SaleFieldsProps) {
     if (form.getValues('repeatedTarget') !== phone.value) {
       void trigger('repeatedTarget');
     } else if (product.face_value_minor === null) {
-      setFocus('amount');
+      amountInputRef.current?.focus();
     } else {
       Keyboard.dismiss();
     }
@@ -88,6 +98,10 @@ function PhoneFields({ form, product }: SaleFieldsProps) {
       />
       <PhoneField
         {...repeatedPhone}
+        ref={input => {
+          repeatedPhone.ref(input);
+          repeatInputRef.current = input;
+        }}
         label={t('sale.form.repeatPhone')}
         callingCode={callingCode}
         valid={isValid && isMatch}
@@ -119,7 +133,7 @@ function AccountField({ form, product }: SaleFieldsProps) {
   );
 }
 
-function OpenAmountField({ form, product }: SaleFieldsProps) {
+function OpenAmountField({ form, product, amountInputRef }: AmountInputProps) {
   const { t } = useTranslation();
   const { network } = useAccount();
   const { formatMoney } = useFormatters();
@@ -140,6 +154,10 @@ function OpenAmountField({ form, product }: SaleFieldsProps) {
     <Column gap="md">
       <AmountField
         {...field}
+        ref={input => {
+          field.ref(input);
+          amountInputRef.current = input;
+        }}
         currency={network}
         label={t(
           product.input_type === 'none'

@@ -1,5 +1,6 @@
 /** One category's products, grouped by operator, with a search field and operator chips. */
 
+import type { CategoryId } from '@ramal/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OfflineBanner, QueryState } from '../../components/app';
@@ -38,7 +39,7 @@ export function ProductListScreen({
   const lastSyncedText = useLastSyncedText(catalog.dataUpdatedAt);
   const [query, setQuery] = useState('');
   const [operatorName, setOperatorName] = useState<string>();
-  useWatchedRecord(categoryId);
+
   const groups = useOperatorGroups(categoryId);
   const sections = useProductSearch(groups, query, operatorName).map(
     (group, index) => ({
@@ -84,6 +85,7 @@ export function ProductListScreen({
         />
       }
     >
+      <WatchedCategory categoryId={categoryId} />
       <ScreenSectionList
         sections={sections}
         getKey={getResultKey}
@@ -110,4 +112,10 @@ export function ProductListScreen({
       />
     </Screen>
   );
+}
+
+/** A component of its own, so that losing focus does not render the list again. */
+function WatchedCategory({ categoryId }: { categoryId: CategoryId }) {
+  useWatchedRecord(categoryId);
+  return null;
 }
