@@ -45,7 +45,7 @@ export function SearchFilter({
       label={t('common.search')}
       placeholder={placeholder}
       maxLength={MAX_SEARCH_LENGTH}
-      flex="3 1 15rem"
+      flex={{ base: '1 1 100%', md: '3 1 15rem' }}
       leftSection={<Search size={18} />}
       rightSection={
         text && (
@@ -85,7 +85,7 @@ export function SelectFilter({
   return (
     <NativeSelect
       label={label}
-      flex="1 1 7.5rem"
+      flex="1 1 9.5rem"
       data={[{ value: '', label: emptyLabel ?? t('common.all') }, ...options]}
       value={value}
       onChange={event => onChange(event.target.value)}

@@ -222,3 +222,49 @@ test('a debt is written off', async ({ server, openBackOffice }) => {
   );
   expect(await shop.getBalance()).toBe(0);
 });
+
+test('a dialog opened from the menu takes the focus and returns it', async ({
+  server,
+  openBackOffice,
+}) => {
+  const { page } = await openBusiness(
+    { server, openBackOffice },
+    await server.createShop(),
+  );
+
+  await openAction(page, 'Edit details');
+  await expect(page.getByLabel('Business name')).toBeFocused();
+
+  await page.keyboard.press('Escape');
+  await expect(page.getByRole('button', { name: 'Actions' })).toBeFocused();
+});
+
+test('a shop is added, invited again and removed', async ({
+  server,
+  openBackOffice,
+}) => {
+  const email = createUnknownEmail();
+  const { page } = await openBusiness(
+    { server, openBackOffice },
+    await server.createDistributor(),
+  );
+
+  await submitAction(page, 'Add a shop', {
+    'Business name': 'Tienda Fugaz',
+    'Tax ID': '1020304050',
+    'Owner’s name': 'Nidia Paz',
+    Phone: '3001234567',
+    City: 'Cali',
+    'Login e-mail': email,
+  });
+  await expect(
+    page.getByRole('heading', { name: 'Tienda Fugaz' }),
+  ).toBeVisible();
+  const firstCode = await readMailedCode(server, email);
+
+  await submitAction(page, 'Resend invitation');
+  expect(await readMailedCode(server, email)).not.toBe(firstCode);
+
+  await submitAction(page, 'Remove from the network');
+  await expect(page.getByText('Removed', { exact: true })).toBeVisible();
+});

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
 import { setUpTestServer } from '../../../../test/support/setUpTestServer';
-import { sendDueMail } from '../../mail/outbox';
+import { readMailedCode } from '../../../../test/support/mail';
 
 const server = setUpTestServer();
 
@@ -25,12 +25,10 @@ async function setUpInvitation(shopFields = {}) {
       },
     });
   async function activateOwner() {
-    await sendDueMail(server.context);
-    const { text } = await server.smtp.waitForMail({ to: email });
     const { token } = await server.api.activation.activateAccount({
       body: {
         email,
-        code: text.match(/\d{8}/)[0],
+        code: await readMailedCode(server, email),
         password: shop.password,
         pin: shop.pin,
         accept_privacy: true,

@@ -10,8 +10,7 @@ import {
   executeOnce,
   type ClientRequest,
 } from '../../ledger/clientRequests';
-import { notifyBusiness } from '../../ledger/events';
-import { postLedgerEntry } from '../../ledger/postLedgerEntry';
+import { postAdjustment } from '../../ledger/postAdjustment';
 import {
   getLockedWallet,
   runWalletTransaction,
@@ -61,28 +60,13 @@ async function postWriteOff(
   await claimClientRequest(transaction.db, request, id);
   await assertDebtCovers(transaction, businessId, amount_minor);
 
-  const writeOff = await transaction.db
-    .insertInto('adjustments')
-    .values({
-      id,
-      business_id: businessId,
-      amount_minor,
-      reason: 'debt_write_off',
-      note,
-      created_by: request.user.id,
-      created_at: transaction.now,
-    })
-    .returningAll()
-    .executeTakeFirstOrThrow();
-  const entryId = await postLedgerEntry(transaction, {
-    businessId,
-    txnId: id,
-    kind: 'adjustment',
-    amountMinor: amount_minor,
-  });
-  await notifyBusiness(transaction, businessId, {
-    type: 'balance_adjusted',
-    payload: { transaction_id: entryId, amount_minor },
+  const writeOff = await postAdjustment(transaction, {
+    id,
+    business_id: businessId,
+    amount_minor,
+    reason: 'debt_write_off',
+    note,
+    created_by: request.user.id,
   });
   await recordAuditEntry(transaction, {
     actorUserId: request.user.id,
