@@ -1,6 +1,7 @@
 import type { Account, Locale } from '@ramal/core';
 import type { ServerContext } from '../context';
 import { selectBusinesses } from '../network/businessQueries';
+import { announceAccountChange } from './accountEvents';
 
 /** `userIds` must not be empty. */
 export async function listAccounts(
@@ -54,10 +55,12 @@ export async function setAccountLocale(
   userId: string,
   locale: Locale,
 ): Promise<Account> {
-  await context.db
+  const user = await context.db
     .updateTable('users')
     .set({ locale })
     .where('id', '=', userId)
-    .execute();
+    .returning('business_id')
+    .executeTakeFirstOrThrow();
+  await announceAccountChange(context, user.business_id);
   return getAccount(context, userId);
 }

@@ -2,6 +2,7 @@ import type { ChangePinBody, ResetPinBody } from '@ramal/core';
 import { recordAuditEntry } from '../audit/auditLog';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
+import { announceAccountChange } from './accountEvents';
 import { redeemCode } from './codeAttempts';
 import { requestCode } from './codeRequests';
 import { queueAccountMail } from './mail/accountMail';
@@ -85,7 +86,11 @@ export async function resetPin(
   userId: string,
   { password, code, new_pin }: ResetPinBody,
 ): Promise<void> {
-  const { email } = await verifyUserPassword(context, userId, password);
+  const { email, business_id } = await verifyUserPassword(
+    context,
+    userId,
+    password,
+  );
   await redeemCode(context, { email, purpose: 'pin_reset', code }, (db, user) =>
     storeTransactionPin(context, db, user, {
       pin: new_pin,
@@ -93,4 +98,5 @@ export async function resetPin(
       actorUserId: userId,
     }),
   );
+  await announceAccountChange(context, business_id);
 }

@@ -2,6 +2,7 @@ import { ApiError } from '@ramal/core';
 import { MINUTE_MS } from '../clock';
 import type { ServerContext } from '../context';
 import { createKeyedHash } from '../security/keyedHash';
+import { announceAccountChange } from './accountEvents';
 import {
   assertNotLocked,
   countAttempt,
@@ -37,7 +38,12 @@ export async function verifyTransactionPin(
   const attempt = await context.db.transaction().execute(async db => {
     const user = await db
       .selectFrom('users')
-      .select(['pin_hash', 'pin_failed_count', 'pin_locked_until'])
+      .select([
+        'business_id',
+        'pin_hash',
+        'pin_failed_count',
+        'pin_locked_until',
+      ])
       .where('id', '=', userId)
       .forNoKeyUpdate()
       .executeTakeFirstOrThrow();
@@ -58,9 +64,12 @@ export async function verifyTransactionPin(
       })
       .where('id', '=', userId)
       .execute();
-    return { isCorrect, counter };
+    return { isCorrect, counter, businessId: user.business_id };
   });
 
+  if (attempt.counter.lockedUntil) {
+    await announceAccountChange(context, attempt.businessId);
+  }
   if (!attempt.isCorrect) {
     const details = getFailedAttemptDetails(PIN_POLICY, attempt.counter);
     throw new ApiError('wrong_pin', 'pin is incorrect', details);
