@@ -30,6 +30,9 @@ export const notifier: Notifier = {
       onPress: () => device.pressNotification(notification),
     });
   },
+  async cancelNotification(id) {
+    device.notifications = device.notifications.filter(item => item.id !== id);
+  },
   async cancelAllNotifications() {
     device.notifications = [];
     device.banner.setValue(null);

@@ -16,6 +16,7 @@ const API_URL =
 export function createPreviewPlatform(): Platform {
   return {
     storage: createLocalStorage('storage:'),
+    installationStorage: createLocalStorage('installation:'),
     secureStore: createLocalStorage('secureStore:'),
     clipboard,
     share,

@@ -4,6 +4,7 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { createContext, useEffect, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { AppState } from 'react-native';
+import { useIsInForeground } from '../hooks/useIsInForeground';
 import { useStore } from '../hooks/useStore';
 import type { Runtime } from '../services';
 import { startHealthProbe } from '../services/http/healthProbe';
@@ -14,6 +15,7 @@ type RuntimeProviderProps = { runtime: Runtime; children: ReactNode };
 
 export function RuntimeProvider({ runtime, children }: RuntimeProviderProps) {
   const isOnline = useStore(runtime.isOnline);
+  const isInForeground = useIsInForeground();
 
   useEffect(() => {
     onlineManager.setEventListener(setOnline => {
@@ -23,6 +25,8 @@ export function RuntimeProvider({ runtime, children }: RuntimeProviderProps) {
       );
     });
     focusManager.setEventListener(setFocused => {
+      // Android can mount the screens again in a process that last reported `background`.
+      setFocused(AppState.currentState !== 'background');
       const subscription = AppState.addEventListener('change', status =>
         setFocused(status === 'active'),
       );
@@ -30,9 +34,20 @@ export function RuntimeProvider({ runtime, children }: RuntimeProviderProps) {
     });
   }, [runtime]);
 
+  // Retries a restore that failed while the process was in the background.
+  useEffect(() => {
+    if (isInForeground) {
+      void runtime.sessionManager.loadSession();
+    }
+  }, [isInForeground, runtime]);
+
+  // The foreground service keeps timers running, so the probe would drain the battery.
   useEffect(
-    () => (isOnline ? undefined : startHealthProbe(runtime.httpClient)),
-    [isOnline, runtime],
+    () =>
+      isInForeground && !isOnline
+        ? startHealthProbe(runtime.httpClient)
+        : undefined,
+    [isInForeground, isOnline, runtime],
   );
 
   return (

@@ -3,19 +3,21 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { getNotificationAction } from '../navigation/notificationAction';
 import { useNotificationCenter } from './useNotifications';
+import { useAccount } from './useSession';
 
 /** Returns a function that opens a notification's record and marks the notification as read. */
 export function useOpenNotification() {
   const navigation = useNavigation();
+  const { role } = useAccount();
   const { markRead } = useNotificationCenter();
   return useCallback(
     (notification: UserNotification) => {
-      navigation.dispatch(getNotificationAction(notification));
+      navigation.dispatch(getNotificationAction(notification, role));
       if (!notification.read) {
         // Offline, the record still opens and the notification stays unread.
         void Promise.allSettled([markRead(notification)]);
       }
     },
-    [markRead, navigation],
+    [markRead, navigation, role],
   );
 }

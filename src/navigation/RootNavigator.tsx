@@ -5,13 +5,15 @@ import { useMemo } from 'react';
 import { SnackbarProvider } from '../components/common';
 import { SessionProvider } from '../contexts/SessionContext';
 import { useRuntime, useStore, useTheme } from '../hooks';
+import { AccountErrorScreen } from '../screens/auth/AccountErrorScreen';
 import { LaunchScreen } from '../screens/auth/LaunchScreen';
 import { AuthNavigator } from './AuthNavigator';
 import { MainNavigator } from './MainNavigator';
 import { navigationRef } from './navigationRef';
 
 export function RootNavigator() {
-  const state = useStore(useRuntime().sessionManager.state);
+  const { sessionManager } = useRuntime();
+  const state = useStore(sessionManager.state);
   const { colors, isDark } = useTheme();
   const theme = useMemo(
     () => ({
@@ -25,6 +27,13 @@ export function RootNavigator() {
   switch (state.status) {
     case 'restoring':
       return <LaunchScreen />;
+    case 'restoreFailed':
+      return (
+        <AccountErrorScreen
+          error={state.error}
+          onRetry={sessionManager.loadSession}
+        />
+      );
     case 'signedOut':
       return (
         <SnackbarProvider>

@@ -1,4 +1,4 @@
-import type { NotificationContent } from '@ramal/core';
+import type { NotificationContent, Role } from '@ramal/core';
 import { CommonActions, StackActions } from '@react-navigation/native';
 import type { MainParamList, TabParamList } from './types';
 
@@ -17,7 +17,10 @@ function createTabAction<Name extends keyof TabParamList>(
 }
 
 /** The navigation action that opens what a notification is about. */
-export function getNotificationAction({ type, payload }: NotificationContent) {
+export function getNotificationAction(
+  { type, payload }: NotificationContent,
+  role: Role,
+) {
   switch (type) {
     case 'request_received':
       return createTabAction('Requests', { view: 'open' });
@@ -33,9 +36,12 @@ export function getNotificationAction({ type, payload }: NotificationContent) {
       });
     case 'operator_unavailable':
     case 'operator_available':
-      return createScreenAction('ProductList', {
-        categoryId: payload.category_id,
-      });
+      // The product list starts a sale, and an admin has no wallet.
+      return role === 'admin'
+        ? createScreenAction('Notifications', undefined)
+        : createScreenAction('ProductList', {
+            categoryId: payload.category_id,
+          });
     default:
       return createScreenAction('TransactionDetail', {
         transactionId: payload.transaction_id,

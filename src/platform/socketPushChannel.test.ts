@@ -93,3 +93,11 @@ test('does not reconnect after unsubscribing', () => {
   jest.runAllTimers();
   expect(sockets).toHaveLength(1);
 });
+
+test('closes a socket that opens after unsubscribing', () => {
+  const { sockets, unsubscribe } = subscribeToChannel();
+  unsubscribe();
+  sockets[0].close.mockClear();
+  sockets[0].onopen();
+  expect(sockets[0].close).toHaveBeenCalled();
+});

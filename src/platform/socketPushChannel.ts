@@ -35,7 +35,8 @@ function openConnection(
 
   function closeConnection(): void {
     clearTimeout(timeout);
-    socket.onopen = null;
+    // Android ignores `close` until the socket is open.
+    socket.onopen = () => socket.close();
     socket.onmessage = null;
     socket.onclose = null;
     socket.close();

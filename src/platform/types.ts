@@ -100,6 +100,7 @@ export interface Notifier {
   requestPermission(): Promise<NotificationPermission>;
   openSettings(): Promise<void>;
   showNotification(notification: LocalNotification): Promise<void>;
+  cancelNotification(id: string): Promise<void>;
   cancelAllNotifications(): Promise<void>;
   /**
    * Reports presses in the foreground and the background. A press that arrives
@@ -153,6 +154,8 @@ export interface ForegroundService {
 /** Everything the app needs from the device it runs on. */
 export interface Platform {
   storage: KeyValueStorage;
+  /** The phone's own settings. A sign-out keeps it, so it holds no user data. */
+  installationStorage: KeyValueStorage;
   secureStore: SecureStore;
   clipboard: Clipboard;
   share: Share;

@@ -60,6 +60,15 @@ it("raises a notification once, in the account's language", async () => {
   ]);
 });
 
+it('removes a notification that was read on another phone', async () => {
+  const { phone, shop, transferBalance, refreshHeadless } = await setUpPhone();
+  await transferBalance(30_000);
+  await refreshHeadless();
+  await shop.api.notifications.markAllNotificationsRead();
+  await refreshHeadless();
+  expect(phone.notifications).toEqual([]);
+});
+
 it('keeps the stored cache when the server is unreachable', async () => {
   const { phone, transferBalance, refreshHeadless, readStoredState } =
     await setUpPhone();

@@ -105,6 +105,11 @@ export function createNodePhone(
       }),
       notifier: {
         showNotification: async item => phone.notifications.push(item),
+        async cancelNotification(id) {
+          phone.notifications = phone.notifications.filter(
+            item => item.id !== id,
+          );
+        },
         cancelAllNotifications: async () => phone.notifications.splice(0),
       },
       backgroundRefresh,

@@ -1,3 +1,4 @@
+import { Platform as Device } from 'react-native';
 import BackgroundFetch from 'react-native-background-fetch';
 import type { BackgroundRefresh } from '../types';
 
@@ -28,9 +29,10 @@ export function createBackgroundRefresh(): BackgroundRefresh {
       });
     },
     async start() {
-      // `configure` rejects when Background App Refresh is disabled on iOS.
+      // When the user restricts background work, iOS rejects `configure`.
+      // Android accepts it, and runs the task once the restriction is lifted.
       const status = await BackgroundFetch.status();
-      if (status !== BackgroundFetch.STATUS_AVAILABLE) {
+      if (Device.OS === 'ios' && status !== BackgroundFetch.STATUS_AVAILABLE) {
         return;
       }
       await BackgroundFetch.configure(

@@ -1,6 +1,9 @@
 import NetInfo from '@react-native-community/netinfo';
 import type { Connectivity } from '../types';
 
+/** The socket's heartbeat detects an outage, so NetInfo's default of one minute only costs data. */
+const ONLINE_CHECK_INTERVAL_MS = 60 * 60_000;
+
 /** Online means that the latest request to the API's `/health` succeeded. */
 export function createConnectivity(apiUrl: string): Connectivity {
   const listeners = new Set<(isOnline: boolean) => void>();
@@ -17,6 +20,7 @@ export function createConnectivity(apiUrl: string): Connectivity {
     useNativeReachability: false,
     reachabilityUrl: `${apiUrl}/health`,
     reachabilityMethod: 'GET',
+    reachabilityLongTimeout: ONLINE_CHECK_INTERVAL_MS,
     reachabilityTest: async response => {
       setOnline(response.ok);
       return response.ok;

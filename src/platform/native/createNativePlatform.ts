@@ -41,6 +41,7 @@ export function createNativePlatform(): Platform {
 
   return {
     storage: appStorage,
+    installationStorage,
     secureStore: createSecureStore(keychainStore, installationStorage),
     clipboard: { copyText: text => Clipboard.setString(text) },
     share,

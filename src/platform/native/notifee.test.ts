@@ -158,6 +158,16 @@ describe('foreground service', () => {
     expect(stopTask).toHaveBeenCalledTimes(1);
   });
 
+  it('stops both tasks of a quick restart', async () => {
+    await service.stop();
+    await service.start(content);
+    runService();
+    runService();
+    await service.stop();
+    await flushPromises();
+    expect(stopTask).toHaveBeenCalledTimes(2);
+  });
+
   it('skips the task when stopped before Android starts the service', async () => {
     await service.stop();
     await runService();

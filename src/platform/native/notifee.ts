@@ -2,6 +2,7 @@
 import notifee, {
   AndroidForegroundServiceType,
   AndroidImportance,
+  AndroidStyle,
   AuthorizationStatus,
   EventType,
   type Event,
@@ -84,6 +85,8 @@ async function showNotification({
       ...ANDROID_DEFAULTS,
       channelId: channel.id,
       showTimestamp: true,
+      // The default style truncates the body to one line.
+      style: { type: AndroidStyle.BIGTEXT, text: escapeText(body) },
     },
     ios: { sound: 'default' },
   });
@@ -147,6 +150,7 @@ export function createNotifier(installationStorage: KeyValueStorage): Notifier {
     },
     openSettings,
     showNotification,
+    cancelNotification: id => notifee.cancelDisplayedNotification(id),
     cancelAllNotifications: () => notifee.cancelAllNotifications(),
     subscribeToPresses: createPressSubscriber(),
   };
@@ -154,7 +158,8 @@ export function createNotifier(installationStorage: KeyValueStorage): Notifier {
 
 export function createForegroundService(): ForegroundService {
   let isStarted = false;
-  let finishTask: (() => void) | null = null;
+  /** A restart before Android has run the first task leaves two tasks running. */
+  const taskResolvers: (() => void)[] = [];
 
   return {
     registerTask(startTask) {
@@ -165,9 +170,7 @@ export function createForegroundService(): ForegroundService {
           return;
         }
         const stopTask = startTask();
-        await new Promise<void>(resolve => {
-          finishTask = resolve;
-        });
+        await new Promise<void>(resolve => taskResolvers.push(resolve));
         stopTask();
       });
     },
@@ -197,7 +200,7 @@ export function createForegroundService(): ForegroundService {
     },
     async stop() {
       isStarted = false;
-      finishTask?.();
+      taskResolvers.splice(0).forEach(resolve => resolve());
       await notifee.stopForegroundService();
     },
   };

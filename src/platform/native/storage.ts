@@ -15,6 +15,4 @@ function createPrefixedStorage(prefix: string): KeyValueStorage {
 }
 
 export const appStorage = createPrefixedStorage('app:');
-
-/** Adapter state that outlives a sign-out. It holds no user data. */
 export const installationStorage = createPrefixedStorage('installation:');

@@ -1,4 +1,4 @@
-/** Shown when a session has no stored account and the request for it failed. */
+/** Shown when the stored session is unreadable, or has no account and the request for it failed. */
 
 import { useTranslation } from 'react-i18next';
 import { Button, ErrorState, Screen } from '../../components/common';

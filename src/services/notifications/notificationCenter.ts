@@ -7,6 +7,7 @@ import {
   type UserNotification,
 } from '@ramal/core';
 import type { Unsubscribe } from '../../platform';
+import { logError } from '../../utils/logError';
 import { memoizeByKey } from '../../utils/memoizeByKey';
 import { resolveLocale } from '../language';
 import { ACCOUNT_QUERY_KEY } from '../queries/account';
@@ -26,7 +27,7 @@ import { formatNotification, type NotificationText } from './notificationText';
 const MAX_ANNOUNCEMENTS_PER_BATCH = 5;
 
 export interface NotificationCenter {
-  /** Announces each unread notification once. */
+  /** Announces each unread notification once, and removes the read ones from the tray. */
   announceNotifications(notifications: UserNotification[]): Promise<void>;
   markRead(notification: UserNotification): Promise<void>;
   markAllRead(): Promise<void>;
@@ -80,7 +81,17 @@ function createNotificationCenter(
     );
   }
 
-  function cacheAsRead(
+  async function removeFromTray(
+    notifications: UserNotification[],
+  ): Promise<void> {
+    for (const notification of notifications) {
+      await platform.notifier.cancelNotification(
+        getReplacementKey(notification),
+      );
+    }
+  }
+
+  function applyReadState(
     notifications: UserNotification[],
     unread: UnreadCount,
   ): void {
@@ -88,13 +99,14 @@ function createNotificationCenter(
       cacheNotification(queryClient, { ...notification, read: true });
     }
     cacheUnreadCount(queryClient, unread);
+    removeFromTray(notifications).catch(logError);
   }
 
   async function markRead(notification: UserNotification): Promise<void> {
     const unread = await services.notifications.markNotificationRead({
       params: { id: notification.id },
     });
-    cacheAsRead([notification], unread);
+    applyReadState([notification], unread);
   }
 
   async function showNotification(
@@ -138,6 +150,7 @@ function createNotificationCenter(
         }
         handledIds.add(notification.id);
       }
+      await removeFromTray(notifications.filter(({ read }) => read));
       for (const notification of unwatched.slice(
         -MAX_ANNOUNCEMENTS_PER_BATCH,
       )) {
@@ -152,7 +165,7 @@ function createNotificationCenter(
         notification => !notification.read,
       );
       const unread = await services.notifications.markAllNotificationsRead();
-      cacheAsRead(notifications, unread);
+      applyReadState(notifications, unread);
     },
     watchRecord: watchKey => addToSet(watchedKeys, watchKey),
     watchList() {

@@ -16,12 +16,13 @@ type SignOutReason = 'expired' | 'deletionRequested';
 
 export type SessionState =
   | { status: 'restoring' }
+  | { status: 'restoreFailed'; error: unknown }
   | { status: 'signedOut'; reason?: SignOutReason }
   | { status: 'signedIn'; session: Session };
 
 export interface SessionManager {
   state: ReadonlyStore<SessionState>;
-  /** Waits for the stored session to load. Resolves to null when signed out. */
+  /** Waits for the stored session to load, and retries a failed load. Resolves to null without one. */
   loadSession(): Promise<Session | null>;
   /** Signs in with a token from the API. */
   startSession(token: string): Promise<void>;
@@ -37,10 +38,7 @@ export function createSessionManager(
   const { platform, httpClient } = dependencies;
   const state = createStore<SessionState>({ status: 'restoring' });
   /** The latest restore or wipe. A new session starts only after it. */
-  let transition = restoreSession().catch((error: unknown) => {
-    logError(error);
-    state.setValue({ status: 'signedOut' });
-  });
+  let transition = restoreSession();
 
   function getSession(): Session | null {
     const current = state.getValue();
@@ -55,17 +53,17 @@ export function createSessionManager(
     ]);
   }
 
-  function endSession(session: Session, reason?: SignOutReason): Promise<void> {
-    transition = session.close().then(wipeDevice);
+  function endSession(reason?: SignOutReason): Promise<void> {
+    const session = getSession();
+    transition = session ? session.close().then(wipeDevice) : wipeDevice();
     state.setValue({ status: 'signedOut', reason });
     return transition;
   }
 
   function openManagedSession(credentials: Credentials): Promise<Session> {
     return openSession(dependencies, credentials, () => {
-      const session = getSession();
-      if (session?.id === credentials.id) {
-        void endSession(session, 'expired');
+      if (getSession()?.id === credentials.id) {
+        void endSession('expired');
       }
     });
   }
@@ -77,7 +75,7 @@ export function createSessionManager(
     );
   }
 
-  async function restoreSession(): Promise<void> {
+  async function openStoredSession(): Promise<void> {
     const credentials = parseJson(
       await platform.secureStore.getItem('session'),
     );
@@ -91,9 +89,23 @@ export function createSessionManager(
     }
   }
 
+  /** A failure is not a sign-out: iOS can start the process before the first unlock, with the keychain locked. */
+  async function restoreSession(): Promise<void> {
+    try {
+      await openStoredSession();
+    } catch (error) {
+      logError(error);
+      state.setValue({ status: 'restoreFailed', error });
+    }
+  }
+
   return {
     state,
     async loadSession() {
+      if (state.getValue().status === 'restoreFailed') {
+        state.setValue({ status: 'restoring' });
+        transition = restoreSession();
+      }
       await transition;
       return getSession();
     },
@@ -117,8 +129,8 @@ export function createSessionManager(
         void Promise.allSettled([
           createDetachedServices(session).auth.signOut(),
         ]);
-        await endSession(session);
       }
+      await endSession();
     },
     async requestDeletion() {
       const session = getSession();
@@ -127,7 +139,7 @@ export function createSessionManager(
       }
       await createDetachedServices(session).account.requestDeletion();
       if (getSession() === session) {
-        await endSession(session, 'deletionRequested');
+        await endSession('deletionRequested');
       } else if (getSession() === null) {
         // The deletion revokes the token, and another request's 401 arrived first.
         state.setValue({ status: 'signedOut', reason: 'deletionRequested' });

@@ -46,6 +46,7 @@ function createAsyncStub() {
 export function createFakePlatform(overrides: Partial<Platform> = {}) {
   return {
     storage: createMemoryStorage(),
+    installationStorage: createMemoryStorage(),
     secureStore: createMemoryStorage(),
     clipboard: { copyText: jest.fn() },
     share: { shareText: createAsyncStub(), shareFile: createAsyncStub() },
@@ -56,6 +57,7 @@ export function createFakePlatform(overrides: Partial<Platform> = {}) {
       requestPermission: jest.fn(async () => 'granted'),
       openSettings: createAsyncStub(),
       showNotification: createAsyncStub(),
+      cancelNotification: createAsyncStub(),
       cancelAllNotifications: createAsyncStub(),
       subscribeToPresses: jest.fn(() => () => {}),
     },

@@ -3,8 +3,8 @@ import { App } from '../../../App';
 import { createFakeAdapter, createFakePlatform } from './fakePlatform';
 import type { MemoryApi, MemoryUser } from './memoryApi';
 
-/** Starts the app on a new fake platform, signed in as `user`, and waits for Home. */
-export async function renderSignedInApp(
+/** A fake platform whose keychain holds the session of `user`. */
+export async function createSignedInPlatform(
   api: Pick<MemoryApi, 'handleRequest'>,
   { token }: MemoryUser,
 ) {
@@ -15,6 +15,15 @@ export async function renderSignedInApp(
     'session',
     JSON.stringify({ id: 'session-id', token }),
   );
+  return platform;
+}
+
+/** Starts the app on a new fake platform, signed in as `user`, and waits for Home. */
+export async function renderSignedInApp(
+  api: Pick<MemoryApi, 'handleRequest'>,
+  user: MemoryUser,
+) {
+  const platform = await createSignedInPlatform(api, user);
   render(<App platform={platform} />);
   await screen.findByTestId('home-balance');
   return platform;
