@@ -45,7 +45,7 @@ export function useAmountForm({
     },
     resolver: zodResolver(z.object({ amount: amountSchema, note: noteSchema })),
   });
-  const { clearDraft } = useFormDraft(form, {
+  const { clearDraft, saveDraft } = useFormDraft(form, {
     ...draft,
     fields: ['amount', 'note'],
   });
@@ -53,6 +53,7 @@ export function useAmountForm({
   return {
     form,
     clearDraft,
+    saveDraft,
     /** Undefined while the typed amount is invalid. */
     amountMinor: amountSchema.safeParse(form.watch('amount')).data,
   };

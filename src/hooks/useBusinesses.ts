@@ -1,7 +1,6 @@
-import type { Business } from '@ramal/core';
+import type { Business, BusinessFilters } from '@ramal/core';
 import { useIsFocused } from '@react-navigation/native';
 import {
-  keepPreviousData,
   useInfiniteQuery,
   useMutation,
   useQuery,
@@ -11,11 +10,11 @@ import {
 import {
   cacheChangedBusiness,
   findCachedBusiness,
+  findCachedMatches,
   getBusinessListQuery,
   getBusinessQuery,
   getDailySalesQuery,
   getNetworkSummaryQuery,
-  type BusinessFilters,
 } from '../services/queries/businesses';
 import { useAccount, useServices } from './useSession';
 import { useWallet } from './useWallet';
@@ -40,15 +39,22 @@ function useAggregateOptions() {
   return { enabled: useIsFocused(), refetchInterval: getRefetchDelay };
 }
 
+/** `cachedMatches` is empty once the server has answered. */
 export function useBusinesses(filters: BusinessFilters) {
-  return useInfiniteQuery({
-    ...getBusinessListQuery(useServices(), filters),
+  const queryClient = useQueryClient();
+  const options = getBusinessListQuery(useServices(), filters);
+  const query = useInfiniteQuery({
+    ...options,
     enabled: useIsFocused(),
     // A refetch reloads every page, so a longer list relies on the live updates of its rows.
-    refetchInterval: query =>
-      query.state.data?.pages.length === 1 && getRefetchDelay(query),
-    placeholderData: keepPreviousData,
+    refetchInterval: ({ state }) =>
+      state.data?.pages.length === 1 && getRefetchDelay({ state }),
   });
+  return {
+    query,
+    queryKey: options.queryKey,
+    cachedMatches: query.data ? [] : findCachedMatches(queryClient, filters),
+  };
 }
 
 /** Starts from the copy in a cached list, if there is one. */

@@ -50,6 +50,13 @@ export function useFormDraft<Values extends FieldValues>(
   const [fields] = useState<readonly FieldPath<Values>[]>(initialFields);
   const storageKey = `draft:${name}`;
 
+  const saveDraft = useCallback(() => {
+    const entries = fields.map(field => [field, getValues(field)]);
+    storage
+      .setItem(storageKey, { scope, savedAtMs: Date.now(), entries })
+      .catch(logError);
+  }, [fields, getValues, scope, storage, storageKey]);
+
   useEffect(() => {
     let isActive = true;
     let previousJson = JSON.stringify(getValues(fields));
@@ -71,22 +78,19 @@ export function useFormDraft<Values extends FieldValues>(
       }
     }
 
-    function saveDraft(): void {
+    function saveChangedDraft(): void {
       // The form also notifies on submit, which must not recreate a cleared draft.
       const json = JSON.stringify(getValues(fields));
       if (json !== previousJson) {
         previousJson = json;
-        const entries = fields.map(field => [field, getValues(field)]);
-        storage
-          .setItem(storageKey, { scope, savedAtMs: Date.now(), entries })
-          .catch(logError);
+        saveDraft();
       }
     }
 
     restoreDraft().catch(logError);
     const unsubscribe = subscribe({
       formState: { values: true },
-      callback: saveDraft,
+      callback: saveChangedDraft,
     });
     return () => {
       isActive = false;
@@ -97,6 +101,7 @@ export function useFormDraft<Values extends FieldValues>(
     getFieldState,
     getValues,
     maxAgeMs,
+    saveDraft,
     scope,
     setValue,
     storage,
@@ -109,5 +114,5 @@ export function useFormDraft<Values extends FieldValues>(
     [storage, storageKey],
   );
 
-  return { clearDraft };
+  return { clearDraft, saveDraft };
 }

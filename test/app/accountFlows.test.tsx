@@ -5,7 +5,7 @@ import { App } from '../../App';
 import { createFakeAdapter, createFakePlatform } from './support/fakePlatform';
 import { createMemoryApi } from './support/memoryApi';
 import { renderSignedInApp } from './support/renderApp';
-import { enterText, pressButton } from './support/userActions';
+import { enterPin, enterText, pressButton } from './support/userActions';
 
 const CURRENT_PIN = '1357';
 const NEW_PIN = '9051';
@@ -41,12 +41,6 @@ async function openProfileEntry(name, stubsByPath = {}) {
   await pressButton(/Open profile/);
   await pressButton(name);
   return platform;
-}
-
-async function enterPin(pin) {
-  for (const digit of pin) {
-    await act(async () => fireEvent.press(screen.getByText(digit)));
-  }
 }
 
 async function chooseNewPin() {

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createMemoryApi } from './support/memoryApi';
 import { renderSignedInApp } from './support/renderApp';
-import { enterText, pressButton } from './support/userActions';
+import { advanceTime, enterText, pressButton } from './support/userActions';
 
 const PIN_PRODUCT = {
   category_id: 'pins',
@@ -17,10 +17,6 @@ const TV_PRODUCT = {
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
-
-function advanceTime(durationMs) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
 
 function findResult(title) {
   return screen.findByRole(

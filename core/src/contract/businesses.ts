@@ -72,6 +72,7 @@ const businessQuerySchema = pageQuerySchema.extend({
   parent_business_id: idSchema.optional(),
 });
 export type BusinessQuery = z.output<typeof businessQuerySchema>;
+export type BusinessFilters = Omit<BusinessQuery, 'limit' | 'cursor'>;
 
 const businessTotalsSchema = z.object({
   business_count: z.int(),

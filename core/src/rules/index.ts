@@ -1,4 +1,5 @@
 export * from './amountInput';
+export * from './businessSearch';
 export * from './calendar';
 export * from './credit';
 export * from './dateFormat';

@@ -1,8 +1,11 @@
 /** Erases personal data from a business's record and from the records that quote it. */
-import { normalizeSearchText, type Business } from '@ramal/core';
+import {
+  buildSearchText,
+  normalizeSearchText,
+  type Business,
+} from '@ramal/core';
 import { sql } from 'kysely';
 import type { Database } from '../database/connection';
-import { buildSearchText } from '../network/insertBusiness';
 import type { User } from './users';
 
 type BusinessDetails = Pick<

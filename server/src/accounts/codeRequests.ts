@@ -21,12 +21,12 @@ interface CodeRequest {
   purpose: Exclude<CodePurpose, 'invitation'>;
 }
 
-async function countCodeRequest(
+/** Throws `too_many_codes` once `emailHash` is over its hourly limit. */
+export async function countCodeRequest(
   context: ServerContext,
   db: Database,
-  email: string,
+  emailHash: string,
 ): Promise<void> {
-  const emailHash = hashEmail(context, email);
   const now = context.clock.now();
   await db
     .deleteFrom('code_requests')
@@ -89,7 +89,7 @@ export async function requestCode(
 ): Promise<void> {
   const minimumDelay = delay(MIN_RESPONSE_TIME_MS);
   await context.db.transaction().execute(async db => {
-    await countCodeRequest(context, db, request.email);
+    await countCodeRequest(context, db, hashEmail(context, request.email));
     await queueCodeMail(context, db, request);
   });
   await minimumDelay;

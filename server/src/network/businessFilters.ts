@@ -1,9 +1,5 @@
 /** Conditions on `businesses` joined with `wallets`. */
-import {
-  normalizeSearchText,
-  normalizeTaxId,
-  type BusinessQuery,
-} from '@ramal/core';
+import { parseBusinessSearch, type BusinessFilters } from '@ramal/core';
 import { expressionBuilder, type Expression, type SqlBool } from 'kysely';
 import type { SessionUser } from '../accounts/sessions';
 import type { Tables } from '../database/tables';
@@ -37,20 +33,18 @@ function buildContainsCondition(text: string): Condition {
   return where('businesses.search_text', 'like', `%${escapedText}%`);
 }
 
-/** Matches every word in any order, or a tax ID with or without its punctuation and check digit. */
 function buildSearchCondition(searchText: string): Condition {
-  const words = normalizeSearchText(searchText).split(' ');
-  const hasEveryWord = where.and(words.map(buildContainsCondition));
-  const taxId = normalizeTaxId(searchText)?.replace(/-.$/, '');
-  return taxId
-    ? where.or([hasEveryWord, buildContainsCondition(normalizeSearchText(taxId))])
-    : hasEveryWord;
+  return where.or(
+    parseBusinessSearch(searchText).map(terms =>
+      where.and(terms.map(buildContainsCondition)),
+    ),
+  );
 }
 
 /** Always limited to the businesses that `user` manages. */
 export function buildBusinessFilter(
   user: SessionUser,
-  query: Omit<BusinessQuery, 'limit' | 'cursor'> = {},
+  query: BusinessFilters = {},
 ): Condition {
   const conditions: Condition[] = [
     query.status
@@ -58,7 +52,9 @@ export function buildBusinessFilter(
       : where('businesses.status', '<>', 'removed'),
   ];
   if (user.role !== 'admin') {
-    conditions.push(where('businesses.parent_business_id', '=', user.business_id));
+    conditions.push(
+      where('businesses.parent_business_id', '=', user.business_id),
+    );
   }
   if (query.parent_business_id) {
     conditions.push(

@@ -1,9 +1,9 @@
+import { buildSearchText } from '@ramal/core';
 import { LIVE_USER_STATUSES } from '../accounts/users';
 import type { ServerContext } from '../context';
 import { appendEvent } from '../ledger/events';
 import type { WalletTransaction } from '../ledger/walletTransaction';
 import type { BusinessState } from './businessState';
-import { buildSearchText } from './insertBusiness';
 import { inviteUser, type Invitee } from './invitations';
 
 /**

@@ -1,4 +1,4 @@
-import { normalizeSearchText, type Business } from '@ramal/core';
+import { buildSearchText, type Business } from '@ramal/core';
 import { v7 as createUuid } from 'uuid';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
@@ -6,28 +6,19 @@ import type { Database } from '../database/connection';
 /** 10,000 COP or 100.00 MXN: about one top-up. */
 const DEFAULT_LOW_BALANCE_THRESHOLD_MINOR = 10_000;
 
-type SearchableFields = Pick<
+export type NewBusiness = Pick<
   Business,
-  'name' | 'tax_id' | 'city' | 'contact_name'
+  | 'name'
+  | 'tax_id'
+  | 'city'
+  | 'contact_name'
+  | 'parent_business_id'
+  | 'phone'
+  | 'status'
+  | 'is_distributor'
+  | 'credit_limit_minor'
+  | 'credit_allowance_minor'
 >;
-
-export type NewBusiness = SearchableFields &
-  Pick<
-    Business,
-    | 'parent_business_id'
-    | 'phone'
-    | 'status'
-    | 'is_distributor'
-    | 'credit_limit_minor'
-    | 'credit_allowance_minor'
-  >;
-
-/** Starts with the name, because lists also sort by it. */
-export function buildSearchText(business: SearchableFields): string {
-  return [business.name, business.tax_id, business.city, business.contact_name]
-    .map(normalizeSearchText)
-    .join('\n');
-}
 
 /** Inserts a business with an empty wallet and returns its id. `db` is a transaction. */
 export async function insertBusiness(

@@ -1,11 +1,13 @@
 /** An invitation is an `invited` user, a single-use code and the mail that carries it. */
 import { ApiError, type Locale, type Role } from '@ramal/core';
 import { v7 as createUuid } from 'uuid';
+import { countCodeRequest } from '../accounts/codeRequests';
 import { issueCode } from '../accounts/oneTimeCodes';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
 import { isUniqueViolation } from '../database/errors';
 import { queueMail } from '../mail/outbox';
+import { createKeyedHash } from '../security/keyedHash';
 import { buildInvitationMail } from './invitationMail';
 
 export interface Invitee {
@@ -45,7 +47,11 @@ export async function sendInvitation(
   const recipient = await db
     .selectFrom('users')
     .leftJoin('businesses', 'businesses.id', 'users.business_id')
-    .leftJoin('businesses as parent', 'parent.id', 'businesses.parent_business_id')
+    .leftJoin(
+      'businesses as parent',
+      'parent.id',
+      'businesses.parent_business_id',
+    )
     .select([
       'users.id',
       'users.email',
@@ -56,6 +62,13 @@ export async function sendInvitation(
     ])
     .where('users.id', '=', userId)
     .executeTakeFirstOrThrow();
+
+  // Counted apart from the codes that anyone can request, which must not block an invitation.
+  const emailHash = createKeyedHash(context.settings.secretKey, [
+    'invitation',
+    recipient.email,
+  ]);
+  await countCodeRequest(context, db, emailHash);
 
   const { code, expiresAt } = await issueCode(context, db, {
     userId,

@@ -143,6 +143,24 @@ describe("a distributor's businesses", () => {
   });
 });
 
+it("another distributor's cursor does not reveal its sort position", async () => {
+  const { distributor } = await createBranch(server);
+  await server.createShop({
+    parent_business_id: distributor.businessId,
+    name: 'Abarrotes',
+  });
+  const { next_cursor } = await distributor.api.businesses.listBusinesses({
+    query: { limit: 1 },
+  });
+  const { distributor: stranger } = await createBranch(server);
+
+  const { items } = await stranger.api.businesses.listBusinesses({
+    query: { cursor: next_cursor },
+  });
+
+  expect(items).toEqual([]);
+});
+
 describe('an edited business', () => {
   it('is found by its new name', async () => {
     const { distributor, shop } = await createBranch(server);

@@ -6,7 +6,10 @@ import { createPage, decodeCursor } from '../database/pagination';
 import { buildBusinessFilter } from './businessFilters';
 import { selectBusinesses } from './businessQueries';
 
-export function selectBusinessTotals(db: Database, filter: Expression<SqlBool>) {
+export function selectBusinessTotals(
+  db: Database,
+  filter: Expression<SqlBool>,
+) {
   return db
     .selectFrom('businesses')
     .innerJoin('wallets', 'wallets.business_id', 'businesses.id')
@@ -25,8 +28,14 @@ export async function listBusinesses(
   const filter = buildBusinessFilter(user, query);
   // The cursor holds only an id: the sort key is personal data, and too long for a URL.
   const lastId = decodeCursor(query.cursor, idSchema);
-  const isAfterCursor = sql<SqlBool>`(businesses.search_text, businesses.id) > (
-    (SELECT search_text FROM businesses WHERE id = ${lastId}), ${lastId})`;
+  const lastSortKey = db
+    .selectFrom('businesses')
+    .select('search_text')
+    .where('id', '=', lastId ?? null)
+    .$if(user.role !== 'admin', builder =>
+      builder.where('parent_business_id', '=', user.business_id),
+    );
+  const isAfterCursor = sql<SqlBool>`(businesses.search_text, businesses.id) > (${lastSortKey}, ${lastId})`;
 
   const [rows, totals] = await Promise.all([
     selectBusinesses(db)

@@ -1,11 +1,15 @@
 /** Edits to a business's contact details and to its pending invitation. */
-import { ApiError, type Business } from '@ramal/core';
+import { ApiError, buildSearchText, type Business } from '@ramal/core';
 import type { SessionUser } from '../accounts/sessions';
 import type { ServerContext } from '../context';
-import { auditChange, changeBusiness, updateColumns, type BusinessChange } from './businessChange';
+import {
+  auditChange,
+  changeBusiness,
+  updateColumns,
+  type BusinessChange,
+} from './businessChange';
 import { getBusiness } from './businessQueries';
 import { getManagedBusiness } from './businessState';
-import { buildSearchText } from './insertBusiness';
 import {
   findInvitedUser,
   rethrowAsEmailTaken,
@@ -13,7 +17,13 @@ import {
 } from './invitations';
 import { parsePhone } from './parsePhone';
 
-const DETAIL_FIELDS = ['name', 'tax_id', 'contact_name', 'phone', 'city'] as const;
+const DETAIL_FIELDS = [
+  'name',
+  'tax_id',
+  'contact_name',
+  'phone',
+  'city',
+] as const;
 
 type Details = Pick<Business, (typeof DETAIL_FIELDS)[number]>;
 
@@ -39,7 +49,10 @@ export async function updateDetails(
     return;
   }
 
-  await updateColumns(change, { ...details, search_text: buildSearchText(details) });
+  await updateColumns(change, {
+    ...details,
+    search_text: buildSearchText(details),
+  });
   await transaction.db
     .updateTable('users')
     .set({ display_name: details.contact_name, phone: details.phone })

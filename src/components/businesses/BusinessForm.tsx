@@ -44,18 +44,18 @@ export function BusinessForm({
   const describeError = useErrorMessage();
   const restriction = useActionRestriction();
   const { form, clearDraft } = useBusinessForm(business);
-  const { mutateAsync, isPending, isSuccess } =
-    useBusinessMutation(saveBusiness);
+  const { mutate, mutateAsync, isPending, isSuccess } = useBusinessMutation(
+    async (submission: BusinessSubmission) => {
+      const savedBusiness = await saveBusiness(submission);
+      await clearDraft();
+      return savedBusiness;
+    },
+  );
   const { deferAction, runDeferredAction } = useDeferredAction();
   const [valuesAwaitingPin, setValuesAwaitingPin] =
     useState<BusinessFormValues>();
   const previousLimitMinor = business?.credit_limit_minor ?? 0;
   const formError = form.formState.errors.root?.message;
-
-  function finishForm(savedBusiness: Business) {
-    void clearDraft();
-    onSaved(savedBusiness);
-  }
 
   function showError(error: unknown) {
     const field = error instanceof ApiError ? error.details.field : undefined;
@@ -67,11 +67,12 @@ export function BusinessForm({
     );
   }
 
-  const submitForm = form.handleSubmit(async values => {
+  const submitForm = form.handleSubmit(values => {
     if (values.credit_limit_minor > previousLimitMinor) {
       setValuesAwaitingPin(values);
     } else {
-      await mutateAsync(values).then(finishForm, showError);
+      // These callbacks are skipped after unmounting, so a late response navigates nowhere.
+      mutate(values, { onSuccess: onSaved, onError: showError });
     }
   });
 
@@ -81,7 +82,7 @@ export function BusinessForm({
     }
     try {
       const savedBusiness = await mutateAsync({ ...valuesAwaitingPin, pin });
-      deferAction(() => finishForm(savedBusiness));
+      deferAction(() => onSaved(savedBusiness));
     } catch (error) {
       if (isPinError(error)) {
         throw error;

@@ -1,6 +1,6 @@
 /** A searchable, filterable list of businesses under their totals. */
 
-import { MAX_SEARCH_LENGTH } from '@ramal/core';
+import { MAX_SEARCH_LENGTH, type BusinessFilters } from '@ramal/core';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Store from 'lucide-react-native/icons/store';
@@ -9,7 +9,6 @@ import { useTranslation } from 'react-i18next';
 import { useAccount, useFormatters } from '../../hooks';
 import { useBusinesses } from '../../hooks/useBusinesses';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import type { BusinessFilters } from '../../services/queries/businesses';
 import { OfflineBanner, PagedList } from '../app';
 import {
   Chip,
@@ -62,7 +61,7 @@ export function BusinessListView({
   const filters = FILTERS.filter(
     ({ name }) => isAdmin || name !== 'distributors',
   );
-  const query = useBusinesses({
+  const { query, queryKey, cachedMatches } = useBusinesses({
     ...FILTERS.find(({ name }) => name === filterName)?.query,
     q: searchQuery || undefined,
     parent_business_id: parentId,
@@ -110,6 +109,8 @@ export function BusinessListView({
     >
       <PagedList
         query={query}
+        queryKey={queryKey}
+        cachedItems={cachedMatches}
         renderItem={business => <BusinessRow business={business} />}
         header={
           <>

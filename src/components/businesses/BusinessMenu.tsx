@@ -9,6 +9,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAccount } from '../../hooks';
 import { IconButton, MenuRow, RowGroup, Sheet } from '../common';
 import { StatusChangeSheet, type StatusChange } from './StatusChangeSheet';
 
@@ -23,6 +24,10 @@ export function BusinessMenu({ business }: BusinessMenuProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [menuState, setMenuState] = useState<MenuState>('closed');
+  const isAdmin = useAccount().role === 'admin';
+  const canReactivate =
+    business.status === 'suspended' &&
+    (isAdmin || business.suspended_by !== 'admin');
   const closeMenu = () => setMenuState('closed');
 
   function openFormIfChosen() {
@@ -60,7 +65,7 @@ export function BusinessMenu({ business }: BusinessMenuProps) {
               onPress={() => setMenuState('suspend')}
             />
           )}
-          {business.status === 'suspended' && (
+          {canReactivate && (
             <MenuRow
               icon={CirclePlay}
               label={t('businesses.reactivate.action')}

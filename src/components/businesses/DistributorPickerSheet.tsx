@@ -53,7 +53,7 @@ function DistributorOptions({
 }: Pick<DistributorPickerSheetProps, 'onSelect'>) {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
-  const query = useBusinesses({
+  const { query } = useBusinesses({
     kind: 'distributor',
     status: 'active',
     q: useDebouncedValue(searchText.trim()) || undefined,

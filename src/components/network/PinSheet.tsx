@@ -1,7 +1,7 @@
 /** Confirms an action with the transaction PIN, under a summary of what will change. */
 
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useActionRestriction } from '../../hooks/useActionRestriction';
 import { useDeferredAction } from '../../hooks/useDeferredAction';
@@ -33,6 +33,13 @@ export function PinSheet({
   const pinLock = usePinLock();
   const restriction = useActionRestriction() ?? pinLock.reason;
   const { deferAction, runDeferredAction } = useDeferredAction();
+  // The action's live update can precede its response, and would show the amount moved twice.
+  const [submittedSummary, setSubmittedSummary] = useState<ReactNode>();
+
+  function submitPin(pin: string) {
+    setSubmittedSummary(children);
+    submission.submitPin(pin);
+  }
 
   function requestPinReset() {
     deferAction(() => navigation.navigate('ResetPin'));
@@ -51,7 +58,9 @@ export function PinSheet({
       dismissible={!submission.isPending}
       onHidden={handleHidden}
     >
-      <Card variant="panel">{children}</Card>
+      <Card variant="panel">
+        {submission.isPending ? submittedSummary : children}
+      </Card>
       <PinLockNotice />
       {submission.failureMessage && (
         <Notice tone="danger" message={submission.failureMessage} />
@@ -62,7 +71,7 @@ export function PinSheet({
         error={restriction ? undefined : submission.wrongPinMessage}
         disabled={restriction !== undefined}
         loading={submission.isPending}
-        onComplete={submission.submitPin}
+        onComplete={submitPin}
       />
       <Button
         variant="link"

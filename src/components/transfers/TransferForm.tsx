@@ -13,10 +13,7 @@ import {
   useTrackedTransfers,
   useTransferTracker,
 } from '../../hooks/useTransferTracker';
-import type {
-  TransferDirection,
-  TransferOrder,
-} from '../../services/network/transferTracker';
+import type { TransferDirection } from '../../services/network/transferTracker';
 import { OfflineBanner } from '../app';
 import { Button, Screen, ScreenHeader } from '../common';
 import { AmountNoteFields, PinSheet } from '../network';
@@ -30,13 +27,6 @@ type TransferFormProps = {
   direction: TransferDirection;
 };
 
-/** Fixed when the PIN sheet opens, so that the order's own live update cannot change the summary. */
-type Review = {
-  order: TransferOrder;
-  parentBalanceMinor: number | undefined;
-  childBalanceMinor: number;
-};
-
 export function TransferForm({
   business,
   parentId,
@@ -48,66 +38,69 @@ export function TransferForm({
   const tracker = useTransferTracker();
   const { inDoubtOrders, resolutions } = useTrackedTransfers(business.id);
   const restriction = useTransferRestriction(business.id);
-  const balances = {
-    parentBalanceMinor: useParentBalance(parentId),
-    childBalanceMinor: business.balance_minor,
-  };
-  const [review, setReview] = useState<Review | null>(null);
-  const [transfer, setTransfer] = useState<Transfer>();
+  const parentBalanceMinor = useParentBalance(parentId);
   const isReclaim = direction === 'reclaim';
+  const voidedOrders = resolutions
+    .filter(({ result }) => !result)
+    .map(resolution => resolution.order);
+  // The form resumes an order that is in doubt or was voided, but never a completed one.
+  const [order, setOrder] = useState(() =>
+    [...inDoubtOrders, ...voidedOrders].find(({ kind }) => kind === direction),
+  );
+  const [isPinSheetVisible, setIsPinSheetVisible] = useState(false);
+  const [transfer, setTransfer] = useState<Transfer>();
 
-  const { form, clearDraft, amountMinor } = useAmountForm({
+  const { form, clearDraft, saveDraft, amountMinor } = useAmountForm({
     draft: { name: direction, scope: business.id },
-    // After a restart the locked form shows the order that is in doubt.
-    initialValues: inDoubtOrders.find(order => order.kind === direction),
-    maxAmountMinor: isReclaim
-      ? balances.childBalanceMinor
-      : balances.parentBalanceMinor,
+    initialValues: order,
+    maxAmountMinor: isReclaim ? business.balance_minor : parentBalanceMinor,
   });
 
   const resolvedTransfer = resolutions.find(
-    ({ order }) => order.kind === direction,
+    resolution =>
+      resolution.order.client_request_id === order?.client_request_id,
   )?.result?.transfer;
   if (resolvedTransfer && !transfer) {
     setTransfer(resolvedTransfer);
   }
 
-  const startReview = form.handleSubmit(({ amount, note }) =>
-    setReview({
-      ...balances,
-      order: {
-        kind: direction,
-        client_request_id: createUuid(),
-        parent_business_id: parentId,
-        business_id: business.id,
-        business_name: business.name,
-        amount_minor: amount,
-        note,
-      },
-    }),
-  );
+  const reviewOrder = form.handleSubmit(({ amount, note }) => {
+    setOrder({
+      kind: direction,
+      client_request_id: createUuid(),
+      parent_business_id: parentId,
+      business_id: business.id,
+      business_name: business.name,
+      amount_minor: amount,
+      note,
+    });
+    setIsPinSheetVisible(true);
+  });
 
   async function submitOrder(pin: string) {
-    if (review) {
-      // Cleared first, so that a restart never offers to repeat an order that was sent.
-      await clearDraft();
-      const result = await tracker.submitOrder(review.order, pin);
+    if (!order) {
+      return;
+    }
+    // Cleared first, so that a restart never offers to repeat an order that was sent.
+    await clearDraft();
+    try {
+      const result = await tracker.submitOrder(order, pin);
       setTransfer(result?.transfer);
-      setReview(null);
+      setIsPinSheetVisible(false);
+    } catch (error) {
+      saveDraft();
+      throw error;
     }
   }
 
-  function renderBalanceRows(
-    { parentBalanceMinor, childBalanceMinor }: typeof balances,
-    changeMinor = 0,
-  ) {
+  function renderBalanceRows(changeMinor = 0) {
     return (
       <BalanceChangeRows
         parent={{
           name: business.parent_name ?? '',
           balanceMinor: parentBalanceMinor,
         }}
-        child={{ name: business.name, balanceMinor: childBalanceMinor }}
+        child={{ name: business.name, balanceMinor: business.balance_minor }}
         childChangeMinor={isReclaim ? -changeMinor : changeMinor}
       />
     );
@@ -137,12 +130,12 @@ export function TransferForm({
               onBack={navigation.goBack}
             />
           }
-          summary={renderBalanceRows(balances, isLocked ? 0 : amountMinor)}
+          summary={renderBalanceRows(isLocked ? 0 : amountMinor)}
           footer={
             <Button
               label={t('common.continue')}
               disabledReason={restriction}
-              onPress={startReview}
+              onPress={reviewOrder}
             />
           }
           testID="transfer-form"
@@ -158,14 +151,14 @@ export function TransferForm({
         </Screen>
       )}
       <PinSheet
-        visible={review !== null}
+        visible={isPinSheetVisible}
         title={t(`transfers.${direction}.sheetTitle`, {
-          amount: formatMoney(review?.order.amount_minor ?? 0),
+          amount: formatMoney(order?.amount_minor ?? 0),
         })}
         onSubmit={submitOrder}
-        onClose={() => setReview(null)}
+        onClose={() => setIsPinSheetVisible(false)}
       >
-        {review && renderBalanceRows(review, review.order.amount_minor)}
+        {renderBalanceRows(order?.amount_minor)}
       </PinSheet>
     </>
   );

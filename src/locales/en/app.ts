@@ -18,6 +18,8 @@ export const app = {
   },
   notSavedTitle: 'This isn’t saved on your phone',
   notSavedMessage: 'It will load as soon as you are back online.',
+  savedRowsOnly:
+    'These are the matches saved on this phone. There may be more.',
   noResponse: 'We couldn’t reach Ramal. Check your connection and try again.',
   unexpectedError: 'Something went wrong. Try again.',
   crashTitle: 'Something went wrong',

@@ -21,6 +21,8 @@ export const app: Translation<typeof english> = {
   },
   notSavedTitle: 'Esto no está guardado en tu celular',
   notSavedMessage: 'Se cargará apenas vuelvas a tener conexión.',
+  savedRowsOnly:
+    'Estos son los resultados guardados en este celular. Puede haber más.',
   noResponse:
     'No pudimos conectarnos con Ramal. Revisa tu conexión e intenta de nuevo.',
   unexpectedError: 'Algo salió mal. Intenta de nuevo.',

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { BusinessForm } from '../../components/businesses';
 import { useServices } from '../../hooks';
 import type { MainScreenProps } from '../../navigation/types';
+import { createBusinessOnce } from '../../services/network/createBusinessOnce';
 
 export function NewBusinessScreen({
   navigation,
@@ -18,8 +19,9 @@ export function NewBusinessScreen({
       subtitle={t('businesses.form.newSubtitle', { name: parent.name })}
       submitLabel={t('businesses.form.invite')}
       saveBusiness={submission =>
-        services.businesses.createBusiness({
-          body: { ...submission, parent_business_id: parent.id },
+        createBusinessOnce(services, {
+          ...submission,
+          parent_business_id: parent.id,
         })
       }
       onSaved={({ id }) =>

@@ -41,10 +41,13 @@ export function BalanceRequestFormScreen({
   const sentRequests = useBalanceRequests('sent').data?.pages[0]?.items;
 
   const { mutate, isPending, isSuccess, error } = useRequestMutation(
-    ({ amount, note }: { amount: number; note: string }) =>
-      services.balanceRequests.createBalanceRequest({
+    async ({ amount, note }: { amount: number; note: string }) => {
+      const request = await services.balanceRequests.createBalanceRequest({
         body: { amount_minor: amount, note },
-      }),
+      });
+      await clearDraft();
+      return request;
+    },
   );
   const isSubmitted = isPending || isSuccess;
   const openRequest = isSubmitted
@@ -52,7 +55,6 @@ export function BalanceRequestFormScreen({
     : sentRequests?.find(request => request.status === 'open');
 
   function finishForm() {
-    void clearDraft();
     showSnackbar(t('requests.form.sent', { name: distributorName }));
     navigation.goBack();
   }

@@ -34,7 +34,10 @@ import {
   useOpenRequestTotals,
 } from '../../hooks/useBalanceRequests';
 import type { TabParamList } from '../../navigation/types';
-import type { RequestView } from '../../services/queries/balanceRequests';
+import {
+  getViewKey,
+  type RequestView,
+} from '../../services/queries/balanceRequests';
 
 function useSubtitle(): string {
   const { t } = useTranslation();
@@ -129,6 +132,7 @@ export function RequestsScreen() {
     >
       <PagedList
         query={query}
+        queryKey={getViewKey(view)}
         separator="gap"
         renderItem={renderRequest}
         header={

@@ -1,7 +1,7 @@
 import type {
   Business,
+  BusinessFilters,
   BusinessPage,
-  BusinessQuery,
   NetworkSummary,
 } from '@ramal/core';
 import {
@@ -10,6 +10,7 @@ import {
   type InfiniteData,
   type QueryClient,
 } from '@tanstack/react-query';
+import { filterBusinesses } from '../../utils/filterBusinesses';
 import type { AppServices } from '../appServices';
 import { cacheRequesterBalance } from './balanceRequests';
 import { patchQueries, updateQueries } from './patchQueries';
@@ -28,8 +29,6 @@ export const PERSISTED_BUSINESS_QUERY_KEYS = [
   DETAILS_QUERY_KEY,
   DAILY_SALES_QUERY_KEY,
 ];
-
-export type BusinessFilters = Omit<BusinessQuery, 'limit' | 'cursor'>;
 
 type BusinessPages = InfiniteData<BusinessPage>;
 
@@ -58,22 +57,45 @@ function selectNewerBusiness(
   return cached && cached.version > received.version ? cached : received;
 }
 
-/** Returns the newest copy of a business that any cached query holds. */
-export function findCachedBusiness(
-  queryClient: QueryClient,
-  id: string,
-): Business | undefined {
+function listCachedCopies(queryClient: QueryClient): Business[] {
+  const details = queryClient
+    .getQueriesData<Business>({ queryKey: DETAILS_QUERY_KEY })
+    .flatMap(([, business]) => business ?? []);
   const listedBusinesses = queryClient
     .getQueriesData<BusinessPages>({ queryKey: LISTS_QUERY_KEY })
     .flatMap(([, data]) => data?.pages ?? [])
     .flatMap(page => page.items);
   const summary = queryClient.getQueryData<NetworkSummary>(SUMMARY_QUERY_KEY);
-  return [...listedBusinesses, ...(summary?.low_balance_businesses ?? [])]
+  return [
+    ...details,
+    ...listedBusinesses,
+    ...(summary?.low_balance_businesses ?? []),
+  ];
+}
+
+/** Returns the newest copy of a business that any cached query holds. */
+export function findCachedBusiness(
+  queryClient: QueryClient,
+  id: string,
+): Business | undefined {
+  return listCachedCopies(queryClient)
     .filter(business => business.id === id)
-    .reduce<Business | undefined>(
-      selectNewerBusiness,
-      queryClient.getQueryData([...DETAILS_QUERY_KEY, id]),
+    .reduce<Business | undefined>(selectNewerBusiness, undefined);
+}
+
+/** Returns the cached businesses that match `filters`. The server may have more. */
+export function findCachedMatches(
+  queryClient: QueryClient,
+  filters: BusinessFilters,
+): Business[] {
+  const businessesById = new Map<string, Business>();
+  for (const copy of listCachedCopies(queryClient)) {
+    businessesById.set(
+      copy.id,
+      selectNewerBusiness(businessesById.get(copy.id), copy),
     );
+  }
+  return filterBusinesses([...businessesById.values()], filters);
 }
 
 export function getBusinessQuery(services: AppServices, id: string) {

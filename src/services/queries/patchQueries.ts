@@ -1,6 +1,7 @@
 /** Applies a changed record to cached queries without a request. */
 import {
   replaceEqualDeep,
+  type InfiniteData,
   type Query,
   type QueryClient,
   type QueryKey,
@@ -55,4 +56,19 @@ export function patchQueries<Data>(
       replaceData(queryClient, query, nextData);
     }
   });
+}
+
+/** Keeps only a list's first page, because a refetch makes one request for each loaded page. */
+export function dropLaterPages(
+  queryClient: QueryClient,
+  queryKey: QueryKey,
+): void {
+  const query = queryClient.getQueryCache().find({ queryKey });
+  const data = queryClient.getQueryData<InfiniteData<unknown>>(queryKey);
+  if (query && data) {
+    replaceData(queryClient, query, {
+      pages: data.pages.slice(0, 1),
+      pageParams: data.pageParams.slice(0, 1),
+    });
+  }
 }

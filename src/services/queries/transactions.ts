@@ -15,7 +15,7 @@ import {
 } from '@tanstack/react-query';
 import type { AppServices } from '../appServices';
 import { ACCOUNT_QUERY_KEY } from './account';
-import { replaceData, updateQueries } from './patchQueries';
+import { dropLaterPages, replaceData, updateQueries } from './patchQueries';
 import {
   findInPages,
   isNewerCopy,
@@ -118,14 +118,7 @@ export function refreshTransactions(
   filters: TransactionFilters,
 ): Promise<unknown> {
   const queryKey = getListQueryKey(filters);
-  const query = queryClient.getQueryCache().find({ queryKey });
-  const data = queryClient.getQueryData<TransactionPages>(queryKey);
-  if (query && data) {
-    replaceData(queryClient, query, {
-      pages: data.pages.slice(0, 1),
-      pageParams: data.pageParams.slice(0, 1),
-    });
-  }
+  dropLaterPages(queryClient, queryKey);
   return Promise.all([
     queryClient.invalidateQueries({ queryKey, exact: true }),
     queryClient.invalidateQueries({

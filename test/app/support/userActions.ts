@@ -10,3 +10,14 @@ export function enterText(label: string, text: string) {
     fireEvent.changeText(screen.getByLabelText(label), text),
   );
 }
+
+export async function enterPin(pin: string) {
+  for (const digit of pin) {
+    await act(async () => fireEvent.press(screen.getByText(digit)));
+  }
+}
+
+/** Requires `jest.useFakeTimers()`. */
+export function advanceTime(durationMs: number) {
+  return act(() => jest.advanceTimersByTimeAsync(durationMs));
+}

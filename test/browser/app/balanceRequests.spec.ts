@@ -99,6 +99,25 @@ test('an approval whose response is lost is resolved and reported', async ({
   expect(await shop.getBalance()).toBe(20_000);
 });
 
+test("an approval's summary ignores a live update that precedes the response", async ({
+  server,
+  openPhone,
+}) => {
+  const { distributor, shop } = await createBranch(server);
+  await requestBalance(shop);
+  const page = await openPhone(distributor);
+  await page.route('**/approve', route => route.fetch());
+  await openTab(page, 'Requests');
+
+  await pressButton(page, 'Approve');
+  await enterPin(page, distributor.pin);
+
+  await expect(page.getByTestId('home-balance')).toHaveText('$80,000');
+  await expect(page.getByTestId('parent-balance')).toHaveText(
+    '$100,000 → $80,000',
+  );
+});
+
 test('offline, a request cannot be approved, and the card says why', async ({
   server,
   openPhone,

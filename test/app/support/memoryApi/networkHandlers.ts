@@ -137,6 +137,10 @@ export const networkHandlers: MemoryHandlers<'businesses'> &
     return transfer;
   },
 
+  resolveTransfer: ({ state, body }) => ({
+    transfer: state.transfersByRequestId.get(body.client_request_id) ?? null,
+  }),
+
   listBalanceRequests({ state, user, query }) {
     const direction =
       query.direction ??
