@@ -18,10 +18,6 @@ const CLOSING_TIME_MS = 21 * HOUR_MS;
 /** Above the highest face value in the catalog. */
 const REFILL_THRESHOLD_MINOR = 200_000;
 const REFILL_AMOUNTS = [200_000, 300_000, 500_000];
-const REQUEST_NOTES = [
-  'Ya consigné, comprobante 4471.',
-  'El efectivo está listo para recoger.',
-];
 
 /** Returns one day's sales in time order. */
 function planSales(
@@ -64,7 +60,7 @@ async function applyFinalState(
     await shop.api.balanceRequests.createBalanceRequest({
       body: {
         amount_minor: random.nextInteger(2, 10) * 10_000,
-        note: random.pickItem(REQUEST_NOTES),
+        note: `Ya consigné, comprobante ${random.nextDigits(4)}.`,
       },
     });
   } else if (sample.finalState === 'suspended') {
@@ -106,7 +102,7 @@ export async function seedHistory(
         const shopCount = businesses.filter(
           business => business.parent === distributor,
         ).length;
-        await recordDeposit(server, distributor, shopCount * 900_000);
+        await recordDeposit(server, distributor, shopCount * 750_000);
       }
     }
 

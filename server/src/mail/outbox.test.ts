@@ -59,3 +59,13 @@ it('drops mail that has expired', async () => {
 
   expect(server.smtp.mailbox).toEqual([]);
 });
+
+it("logs an SMTP refusal's status without its text", async () => {
+  await queueTestMail();
+  server.smtp.setOutage(true);
+
+  await sendDueMail(server.context);
+
+  expect(server.logLines.join()).toContain('"responseCode":451');
+  expect(server.logLines.join()).not.toContain('Simulated outage');
+});
