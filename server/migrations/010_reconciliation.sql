@@ -33,10 +33,11 @@ CREATE TABLE reconciliation_findings (
   PRIMARY KEY (reconciliation_id, kind, reference)
 );
 
--- A sale has at most one, so no repeated or outdated report can move its money twice.
 CREATE TABLE discrepancies (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
-  sale_id uuid NOT NULL UNIQUE REFERENCES sales,
+  sale_id uuid NOT NULL REFERENCES sales,
+  -- Counts within the sale. Concurrent reports compute the same number, so only one is stored.
+  sequence_number integer NOT NULL DEFAULT 1,
   business_id uuid NOT NULL REFERENCES businesses,
   source text NOT NULL CHECK (source IN ('provider_answer', 'statement')),
   -- The delivered face value by each side. Null when the provider has no such order.
@@ -55,8 +56,23 @@ CREATE TABLE discrepancies (
   note text NOT NULL DEFAULT '',
   resolved_by uuid REFERENCES users,
   resolved_at timestamptz,
+  UNIQUE (sale_id, sequence_number),
   CHECK (sale_value_minor <> coalesce(provider_value_minor, 0)),
   CHECK (num_nulls(resolution, resolved_by, resolved_at) IN (0, 3))
 );
 CREATE INDEX open_discrepancies ON discrepancies (created_at, id) WHERE resolved_at IS NULL;
 CREATE INDEX discrepancies_by_time ON discrepancies (created_at, id);
+
+-- For each sale that has discrepancies, what a new report is compared with.
+CREATE VIEW discrepancy_histories AS
+SELECT sale_id, count(*) AS discrepancy_count,
+  -- The delivered face value that the latest charge or refund accepted.
+  (array_agg(coalesce(provider_value_minor, 0) ORDER BY sequence_number DESC)
+    FILTER (WHERE resolution IN ('charge', 'refund')))[1] AS accepted_value_minor,
+  -- What the shop has paid for the sale through adjustments.
+  coalesce(-sum(adjustments.amount_minor), 0)::bigint AS extra_charge_minor,
+  array_agg(provider_value_minor) AS reported_values_minor,
+  -- False while one is open, and after a reversal, which is final.
+  bool_and(resolution IS NOT NULL AND kind <> 'reversed_after_success') AS accepts_reports
+FROM discrepancies LEFT JOIN adjustments USING (id)
+GROUP BY sale_id;

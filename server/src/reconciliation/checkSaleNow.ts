@@ -26,6 +26,7 @@ export async function checkSaleNow(
   );
   const discrepancy = await selectDiscrepancies(db)
     .where('d.sale_id', '=', saleId)
+    .orderBy('d.sequence_number', 'desc')
     .executeTakeFirst();
   return {
     provider_status: outcome.status,

@@ -2,6 +2,7 @@
 import type { ReconciliationTotals, StatementPeriod } from '@ramal/core/admin';
 import { sql } from 'kysely';
 import type { Database } from '../database/connection';
+import { IS_NEW_REPORT, RECORDED_VALUE_MINOR } from './openDiscrepancies';
 import type { StatementOrder } from './statementFile';
 
 const INSERT_BATCH_SIZE = 5_000;
@@ -41,10 +42,11 @@ async function createComparisonTable(
     CREATE TEMPORARY TABLE comparison ON COMMIT DROP AS
     WITH listed AS (
       SELECT o.reference, o.statement_row, o.is_pending, s.id AS sale_id,
-        s.amount_minor * s.delivered_quantity AS sale_value_minor,
+        ${RECORDED_VALUE_MINOR} AS sale_value_minor,
         CASE WHEN o.is_reversed THEN 0 WHEN NOT o.is_pending THEN o.delivered_minor END
           AS provider_value_minor
       FROM statement_orders o LEFT JOIN sales s USING (reference)
+      LEFT JOIN discrepancy_histories h ON h.sale_id = s.id
     )
     SELECT reference, statement_row, sale_id, sale_value_minor, provider_value_minor,
       CASE
@@ -55,8 +57,8 @@ async function createComparisonTable(
       END AS kind
     FROM listed
     UNION ALL
-    SELECT reference, NULL, id, amount_minor * delivered_quantity, NULL, 'missing_at_provider'
-    FROM sales s
+    SELECT reference, NULL, id, ${RECORDED_VALUE_MINOR}, NULL, 'missing_at_provider'
+    FROM sales s LEFT JOIN discrepancy_histories h ON h.sale_id = s.id
     WHERE status = 'succeeded'
       AND created_at >= ${start} AND created_at < ${end} AND settled_at < ${end}
       AND NOT EXISTS (SELECT FROM statement_orders o WHERE o.reference = s.reference)`.execute(
@@ -67,15 +69,15 @@ async function createComparisonTable(
 function sumComparison(db: Database): Promise<ReconciliationTotals> {
   const totals = sql<ReconciliationTotals>`(
     SELECT count(statement_row) AS order_count,
-      count(*) FILTER (WHERE c.kind = 'matched') AS matched_count,
-      coalesce(sum(c.sale_value_minor) FILTER (WHERE c.kind = 'matched'), 0) AS matched_value_minor,
-      count(*) FILTER (WHERE c.kind = 'amount_differs') AS amount_differs_count,
-      count(*) FILTER (WHERE c.kind = 'missing_at_provider') AS missing_at_provider_count,
-      count(*) FILTER (WHERE c.kind = 'missing_in_network') AS missing_in_network_count,
-      count(*) FILTER (WHERE c.kind = 'unsettled') AS unsettled_count,
-      count(*) FILTER (WHERE c.kind IN ('amount_differs', 'missing_at_provider') AND d.id IS NULL)
+      count(*) FILTER (WHERE kind = 'matched') AS matched_count,
+      coalesce(sum(sale_value_minor) FILTER (WHERE kind = 'matched'), 0) AS matched_value_minor,
+      count(*) FILTER (WHERE kind = 'amount_differs') AS amount_differs_count,
+      count(*) FILTER (WHERE kind = 'missing_at_provider') AS missing_at_provider_count,
+      count(*) FILTER (WHERE kind = 'missing_in_network') AS missing_in_network_count,
+      count(*) FILTER (WHERE kind = 'unsettled') AS unsettled_count,
+      count(*) FILTER (WHERE kind IN ('amount_differs', 'missing_at_provider') AND ${IS_NEW_REPORT})
         AS new_discrepancy_count
-    FROM comparison c LEFT JOIN discrepancies d USING (sale_id)
+    FROM comparison r LEFT JOIN discrepancy_histories h USING (sale_id)
   )`;
   return db
     .selectFrom(totals.as('totals'))

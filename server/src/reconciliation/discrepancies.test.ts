@@ -176,6 +176,19 @@ describe('a charge', () => {
     expect(await shop.getBalance()).toBe(INITIAL_BALANCE - 3 * 29_100);
   });
 
+  test('is refundable once the provider reverses the delivery', async () => {
+    const { sale_id, reference } = await resolveDiscrepancy(
+      await openLateDelivery('succeed'),
+      'charge',
+    );
+    server.provider.reverseOrder(reference);
+
+    const { discrepancy } = await checkStatus({ id: sale_id });
+    await resolveDiscrepancy(discrepancy, 'refund');
+
+    expect(await shop.getBalance()).toBe(INITIAL_BALANCE);
+  });
+
   test('leaves a debt when the balance has been spent', async () => {
     const discrepancy = await openLateDelivery('succeed');
     await createSale({ discount_bps: 0 }, { amount_minor: INITIAL_BALANCE });

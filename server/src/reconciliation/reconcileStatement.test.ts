@@ -115,15 +115,17 @@ describe('reconciling a statement', () => {
       .selectFrom('discrepancies')
       .selectAll()
       .where('business_id', '=', shop.businessId)
+      .orderBy('sequence_number')
       .execute();
   }
 
-  async function refundDiscrepancy() {
-    const [{ id, sale_id }] = await listShopDiscrepancies();
+  /** Resolves the shop's latest discrepancy and returns its sale. */
+  async function resolveDiscrepancy(resolution) {
+    const { id, sale_id } = (await listShopDiscrepancies()).at(-1);
     const { api, pin } = await server.createAdmin();
     await api.discrepancies.resolveDiscrepancy({
       params: { id },
-      body: { client_request_id: randomUUID(), resolution: 'refund', pin },
+      body: { client_request_id: randomUUID(), resolution, pin },
     });
     return shop.api.transactions.getTransaction({ params: { id: sale_id } });
   }
@@ -259,12 +261,12 @@ describe('reconciling a statement', () => {
     expect(await listShopDiscrepancies()).toEqual([]);
   });
 
-  test('no later upload duplicates or reopens a discrepancy', async () => {
+  test('no later upload duplicates or reopens a reversal', async () => {
     const sale = await createSale();
     const file = buildStatement(buildLine(sale, 10_000, 'reversed'));
     await reconcileStatement(file);
     await reconcileStatement(file, 0);
-    await refundDiscrepancy();
+    await resolveDiscrepancy('refund');
 
     await reconcileStatement(buildStatement(buildLine(sale)), 0);
 
@@ -280,7 +282,7 @@ describe('reconciling a statement', () => {
     );
     await reconcileStatement(buildStatement(buildLine(sale, 90_000)));
 
-    expect(await refundDiscrepancy()).toMatchObject({
+    expect(await resolveDiscrepancy('refund')).toMatchObject({
       status: 'succeeded',
       delivered_quantity: 3,
       refunded_minor: 2 * 29_100,
@@ -299,9 +301,80 @@ describe('reconciling a statement', () => {
       buildStatement(buildLine(await createSale(), 8_000)),
     );
 
-    expect(await refundDiscrepancy()).toMatchObject({
+    expect(await resolveDiscrepancy('refund')).toMatchObject({
       status: 'succeeded',
       refunded_minor: 1_900,
+    });
+  });
+
+  describe('a further report on the same sale', () => {
+    test.each([
+      { reports: ['8000 refund', '0 refund'], expectedPaidMinor: 0 },
+      { reports: ['8000 refund', '10000 charge'], expectedPaidMinor: 9_500 },
+      { reports: ['8000 write_off', '0 refund'], expectedPaidMinor: 0 },
+      {
+        reports: ['4000 refund', '8000 charge', '6000 refund'],
+        expectedPaidMinor: 5_700,
+      },
+      {
+        reports: ['4000 refund', '8000 charge', '2000 refund'],
+        expectedPaidMinor: 1_900,
+      },
+    ])(
+      'leaves $expectedPaidMinor paid after $reports',
+      async ({ reports, expectedPaidMinor }) => {
+        const sale = await createSale();
+
+        for (const [amount, resolution] of reports.map(report =>
+          report.split(' '),
+        )) {
+          await reconcileStatement(buildStatement(buildLine(sale, amount)));
+          await resolveDiscrepancy(resolution);
+        }
+
+        expect(await shop.getBalance()).toBe(
+          INITIAL_BALANCE - expectedPaidMinor,
+        );
+      },
+    );
+
+    test('can charge a sale that was refunded as missing', async () => {
+      const sale = await createSale();
+      await reconcileStatement(buildStatement(buildLine({ reference: 'X-1' })));
+      await resolveDiscrepancy('refund');
+
+      await reconcileStatement(buildStatement(buildLine(sale)));
+      await resolveDiscrepancy('charge');
+
+      expect(await shop.getBalance()).toBe(INITIAL_BALANCE - 9_500);
+    });
+
+    test('opens nothing while a discrepancy is open', async () => {
+      const sale = await createSale();
+      await reconcileStatement(buildStatement(buildLine(sale, 8_000)));
+
+      await reconcileStatement(buildStatement(buildLine(sale, 6_000)));
+
+      expect(await listShopDiscrepancies()).toHaveLength(1);
+    });
+
+    test('opens nothing for a value that was written off', async () => {
+      const file = buildStatement(buildLine(await createSale(), 8_000));
+      await reconcileStatement(file);
+      await resolveDiscrepancy('write_off');
+
+      expect((await reconcileStatement(file)).new_discrepancy_count).toBe(0);
+    });
+
+    test('matches the value that a refund accepted', async () => {
+      const file = buildStatement(buildLine(await createSale(), 8_000));
+      await reconcileStatement(file);
+      await resolveDiscrepancy('refund');
+
+      expect(await reconcileStatement(file)).toMatchObject({
+        matched_value_minor: 8_000,
+        findings: [],
+      });
     });
   });
 

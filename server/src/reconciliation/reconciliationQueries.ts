@@ -52,7 +52,15 @@ export function selectFindings(db: Database, findings: RawBuilder<FindingRow>) {
     .selectFrom(findings.as('f'))
     .leftJoin('sales', 'sales.id', 'f.sale_id')
     .leftJoin('businesses', 'businesses.id', 'sales.business_id')
-    .leftJoin('discrepancies', 'discrepancies.sale_id', 'f.sale_id')
+    .leftJoin('discrepancies', join =>
+      join
+        .onRef('discrepancies.sale_id', '=', 'f.sale_id')
+        .onRef(
+          'discrepancies.provider_value_minor',
+          'is not distinct from',
+          'f.provider_value_minor',
+        ),
+    )
     .selectAll('f')
     .select([
       'businesses.name as business_name',

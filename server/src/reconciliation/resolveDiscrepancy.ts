@@ -70,6 +70,23 @@ async function assertCanResolve(
   }
 }
 
+/** A charge is a negative adjustment. A refund first returns the sale's earlier charges. */
+async function calculateAdjustment(
+  db: Database,
+  { sale_id, amount_minor }: Discrepancy,
+  resolution: Resolution,
+): Promise<number> {
+  if (resolution !== 'refund') {
+    return resolution === 'charge' ? -amount_minor : 0;
+  }
+  const { extra_charge_minor } = await db
+    .selectFrom('discrepancy_histories')
+    .select('extra_charge_minor')
+    .where('sale_id', '=', sale_id)
+    .executeTakeFirstOrThrow();
+  return Math.min(amount_minor, extra_charge_minor);
+}
+
 async function applyResolution(
   transaction: WalletTransaction,
   discrepancyId: string,
@@ -81,18 +98,27 @@ async function applyResolution(
   await assertCanResolve(db, discrepancy, resolution);
 
   const { business_id, reference, amount_minor } = discrepancy;
-  if (resolution === 'charge') {
-    // The product was delivered, so the charge may exceed the balance and the credit limit.
+  const adjustmentMinor = await calculateAdjustment(
+    db,
+    discrepancy,
+    resolution,
+  );
+  if (adjustmentMinor !== 0) {
+    // The product was delivered, so a charge may exceed the balance and the credit limit.
     await postAdjustment(transaction, {
       id: discrepancyId,
       business_id,
-      amount_minor: -amount_minor,
+      amount_minor: adjustmentMinor,
       reason: 'discrepancy',
       note: note ? `${reference}: ${note}` : reference,
       created_by: actorUserId,
     });
-  } else if (resolution === 'refund') {
-    await refundSale(transaction, discrepancy);
+  }
+  if (resolution === 'refund' && amount_minor > adjustmentMinor) {
+    await refundSale(transaction, {
+      ...discrepancy,
+      amount_minor: amount_minor - adjustmentMinor,
+    });
   }
   await db
     .updateTable('discrepancies')

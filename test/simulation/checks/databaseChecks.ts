@@ -65,7 +65,8 @@ const VIOLATION_QUERIES: Record<string, string> = {
 
   'no write-off exceeds the debt': `
     SELECT * FROM ledger_entries
-    WHERE kind = 'adjustment' AND amount_minor > 0 AND balance_after_minor > 0`,
+    WHERE balance_after_minor > 0
+      AND txn_id IN (SELECT id FROM adjustments WHERE reason = 'debt_write_off')`,
 
   'granted credit stays within the allowance': `
     SELECT * FROM probed_credit_grants WHERE exposure_minor > allowance_minor`,

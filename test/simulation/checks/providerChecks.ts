@@ -8,24 +8,25 @@ interface ChargedSale {
   amount_minor: number;
   quantity: number;
   charged_minor: number;
-  /** What the ledger took for the sale, after refunds and a discrepancy's charge. */
+  /** What the ledger took for the sale, after refunds and its discrepancies' adjustments. */
   paid_minor: number;
   was_refunded_after_24_hours: boolean | null;
   has_discrepancy: boolean;
-  resolution: string | null;
+  has_write_off: boolean | null;
 }
 
 const CHARGED_SALES_QUERY = sql<ChargedSale>`
   WITH totals AS (SELECT txn_id, sum(amount_minor) AS amount_minor FROM ledger_entries GROUP BY 1)
-  SELECT s.reference, s.target, s.amount_minor, s.quantity, s.charged_minor, d.resolution,
-    -sale_total.amount_minor - coalesce(adjustment.amount_minor, 0) AS paid_minor,
+  SELECT s.reference, s.target, s.amount_minor, s.quantity, s.charged_minor,
+    -sale_total.amount_minor - coalesce(sum(adjustment.amount_minor), 0) AS paid_minor,
     s.failure_reason = 'timeout' AND s.settled_at >= s.created_at + interval '24 hours'
       AS was_refunded_after_24_hours,
-    d.id IS NOT NULL AS has_discrepancy
+    count(d.id) > 0 AS has_discrepancy, bool_or(d.resolution = 'write_off') AS has_write_off
   FROM sales s
   LEFT JOIN totals sale_total ON sale_total.txn_id = s.id
   LEFT JOIN discrepancies d ON d.sale_id = s.id
-  LEFT JOIN totals adjustment ON adjustment.txn_id = d.id`;
+  LEFT JOIN totals adjustment ON adjustment.txn_id = d.id
+  GROUP BY s.id, sale_total.amount_minor`;
 
 function checkOrders(
   { provider, report }: Simulation,
@@ -61,7 +62,7 @@ function checkDeliveries(
     const deliveredQuantity = deliveredQuantities.get(sale.reference) ?? 0;
     const expectedMinor =
       (sale.charged_minor / sale.quantity) * deliveredQuantity;
-    if (sale.paid_minor !== expectedMinor && sale.resolution !== 'write_off') {
+    if (sale.paid_minor !== expectedMinor && !sale.has_write_off) {
       report.addViolation('charges match the delivery log', {
         sale,
         deliveredQuantity,

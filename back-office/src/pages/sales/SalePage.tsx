@@ -1,4 +1,4 @@
-/** One sale, with its discrepancy if it has one, and a status check on demand. */
+/** One sale, with its discrepancies and a status check on demand. */
 import { Button, SimpleGrid } from '@mantine/core';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { RefreshCw } from 'lucide-react';
@@ -28,7 +28,7 @@ async function fetchSale(id: string) {
     services.discrepancies.listDiscrepancies({ query: { sale_id: id } }),
   ]);
   return transaction.type === 'sale'
-    ? { ...transaction, discrepancy: discrepancies.items[0] }
+    ? { ...transaction, discrepancies: discrepancies.items }
     : null;
 }
 
@@ -81,7 +81,9 @@ export function SalePage() {
           {t(`sales.providerStatuses.${providerStatus}`)}
         </Notice>
       )}
-      {sale?.discrepancy && <DiscrepancyPanel discrepancy={sale.discrepancy} />}
+      {sale?.discrepancies.map(discrepancy => (
+        <DiscrepancyPanel key={discrepancy.id} discrepancy={discrepancy} />
+      ))}
       <QueryState query={query}>
         {loadedSale =>
           loadedSale && (

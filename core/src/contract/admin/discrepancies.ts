@@ -84,6 +84,7 @@ const statusCheckSchema = z.object({
     'unknown',
   ]),
   sale: saleSchema,
+  /** The sale's latest. */
   discrepancy: discrepancySchema.nullable(),
 });
 export type StatusCheck = z.output<typeof statusCheckSchema>;

@@ -30,6 +30,7 @@ export interface ReconciliationTables {
   discrepancies: {
     id: Generated<string>;
     sale_id: string;
+    sequence_number: Generated<number>;
     business_id: string;
     source: DiscrepancySource;
     sale_value_minor: number;
@@ -41,5 +42,10 @@ export interface ReconciliationTables {
     note: Generated<string>;
     resolved_by: string | null;
     resolved_at: Timestamp | null;
+  };
+  /** A view. Its other columns are read only in raw SQL. */
+  discrepancy_histories: {
+    sale_id: ReadOnly<string>;
+    extra_charge_minor: ReadOnly<number>;
   };
 }
