@@ -15,10 +15,18 @@ export async function deliverMail({ context, db, clock }: TestServer) {
 }
 
 /** Returns the code in the oldest mail to `email` that has one and has not been read. */
+export async function waitForMailedCode(
+  smtp: TestServer['smtp'],
+  email: string,
+) {
+  const mail = await smtp.waitForMail({ to: email, text: CODE_PATTERN });
+  return String(mail.text.match(CODE_PATTERN));
+}
+
+/** As `waitForMailedCode`, without waiting for the mail job. */
 export async function readMailedCode(server: TestServer, email: string) {
   await deliverMail(server);
-  const mail = await server.smtp.waitForMail({ to: email, text: CODE_PATTERN });
-  return String(mail.text.match(CODE_PATTERN));
+  return waitForMailedCode(server.smtp, email);
 }
 
 /** Returns a code or PIN of the same length that differs from `digits`. */

@@ -1,8 +1,12 @@
+import { exec } from 'node:child_process';
+import { promisify } from 'node:util';
 import { build } from 'vite';
 import { createAppPreviewConfig } from '../../../dev/vite/appPreview';
-import { BACK_OFFICE_DIRECTORY } from '../../../dev/vite/backOfficePreview';
 
-export default async function buildPages(): Promise<void> {
-  await build(createAppPreviewConfig());
-  await build({ root: BACK_OFFICE_DIRECTORY, logLevel: 'warn' });
+/** Builds the server and the back office as for production, and the app's browser preview. */
+export default async function buildProject(): Promise<void> {
+  await Promise.all([
+    promisify(exec)('npm run build'),
+    build(createAppPreviewConfig()),
+  ]);
 }
