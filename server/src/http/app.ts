@@ -15,6 +15,7 @@ import helmet from 'helmet';
 import { registerDeletionPage } from '../accounts/deletionPage/routes';
 import { MINUTE_MS, SECOND_MS } from '../clock';
 import type { ServerContext } from '../context';
+import { registerConnectionDraining } from '../operations/connectionDraining';
 import { registerHealthRoutes } from '../operations/health';
 import { registerLoadShedding } from '../operations/loadShedding';
 import { registerMetrics } from '../operations/metrics';
@@ -97,6 +98,7 @@ export async function buildApp(
   });
   app.addHook('onResponse', logResponse);
   await registerLoadShedding(app, settings);
+  registerConnectionDraining(app);
 
   await registerSyncSocket(app, context, syncHub);
   await registerOpenApi(app);

@@ -80,7 +80,12 @@ export function registerMetrics(
   const hashHeader = (header = '') =>
     createKeyedHash(secretKey, ['metrics', header]);
   const expectedHash = hashHeader(`Bearer ${metricsToken}`);
-  app.get('/metrics', { schema: { hide: true } }, async (request, reply) => {
+  // Never shed: an overloaded server is the one whose metrics matter.
+  const routeOptions = {
+    schema: { hide: true },
+    config: { pressureHandler: () => undefined },
+  };
+  app.get('/metrics', routeOptions, async (request, reply) => {
     if (hashHeader(request.headers.authorization) !== expectedHash) {
       throw new ApiError('unauthorized', 'Bearer token is not METRICS_TOKEN');
     }

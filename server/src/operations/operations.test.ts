@@ -72,7 +72,7 @@ it('logs each request under the id that its response carries', async () => {
     );
 });
 
-it('sheds requests other than /health while the event loop lags', async () => {
+it('sheds requests other than /health and /metrics while the event loop lags', async () => {
   const { url } = await server.startInstance({ MAX_EVENT_LOOP_DELAY_MS: '1' });
   const sharedCell = new Int32Array(new SharedArrayBuffer(4));
   const blocker = setInterval(() => Atomics.wait(sharedCell, 0, 0, 30), 1);
@@ -85,6 +85,9 @@ it('sheds requests other than /health while the event loop lags', async () => {
         text: expect.stringContaining('overloaded'),
       });
     expect(await sendGet('/health', { url })).toMatchObject({ status: 200 });
+    expect(
+      await sendGet('/metrics', { url, token: METRICS_TOKEN }),
+    ).toMatchObject({ status: 200 });
   } finally {
     clearInterval(blocker);
   }
