@@ -1,17 +1,14 @@
 import {
-  idSchema,
   type BalanceRequest,
   type BalanceRequestPage,
   type BalanceRequestQuery,
 } from '@ramal/core';
 import { sql, type SqlBool } from 'kysely';
-import { z } from 'zod';
 import type { SessionUser } from '../accounts/sessions';
 import type { Database } from '../database/connection';
-import { createPage, decodeCursor } from '../database/pagination';
+import { createPage } from '../database/pagination';
+import { getTimeSortKey, matchOlderThanCursor } from '../database/timeFilters';
 import { createNotFoundError } from '../network/scope';
-
-const cursorSchema = z.object({ created_at: z.iso.datetime(), id: idSchema });
 
 /** Selects the API's balance request record. Callers filter on `balance_requests`. */
 export function selectBalanceRequests(db: Database) {
@@ -59,21 +56,16 @@ export async function listBalanceRequests(
   query: BalanceRequestQuery,
 ): Promise<BalanceRequestPage> {
   const directionFilter = buildDirectionFilter(user, query);
-  const cursor = decodeCursor(query.cursor, cursorSchema);
 
   let pageQuery = selectBalanceRequests(db)
     .where(directionFilter)
+    .where(matchOlderThanCursor('balance_requests', query.cursor))
     .orderBy('created_at', 'desc')
     .orderBy('id', 'desc')
     .limit(query.limit + 1);
   if (query.status) {
     const operator = query.status === 'open' ? '=' : '<>';
     pageQuery = pageQuery.where('status', operator, 'open');
-  }
-  if (cursor) {
-    pageQuery = pageQuery.where(
-      sql<SqlBool>`(created_at, id) < (${cursor.created_at}, ${cursor.id})`,
-    );
   }
 
   const totalsQuery = db
@@ -90,7 +82,7 @@ export async function listBalanceRequests(
     totalsQuery.executeTakeFirstOrThrow(),
   ]);
   return {
-    ...createPage(rows, query.limit, ({ created_at, id }) => ({ created_at, id })),
+    ...createPage(rows, query.limit, getTimeSortKey),
     open_totals: openTotals,
   };
 }

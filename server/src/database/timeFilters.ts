@@ -4,7 +4,11 @@ import { sql, type RawBuilder } from 'kysely';
 import { z } from 'zod';
 import { decodeCursor } from './pagination';
 
-export const timeSortKeySchema = z.tuple([z.iso.datetime(), idSchema]);
+/** The pattern excludes the year 0000, which PostgreSQL rejects. */
+export const timeSortKeySchema = z.tuple([
+  z.iso.datetime().regex(/^2/),
+  idSchema,
+]);
 
 export function getTimeSortKey(row: { created_at: string; id: string }) {
   return [row.created_at, row.id];

@@ -1,16 +1,13 @@
 import {
-  idSchema,
   type Page,
   type PageQuery,
   type UnreadCount,
   type UserNotification,
 } from '@ramal/core';
 import { sql } from 'kysely';
-import { z } from 'zod';
 import type { Database } from '../database/connection';
-import { createPage, decodeCursor } from '../database/pagination';
-
-const sortKeySchema = z.tuple([z.iso.datetime().regex(/^2/), idSchema]);
+import { createPage } from '../database/pagination';
+import { getTimeSortKey, matchOlderThanCursor } from '../database/timeFilters';
 
 // These fragments refer to a notification as `n` and to its recipient as `u`.
 const IS_NOTICE_FOR_USER = sql`n.user_id IS NULL AND n.created_at >= u.created_at`;
@@ -24,10 +21,7 @@ export async function listNotifications(
   userId: string,
   { limit, cursor }: PageQuery,
 ): Promise<Page<UserNotification>> {
-  const sortKey = decodeCursor(cursor, sortKeySchema);
-  const isAfterCursor = sortKey
-    ? sql`(n.created_at, n.id) < (${sortKey[0]}, ${sortKey[1]})`
-    : sql`true`;
+  const isAfterCursor = matchOlderThanCursor('n', cursor);
   const pageClause = sql`ORDER BY n.created_at DESC, n.id DESC LIMIT ${
     limit + 1
   }`;
@@ -40,7 +34,7 @@ export async function listNotifications(
       (SELECT * FROM notifications n WHERE ${IS_NOTICE_FOR_USER} AND ${isAfterCursor})
     ) n
     WHERE u.id = ${userId} ${pageClause}`.execute(db);
-  return createPage(rows, limit, row => [row.created_at, row.id]);
+  return createPage(rows, limit, getTimeSortKey);
 }
 
 /** Returns the notification of each pair that exists and that the pair's user receives. */
