@@ -47,6 +47,8 @@ export function DigitsInput({
         error={Boolean(error)}
         getInputProps={index => ({
           'aria-label': t('common.digitLabel', { label, number: index + 1 }),
+          // A dialog that is opening looks for this attribute instead of `autoFocus`.
+          'data-autofocus': (inputProps.autoFocus && index === 0) || undefined,
         })}
       />
     </Input.Wrapper>

@@ -57,7 +57,8 @@ export function SalesChart({ days }: SalesChartProps) {
       tickLine="none"
       withYAxis={false}
       minBarSize={2}
-      cursorFill="var(--ramal-panel)"
+      // Mantine would forward its `cursorFill` prop to the DOM.
+      style={{ '--chart-cursor-fill': 'var(--ramal-panel)' }}
       barProps={{ radius: 3 }}
       barChartProps={{
         barCategoryGap: '16%',

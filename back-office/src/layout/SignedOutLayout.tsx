@@ -1,10 +1,11 @@
 /** The frame of the sign-in pages. With a session it redirects to the page that was asked for. */
 import { Box, Button, Center, Group, Stack } from '@mantine/core';
+import { LANGUAGE_NAMES } from '@ramal/core';
 import { Languages } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { Navigate, Outlet, useLocation, type Location } from 'react-router';
 import { useLocale, useSession } from '../hooks';
-import { LANGUAGE_NAMES, setLocale } from '../locales';
+import { setLocale } from '../locales';
 import { Brand } from './Brand';
 import classes from './layout.module.css';
 

@@ -12,12 +12,6 @@ declare module 'i18next' {
 
 const LOCALE_KEY = 'ramal.locale';
 
-/** Each language under its own name, so that anyone can find theirs. */
-export const LANGUAGE_NAMES: Record<Locale, string> = {
-  en: 'English',
-  es: 'Español',
-};
-
 /** Returns the first supported language among BCP 47 `tags`, or Spanish. */
 export function matchLocale(tags: readonly (string | null)[]): Locale {
   const matches = tags.flatMap(tag =>

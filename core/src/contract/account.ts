@@ -67,7 +67,7 @@ export const changePasswordBodySchema = z.object({
 });
 export type ChangePasswordBody = z.output<typeof changePasswordBodySchema>;
 
-const changePinBodySchema = z.object({
+export const changePinBodySchema = z.object({
   current_pin: transactionPinSchema,
   new_pin: transactionPinSchema,
 });

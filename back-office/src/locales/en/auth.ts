@@ -33,6 +33,10 @@ export const auth = {
   pin: 'Transaction PIN',
   pinHint:
     'It confirms every action that moves money. Only the server’s operator can reset it.',
+  changePin: 'Change PIN',
+  currentPin: 'Current PIN',
+  newPin: 'New PIN',
+  pinChanged: 'PIN changed',
   repeatPin: 'Repeat the PIN',
   pinMismatch: 'The two PINs are different.',
   privacyNotice:

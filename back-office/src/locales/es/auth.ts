@@ -36,6 +36,10 @@ export const auth: Translation<typeof english> = {
   pin: 'Clave de transacciones',
   pinHint:
     'Confirma cada acción que mueve dinero. Solo quien opera el servidor puede restablecerla.',
+  changePin: 'Cambiar clave',
+  currentPin: 'Clave actual',
+  newPin: 'Clave nueva',
+  pinChanged: 'Clave cambiada',
   repeatPin: 'Repite la clave',
   pinMismatch: 'Las dos claves son distintas.',
   privacyNotice:

@@ -2,6 +2,7 @@
 import { NativeSelect, TextInput, type TextInputProps } from '@mantine/core';
 import {
   businessFieldsSchema,
+  LANGUAGE_NAMES,
   LOCALES,
   MAX_NAME_LENGTH,
   normalizePhone,
@@ -11,7 +12,6 @@ import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useAccount } from '../../hooks';
-import { LANGUAGE_NAMES } from '../../locales';
 
 type FieldName = keyof typeof businessFieldsSchema.shape;
 
