@@ -64,15 +64,18 @@ export async function createSession(
   return token;
 }
 
+/** A phone syncs unattended, so `isSync` does not extend an admin's short idle timeout. */
 export async function authenticateToken(
   { db, clock, sessionLoader }: ServerContext,
   token: string,
+  { isSync = false } = {},
 ): Promise<SessionUser> {
   const user = await sessionLoader.load(hashToken(token));
   if (!user) {
     throw new ApiError('unauthorized', 'Token is unknown, expired or revoked');
   }
-  if (user.is_renewal_due) {
+  const isActivity = !isSync || user.role !== 'admin';
+  if (isActivity && user.is_renewal_due) {
     await db
       .updateTable('sessions')
       .set(getActivityColumns(user.role, clock.now()))

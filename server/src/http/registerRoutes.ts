@@ -1,5 +1,6 @@
 import {
   ApiError,
+  syncRoutes,
   errorBodySchema,
   type RouteDefinition,
   type RouteGroup,
@@ -45,7 +46,9 @@ async function authorizeRequest(
   if (!token) {
     throw new ApiError('unauthorized', 'Authorization has no Bearer token');
   }
-  const user = await authenticateToken(context, token);
+  const user = await authenticateToken(context, token, {
+    isSync: path === syncRoutes.getChanges.path,
+  });
   if (!access.includes(user.role)) {
     throw new ApiError(
       'forbidden',

@@ -2,7 +2,7 @@ import { expect, it } from 'vitest';
 import { buildSaleRequest } from '../../../test/support/fixtures';
 import { setUpTestServer } from '../../../test/support/setUpTestServer';
 import { runCatalogTransaction } from '../catalog/catalogTransaction';
-import { DAY_MS } from '../clock';
+import { DAY_MS, HOUR_MS } from '../clock';
 import { appendEvent, notifyBusiness } from '../ledger/events';
 import { runWalletTransaction } from '../ledger/walletTransaction';
 import { MAX_BUSINESS_EVENTS, MAX_PRODUCT_EVENTS } from './limits';
@@ -162,6 +162,16 @@ it('gives an admin a resumable cursor without a wallet', async () => {
   expect(await admin.api.sync.getChanges({ query: cursor })).toEqual({
     cursor,
     events: [],
+  });
+});
+
+it("does not extend an admin's idle timeout", async () => {
+  const admin = await server.createAdmin();
+  server.clock.advance(11 * HOUR_MS);
+  await admin.api.sync.getChanges({ query: {} });
+  server.clock.advance(2 * HOUR_MS);
+  await expect(admin.api.account.getAccount()).rejects.toMatchObject({
+    code: 'unauthorized',
   });
 });
 

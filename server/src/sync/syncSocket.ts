@@ -39,7 +39,7 @@ async function subscribeSocket(
   socket: WebSocket,
   { token, cursor, include_children }: SyncSubscription,
 ): Promise<void> {
-  const user = await authenticateToken(context, token);
+  const user = await authenticateToken(context, token, { isSync: true });
   if (socket.readyState !== socket.OPEN) {
     return;
   }
