@@ -79,11 +79,22 @@ test('replaces a connection that misses two heartbeats', () => {
 test.each([
   [SYNC_CLOSE_CODES.unauthorized, 1],
   [1006, 0],
-])('close code %i after a batch reports %i failures', (code, expectedCount) => {
+])(
+  'close code %i of a stable connection reports %i failures',
+  (code, expectedCount) => {
+    const { sockets, handler } = subscribeToChannel();
+    sockets[0].onmessage(HEARTBEAT);
+    jest.advanceTimersByTime(SYNC_HEARTBEAT_INTERVAL_MS + 1);
+    sockets[0].onclose({ code });
+    expect(handler.onConnectionFailure).toHaveBeenCalledTimes(expectedCount);
+  },
+);
+
+test('reports a connection dropped right after its acknowledgement', () => {
   const { sockets, handler } = subscribeToChannel();
   sockets[0].onmessage(HEARTBEAT);
-  sockets[0].onclose({ code });
-  expect(handler.onConnectionFailure).toHaveBeenCalledTimes(expectedCount);
+  sockets[0].onclose({ code: 1006 });
+  expect(handler.onConnectionFailure).toHaveBeenCalledTimes(1);
 });
 
 test('does not reconnect after unsubscribing', () => {

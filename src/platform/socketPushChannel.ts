@@ -28,9 +28,8 @@ function getReconnectDelayMs(attemptCount: number): number {
 function openConnection(
   socket: WebSocket,
   handler: PushHandler,
-  onEnd: (wasAccepted: boolean) => void,
+  onEnd: (closeCode?: number) => void,
 ): Unsubscribe {
-  let hasReceivedBatch = false;
   let timeout = setTimeout(endConnection, CONNECT_TIMEOUT_MS);
 
   function closeConnection(): void {
@@ -44,12 +43,11 @@ function openConnection(
 
   function endConnection(closeCode?: number): void {
     closeConnection();
-    onEnd(hasReceivedBatch && closeCode !== SYNC_CLOSE_CODES.unauthorized);
+    onEnd(closeCode);
   }
 
   socket.onopen = () => socket.send(JSON.stringify(handler.getSubscription()));
   socket.onmessage = ({ data }) => {
-    hasReceivedBatch = true;
     clearTimeout(timeout);
     timeout = setTimeout(endConnection, HEARTBEAT_TIMEOUT_MS);
     handler.onBatch(JSON.parse(data) as SyncBatch);
@@ -74,15 +72,16 @@ export function createSocketPushChannel({
 
     function connectSocket(): void {
       const startTimeMs = Date.now();
-      cancelAttempt = openConnection(openSocket(url), handler, wasAccepted => {
-        // Only a lasting connection resets the backoff.
-        if (Date.now() - startTimeMs > SYNC_HEARTBEAT_INTERVAL_MS) {
+      cancelAttempt = openConnection(openSocket(url), handler, closeCode => {
+        // An acknowledgement proves too little: the server then drops a link too slow for its backlog.
+        const wasStable = Date.now() - startTimeMs > SYNC_HEARTBEAT_INTERVAL_MS;
+        if (wasStable) {
           attemptCount = 0;
         }
         const delayMs = getReconnectDelayMs(attemptCount++);
         const timer = setTimeout(connectSocket, delayMs);
         cancelAttempt = () => clearTimeout(timer);
-        if (!wasAccepted) {
+        if (!wasStable || closeCode === SYNC_CLOSE_CODES.unauthorized) {
           handler.onConnectionFailure();
         }
       });

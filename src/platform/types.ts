@@ -115,7 +115,7 @@ export interface PushHandler {
   getSubscription(): SyncSubscription;
   /** Each event of a batch has a type and the changed record. A heartbeat is an empty batch. */
   onBatch(batch: SyncBatch): void;
-  /** A connection could not be established, or its token was rejected. The channel retries. */
+  /** A connection did not last one heartbeat interval, or its token was rejected. The channel retries. */
   onConnectionFailure(): void;
 }
 

@@ -39,6 +39,12 @@ test('requests time out after 15 seconds', async () => {
   expect(httpAdapter.mock.calls[0][0].timeout).toBe(15_000);
 });
 
+test('the catalog request times out after 60 seconds', async () => {
+  const { publicServices, httpAdapter } = createClient(() => ({ data: {} }));
+  await publicServices.catalog.getCatalog();
+  expect(httpAdapter.mock.calls[0][0].timeout).toBe(60_000);
+});
+
 test('sends the language in Accept-Language', async () => {
   const { getWallet, httpAdapter } = createClient(() => ({ data: {} }), {
     deviceLocale: 'es-CO',

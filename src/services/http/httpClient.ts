@@ -1,4 +1,4 @@
-import { parseApiError, type HttpRequest } from '@ramal/core';
+import { catalogRoutes, parseApiError, type HttpRequest } from '@ramal/core';
 import axios, { type AxiosResponse } from 'axios';
 import type { Platform } from '../../platform';
 import { parseJson } from '../../utils/json';
@@ -6,7 +6,7 @@ import { NoResponseError } from './errors';
 import { assertSecureUrl } from './secureUrl';
 
 const REQUEST_TIMEOUT_MS = 15_000;
-/** The timeout covers the whole body, and an export can be megabytes on a slow link. */
+const CATALOG_TIMEOUT_MS = 60_000;
 const DOWNLOAD_TIMEOUT_MS = 180_000;
 
 interface HttpClientOptions {
@@ -24,6 +24,16 @@ interface RequestOptions {
 export interface HttpClient {
   /** Resolves with the response body. Rejects with ApiError or NoResponseError. */
   sendRequest(request: HttpRequest, options?: RequestOptions): Promise<unknown>;
+}
+
+/** The timeout covers the whole body, so a large one needs longer on a slow link. */
+function getTimeoutMs({ isDownload, path }: HttpRequest): number {
+  if (isDownload) {
+    return DOWNLOAD_TIMEOUT_MS;
+  }
+  return path === catalogRoutes.getCatalog.path
+    ? CATALOG_TIMEOUT_MS
+    : REQUEST_TIMEOUT_MS;
 }
 
 function readBlobText(blob: Blob): Promise<string | null> {
@@ -58,7 +68,7 @@ export function createHttpClient({
         url: request.path,
         params: request.query,
         data: request.body,
-        timeout: request.isDownload ? DOWNLOAD_TIMEOUT_MS : REQUEST_TIMEOUT_MS,
+        timeout: getTimeoutMs(request),
         responseType: request.isDownload ? 'blob' : 'json',
         headers: {
           'Accept-Language': getLanguage(),
