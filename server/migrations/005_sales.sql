@@ -28,7 +28,7 @@ CREATE TABLE sales (
   distributor_id uuid,
   commission_minor bigint NOT NULL DEFAULT 0,
   status sale_status NOT NULL DEFAULT 'created',
-  provider_ref text,
+  provider_ref text COLLATE "C",
   failure_reason text,
   pins_encrypted bytea,
   pins_key_id integer,

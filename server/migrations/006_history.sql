@@ -6,6 +6,7 @@ CREATE INDEX sales_by_time ON sales (created_at);
 
 CREATE INDEX sales_by_target ON sales (target, business_id) WHERE target IS NOT NULL;
 CREATE INDEX sales_by_target_suffix ON sales (right(target, 4), business_id);
+CREATE INDEX sales_by_provider_ref ON sales (provider_ref) WHERE provider_ref IS NOT NULL;
 
 CREATE INDEX daily_ledger_totals_by_day ON daily_ledger_totals (day);
 

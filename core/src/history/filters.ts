@@ -16,6 +16,8 @@ const TARGET_SUFFIX_LENGTH = 4;
 /** Each way to read a search text. A transaction matches if any of them does. */
 export interface TransactionSearch {
   saleReference: string | null;
+  /** The text as typed and in upper case. Matches a sale, not its refund. */
+  providerReferences: string[];
   /** Upper-case letters and digits only. */
   slipReference: string | null;
   targetPrefixes: string[];
@@ -38,7 +40,8 @@ export function parseTransactionSearch(
   text: string,
   callingCode: string,
 ): TransactionSearch {
-  const isNumber = /^[\d ()+.•*-]+$/.test(normalizeTypedText(text));
+  const typedText = normalizeTypedText(text);
+  const isNumber = /^[\d ()+.•*-]+$/.test(typedText);
   const digits = isNumber ? text.replace(/\D/g, '') : '';
   // An account number can start with the calling code, so both readings are kept.
   const prefixes = isNumber
@@ -46,6 +49,7 @@ export function parseTransactionSearch(
     : [];
   return {
     saleReference: normalizeSaleReference(text),
+    providerReferences: [typedText, typedText.toUpperCase()],
     slipReference: compactSlipReference(text) || null,
     targetPrefixes: [...new Set(prefixes)].filter(prefix => prefix !== ''),
     targetSuffix: digits.length === TARGET_SUFFIX_LENGTH ? digits : null,
@@ -53,9 +57,10 @@ export function parseTransactionSearch(
 }
 
 function matchesSearch(
-  { type, reference, target }: Transaction,
+  transaction: Transaction,
   search: TransactionSearch,
 ): boolean {
+  const { type, reference, target } = transaction;
   if (reference === null) {
     return false;
   }
@@ -64,6 +69,10 @@ function matchesSearch(
   }
   return (
     reference === search.saleReference ||
+    (transaction.type === 'sale' &&
+      search.providerReferences.some(
+        text => text === transaction.provider_ref,
+      )) ||
     target?.slice(-TARGET_SUFFIX_LENGTH) === search.targetSuffix ||
     search.targetPrefixes.some(prefix => target?.startsWith(prefix))
   );

@@ -14,7 +14,7 @@ function insertDash(characters: string): string {
 
 /**
  * Encodes 5 bits of each byte as `7K4M-92QD`. With 40 bits, collisions are
- * expected from about a million sales on, so a reference is not a sale's id.
+ * expected from about a million sales on, so the caller must enforce uniqueness.
  */
 export function createSaleReference(randomBytes: Uint8Array): string {
   if (randomBytes.length !== SALE_REFERENCE_LENGTH) {

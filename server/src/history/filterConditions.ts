@@ -82,11 +82,16 @@ export function matchSales(
   network: NetworkSettings,
 ): Condition {
   const { business_id, status, q } = filters;
+  const search = q && parseTransactionSearch(q, network.calling_code);
   return matchAll([
     business_id && matchOwner('sales.business_id', business_id),
     matchCreationDays('sales', filters, network.time_zone),
     status && SALE_STATUS_CONDITIONS[status],
-    q && matchSaleSearch(parseTransactionSearch(q, network.calling_code)),
+    search &&
+      matchAny([
+        matchSaleSearch(search),
+        sql`sales.provider_ref = ANY(${search.providerReferences})`,
+      ]),
   ]);
 }
 

@@ -1,5 +1,8 @@
 import { beforeAll, describe, expect, it } from 'vitest';
-import { createHistoryScenario, listAllTransactions } from '../../../test/support/historyScenario';
+import {
+  createHistoryScenario,
+  listAllTransactions,
+} from '../../../test/support/historyScenario';
 import { setUpTestServer } from '../../../test/support/setUpTestServer';
 
 const server = setUpTestServer();
@@ -11,7 +14,8 @@ describe('filters', () => {
   const sales = {};
   let scenario;
 
-  const listShopTransactions = query => listAllTransactions(scenario.shop, query);
+  const listShopTransactions = query =>
+    listAllTransactions(scenario.shop, query);
 
   beforeAll(async () => {
     scenario = await createHistoryScenario(server);
@@ -24,7 +28,9 @@ describe('filters', () => {
   it('lists entries of the same millisecond in reverse ledger order', async () => {
     const transactions = await listShopTransactions({ limit: 2 });
 
-    expect(transactions.map(item => item.wallet_version)).toEqual([5, 4, 3, 2, 1]);
+    expect(transactions.map(item => item.wallet_version)).toEqual([
+      5, 4, 3, 2, 1,
+    ]);
   });
 
   it.each([
@@ -33,7 +39,9 @@ describe('filters', () => {
     ['transfer', 1],
     ['commission', 0],
   ])('lists only the type %s', async (type, expectedCount) => {
-    expect(getTypes(await listShopTransactions({ type }))).toEqual(Array(expectedCount).fill(type));
+    expect(getTypes(await listShopTransactions({ type }))).toEqual(
+      Array(expectedCount).fill(type),
+    );
   });
 
   it.each([
@@ -59,9 +67,12 @@ describe('filters', () => {
     expect(await listShopTransactions({ q })).toEqual([sales.succeeded]);
   });
 
-  it.each(['0012 3456 4471', '0012', '•••• 4471'])('finds an account number from %j', async q => {
-    expect(await listShopTransactions({ q })).toEqual([sales.pending]);
-  });
+  it.each(['0012 3456 4471', '0012', '•••• 4471'])(
+    'finds an account number from %j',
+    async q => {
+      expect(await listShopTransactions({ q })).toEqual([sales.pending]);
+    },
+  );
 
   it('finds a reference in lower case and without its dash', async () => {
     const q = sales.succeeded.reference.toLowerCase().replace('-', '');
@@ -69,21 +80,35 @@ describe('filters', () => {
     expect(await listShopTransactions({ q })).toEqual([sales.succeeded]);
   });
 
+  it("finds a sale by the provider's reference", async () => {
+    const q = sales.succeeded.provider_ref.toLowerCase();
+
+    expect(await listShopTransactions({ q })).toEqual([sales.succeeded]);
+  });
+
   it('finds a refund together with its sale', async () => {
-    expect(getTypes(await listShopTransactions({ q: '3117770001' }))).toEqual(['refund', 'sale']);
+    expect(getTypes(await listShopTransactions({ q: '3117770001' }))).toEqual([
+      'refund',
+      'sale',
+    ]);
   });
 
   it('finds a deposit by its bank slip', async () => {
     const { distributor } = scenario;
-    const deposits = await listAllTransactions(distributor, { type: 'deposit' });
+    const deposits = await listAllTransactions(distributor, {
+      type: 'deposit',
+    });
     const q = deposits[0].reference.toUpperCase().replace('-', ' ');
 
     expect(await listAllTransactions(distributor, { q })).toEqual(deposits);
   });
 
-  it.each(['%', '3_0', '+', "310'", '555', '31055501429'])('finds nothing for %j', async q => {
-    expect(await listShopTransactions({ q })).toEqual([]);
-  });
+  it.each(['%', '3_0', '+', "310'", '555', '31055501429'])(
+    'finds nothing for %j',
+    async q => {
+      expect(await listShopTransactions({ q })).toEqual([]);
+    },
+  );
 
   it('ignores a blank search', async () => {
     expect(await listShopTransactions({ q: '  ' })).toHaveLength(5);
@@ -102,7 +127,9 @@ describe('filters', () => {
     ['status', { status: 'done' }],
     ['cursor', { cursor: 'abc' }],
   ])('rejects an invalid %s', async (field, query) => {
-    await expect(scenario.shop.api.transactions.listTransactions({ query })).rejects.toMatchObject({
+    await expect(
+      scenario.shop.api.transactions.listTransactions({ query }),
+    ).rejects.toMatchObject({
       code: 'invalid_request',
       details: { field },
     });
@@ -111,39 +138,56 @@ describe('filters', () => {
 
 describe('scope', () => {
   it("lets a distributor read a direct child's History", async () => {
-    const { distributor, shop, createSale } = await createHistoryScenario(server);
+    const { distributor, shop, createSale } =
+      await createHistoryScenario(server);
     await createSale();
 
-    expect(await listAllTransactions(distributor, { business_id: shop.businessId })).toEqual(await listAllTransactions(shop));
+    expect(
+      await listAllTransactions(distributor, { business_id: shop.businessId }),
+    ).toEqual(await listAllTransactions(shop));
   });
 
   it("does not find another business's sale or refund by its reference", async () => {
     const { distributor, createSale } = await createHistoryScenario(server);
     const { reference } = await createSale({ mode: 'fail' });
 
-    expect(await listAllTransactions(distributor, { q: reference })).toEqual([]);
+    expect(await listAllTransactions(distributor, { q: reference })).toEqual(
+      [],
+    );
   });
 
   it.each(['listTransactions', 'getTransactionSummary', 'exportTransactions'])(
     '%s hides a business from its child, its sibling and its grandparent',
     async routeName => {
-      const createChild = parent => server.createDistributor({ parent_business_id: parent.businessId });
+      const createChild = parent =>
+        server.createDistributor({ parent_business_id: parent.businessId });
       const grandparent = await server.createDistributor();
       const parent = await createChild(grandparent);
       const business = await createChild(parent);
       const query = { business_id: business.businessId };
 
-      for (const { api } of [await createChild(business), await createChild(parent), grandparent]) {
-        await expect(api.transactions[routeName]({ query })).rejects.toMatchObject({ code: 'not_found' });
+      for (const { api } of [
+        await createChild(business),
+        await createChild(parent),
+        grandparent,
+      ]) {
+        await expect(
+          api.transactions[routeName]({ query }),
+        ).rejects.toMatchObject({ code: 'not_found' });
       }
     },
   );
 
   it('pages an admin through every ledger entry of the network once', async () => {
     await createHistoryScenario(server);
-    const entries = await server.db.selectFrom('ledger_entries').select('id').execute();
+    const entries = await server.db
+      .selectFrom('ledger_entries')
+      .select('id')
+      .execute();
 
-    const transactions = await listAllTransactions(await server.createAdmin(), { limit: 2 });
+    const transactions = await listAllTransactions(await server.createAdmin(), {
+      limit: 2,
+    });
 
     expect(getIds(transactions).sort()).toEqual(getIds(entries).sort());
   });
@@ -151,9 +195,11 @@ describe('scope', () => {
   it("names the business in an admin's search results", async () => {
     const sale = await (await createHistoryScenario(server)).createSale();
 
-    expect(await listAllTransactions(await server.createAdmin(), { q: sale.reference })).toEqual([
-      { ...sale, business_name: 'Tienda La Esquina' },
-    ]);
+    expect(
+      await listAllTransactions(await server.createAdmin(), {
+        q: sale.reference,
+      }),
+    ).toEqual([{ ...sale, business_name: 'Tienda La Esquina' }]);
   });
 });
 
@@ -165,7 +211,9 @@ it('neither repeats nor skips a row when a sale arrives between pages', async ()
 
   const firstPage = await listTransactions({ query: { limit: 1 } });
   await createSale();
-  const secondPage = await listTransactions({ query: { cursor: firstPage.next_cursor } });
+  const secondPage = await listTransactions({
+    query: { cursor: firstPage.next_cursor },
+  });
 
   expect([...firstPage.items, ...secondPage.items]).toEqual(expected);
 });
@@ -174,7 +222,8 @@ it('files a sale at 02:23 UTC on 8 September under 7 September in Bogotá', asyn
   server.clock.set('2027-09-08T02:23:00Z');
   const { shop, createSale } = await createHistoryScenario(server);
   const sale = await createSale();
-  const listSales = day => listAllTransactions(shop, { type: 'sale', from: day, to: day });
+  const listSales = day =>
+    listAllTransactions(shop, { type: 'sale', from: day, to: day });
 
   expect(await listSales('2027-09-07')).toEqual([sale]);
   expect(await listSales('2027-09-08')).toEqual([]);
