@@ -1,9 +1,10 @@
-import { canReprintReceipt, type Sale, type Transaction } from '@ramal/core';
+import { canReprintReceipt, type Transaction } from '@ramal/core';
 import { useNavigation } from '@react-navigation/native';
 import Share2 from 'lucide-react-native/icons/share-2';
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Button } from '../components/common';
+import { getRepeatSaleParams } from '../services/sales/saleOrder';
 import { useNow } from './useNow';
 import { useAccount } from './useSession';
 import { useShareReceipt } from './useShareReceipt';
@@ -20,17 +21,6 @@ export function useTransactionActions(
   const now = useNow();
   const shareReceipt = useShareReceipt();
   const actions: ButtonProps[] = [];
-
-  function repeatSale(sale: Sale) {
-    navigation.navigate('SaleForm', {
-      productId: sale.product_id,
-      prefill: {
-        target: sale.failure_reason === 'invalid_number' ? null : sale.target,
-        amountMinor: sale.amount_minor,
-        quantity: sale.quantity,
-      },
-    });
-  }
 
   if (transaction?.type === 'refund') {
     actions.push({
@@ -59,7 +49,8 @@ export function useTransactionActions(
     actions.push({
       variant: 'outline',
       label: t('history.detail.sellAgain'),
-      onPress: () => repeatSale(transaction),
+      onPress: () =>
+        navigation.navigate('SaleForm', getRepeatSaleParams(transaction)),
     });
   }
   return actions;

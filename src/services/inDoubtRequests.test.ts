@@ -59,14 +59,17 @@ test('removes a refused request and rethrows the refusal', async () => {
   expect(await readStored()).toEqual([]);
 });
 
-test('leaves a request in doubt after a server error', async () => {
-  const { store } = createContext();
-  const result = await store.sendRequest(REQUEST, () =>
-    Promise.reject(new ApiError('internal_error', '')),
-  );
-  expect(result).toBeNull();
-  expect(store.requests.getValue()).toEqual([REQUEST]);
-});
+test.each(['internal_error', 'rate_limited'])(
+  'leaves a request in doubt after %s',
+  async code => {
+    const { store } = createContext();
+    const result = await store.sendRequest(REQUEST, () =>
+      Promise.reject(new ApiError(code, '')),
+    );
+    expect(result).toBeNull();
+    expect(store.requests.getValue()).toEqual([REQUEST]);
+  },
+);
 
 test('retries the resolution and never the request', async () => {
   const { store, resolveRequest, onResolved } = createContext();

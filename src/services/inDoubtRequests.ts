@@ -42,6 +42,14 @@ export interface InDoubtRequestStore<Request, Result> {
   ): Promise<Result | null>;
 }
 
+/**
+ * The phone's HTTP stack can resend a POST by itself, and the rate limit applies before the
+ * replay check, so `rate_limited` does not prove that an earlier copy moved no money.
+ */
+function isFinalRefusal(error: unknown): boolean {
+  return isRefusal(error) && error.code !== 'rate_limited';
+}
+
 /** Create one store per session and `storageKey`. It starts resolving at once. */
 export function createInDoubtRequestStore<
   Request extends StoredRequest,
@@ -142,7 +150,7 @@ export function createInDoubtRequestStore<
         await removeRequest(request);
         return result;
       } catch (error) {
-        if (isRefusal(error)) {
+        if (isFinalRefusal(error)) {
           await removeRequest(request);
           throw error;
         }

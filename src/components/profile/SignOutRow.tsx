@@ -4,12 +4,19 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../hooks';
-import { ConfirmSheet, MenuRow } from '../common';
+import { useTrackedSales } from '../../hooks/useSaleTracker';
+import { useTrackedTransfers } from '../../hooks/useTransferTracker';
+import { isSettled } from '../../services/sales/saleOrder';
+import { ConfirmSheet, MenuRow, Notice } from '../common';
 
 export function SignOutRow() {
   const { t } = useTranslation();
   const { sessionManager } = useRuntime();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const hasUnsettledSale = useTrackedSales().some(
+    ({ attempt }) => !isSettled(attempt),
+  );
+  const hasTransferInDoubt = useTrackedTransfers().inDoubtOrders.length > 0;
   return (
     <>
       <MenuRow
@@ -24,7 +31,18 @@ export function SignOutRow() {
         confirmLabel={t('profile.signOut')}
         onConfirm={() => sessionManager.signOut()}
         onClose={() => setIsSheetVisible(false)}
-      />
+      >
+        {(hasUnsettledSale || hasTransferInDoubt) && (
+          <Notice
+            tone="warning"
+            message={t(
+              hasUnsettledSale
+                ? 'profile.signOutSaleWarning'
+                : 'profile.signOutTransferWarning',
+            )}
+          />
+        )}
+      </ConfirmSheet>
     </>
   );
 }

@@ -1,13 +1,12 @@
 /** Follows unsettled sales on every signed-in screen. Renders nothing. */
 
-import type { Sale } from '@ramal/core';
+import { saleSchema, type Sale } from '@ramal/core';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters, useNow, useServices } from '../../hooks';
 import { useSaleTracker, useTrackedSales } from '../../hooks/useSaleTracker';
 import { navigationRef } from '../../navigation/navigationRef';
-import { getTransactionQuery } from '../../services/queries/transactions';
 import {
   isFailed,
   isSettled,
@@ -33,22 +32,25 @@ export function SaleMonitor() {
   );
 }
 
-/** Passes each cached copy of `sale` to the tracker, and polls in case live updates are down. */
+/** Polls `sale` in case live updates are down. The tracker writes the response to the cache. */
 function PendingSalePoller({ sale }: { sale: Sale }) {
   const tracker = useSaleTracker();
+  const services = useServices();
   const ageMs = useNow().getTime() - Date.parse(sale.created_at);
-  const { data } = useQuery({
-    ...getTransactionQuery(useServices(), sale.id),
+  useQuery({
+    queryKey: ['pendingSaleStatus', sale.id],
+    async queryFn() {
+      const current = saleSchema.parse(
+        await services.transactions.getTransaction({ params: { id: sale.id } }),
+      );
+      await tracker.applySale(current);
+      return current.status;
+    },
     refetchInterval:
       ageMs < FAST_POLL_DURATION_MS
         ? FAST_POLL_INTERVAL_MS
         : SLOW_POLL_INTERVAL_MS,
   });
-  useEffect(() => {
-    if (data?.type === 'sale') {
-      tracker.applySale(data).catch(logError);
-    }
-  }, [data, tracker]);
   return null;
 }
 

@@ -8,6 +8,10 @@ export const profile = {
   signOutTitle: 'Sign out of Ramal?',
   signOutMessage:
     'Everything saved on this phone is erased. Your balance and history stay in your account.',
+  signOutSaleWarning:
+    'A sale is still processing. If you sign out now, check History before you sell it again.',
+  signOutTransferWarning:
+    'A transfer is still unconfirmed. If you sign out now, check History before you send it again.',
   pin: {
     title: 'Transaction PIN',
     changeHeading: 'Change your PIN',

@@ -11,6 +11,10 @@ export const profile: Translation<typeof english> = {
   signOutTitle: '¿Cerrar tu sesión?',
   signOutMessage:
     'Se borra todo lo guardado en este celular. Tu saldo y tu historial siguen en tu cuenta.',
+  signOutSaleWarning:
+    'Tienes una venta en proceso. Si cierras sesión ahora, revisa el historial antes de repetirla.',
+  signOutTransferWarning:
+    'Tienes una transferencia sin confirmar. Si cierras sesión ahora, revisa el historial antes de repetirla.',
   pin: {
     title: 'Clave de transacciones',
     changeHeading: 'Cambia tu clave',

@@ -9,7 +9,11 @@ import { useWatchedRecord } from '../../hooks';
 import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
 import { useSaleTracker, useTrackedSales } from '../../hooks/useSaleTracker';
 import type { MainScreenProps } from '../../navigation/types';
-import { isFailed, type SaleOrder } from '../../services/sales/saleOrder';
+import {
+  getRepeatSaleParams,
+  isFailed,
+  isRecordedSale,
+} from '../../services/sales/saleOrder';
 
 export function SaleResultScreen({
   navigation,
@@ -22,7 +26,7 @@ export function SaleResultScreen({
   const attempt = useTrackedSales().find(
     sale => sale.attempt.client_request_id === clientRequestId,
   )?.attempt;
-  useWatchedRecord(attempt && 'id' in attempt ? attempt.id : undefined);
+  useWatchedRecord(attempt && isRecordedSale(attempt) ? attempt.id : undefined);
 
   useEffect(
     () => tracker.watchSale(clientRequestId),
@@ -34,18 +38,6 @@ export function SaleResultScreen({
       tracker.markOutcomeSeen(attempt.client_request_id);
     }
   }, [attempt, isVisible, tracker]);
-
-  function reopenForm({
-    product_id,
-    target,
-    amount_minor,
-    quantity,
-  }: SaleOrder) {
-    navigation.replace('SaleForm', {
-      productId: product_id,
-      prefill: { target, amountMinor: amount_minor, quantity },
-    });
-  }
 
   return (
     <Screen
@@ -70,7 +62,9 @@ export function SaleResultScreen({
           variant="link"
           icon={RotateCcw}
           label={t('common.retry')}
-          onPress={() => reopenForm(attempt)}
+          onPress={() =>
+            navigation.replace('SaleForm', getRepeatSaleParams(attempt))
+          }
         />
       )}
     </Screen>

@@ -41,6 +41,20 @@ export function hasPinCodes(attempt: SaleAttempt): boolean {
   return attempt.status === 'succeeded' && attempt.input_type === 'none';
 }
 
+/** The sale form's parameters for repeating `attempt`, without a number that the operator rejected. */
+export function getRepeatSaleParams(attempt: SaleAttempt) {
+  const isTargetInvalid =
+    isRecordedSale(attempt) && attempt.failure_reason === 'invalid_number';
+  return {
+    productId: attempt.product_id,
+    prefill: {
+      target: isTargetInvalid ? null : attempt.target,
+      amountMinor: attempt.amount_minor,
+      quantity: attempt.quantity,
+    },
+  };
+}
+
 /** Returns the latest sale of the last 5 minutes with the product, target and amount of `order`. */
 export function findRepeatedSale(
   order: SaleOrder,
