@@ -6,12 +6,19 @@ import { createSessionStorage } from '../services/session/sessionStorage';
 import { useFieldProps } from './useFieldProps';
 import { useFormDraft } from './useFormDraft';
 
+const MAX_AGE_MS = 60_000;
+
 let platform;
 
 function useTransferForm(scope) {
   const form = useForm({ defaultValues: { amount: '', pin: '' } });
   return {
-    ...useFormDraft(form, { name: 'transfer', scope, fields: ['amount'] }),
+    ...useFormDraft(form, {
+      name: 'transfer',
+      scope,
+      fields: ['amount'],
+      maxAgeMs: MAX_AGE_MS,
+    }),
     amount: useFieldProps(form.control, 'amount'),
     pin: useFieldProps(form.control, 'pin'),
   };
@@ -41,6 +48,7 @@ async function saveDraft() {
 }
 
 beforeEach(() => {
+  jest.useFakeTimers();
   platform = createFakePlatform();
 });
 
@@ -57,6 +65,12 @@ test('stores only the listed fields', async () => {
 test('ignores a draft of another scope', async () => {
   await saveDraft();
   expect(await readRestoredAmount(renderForm('shop-2'))).toBe('');
+});
+
+test('ignores a draft older than maxAgeMs', async () => {
+  await saveDraft();
+  jest.setSystemTime(Date.now() + MAX_AGE_MS + 1);
+  expect(await readRestoredAmount()).toBe('');
 });
 
 test('keeps input typed before the draft loads', async () => {

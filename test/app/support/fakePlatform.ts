@@ -23,7 +23,18 @@ interface FakeResponse {
   headers?: Record<string, string>;
 }
 
-/** An axios adapter that responds with `handleRequest`'s result, or fails when it throws. */
+function rejectAfterTimeout<Result>(result: Result, timeoutMs: number) {
+  let timer;
+  const timeout = new Promise<never>((_resolve, reject) => {
+    timer = setTimeout(
+      () => reject(new Error(`timeout of ${timeoutMs}ms exceeded`)),
+      timeoutMs,
+    );
+  });
+  return Promise.race([result, timeout]).finally(() => clearTimeout(timer));
+}
+
+/** An axios adapter that responds with `handleRequest`'s result, or fails when it throws or times out. */
 export function createFakeAdapter(
   handleRequest: (
     config: Parameters<Platform['httpAdapter']>[0],
@@ -34,7 +45,7 @@ export function createFakeAdapter(
     statusText: '',
     headers: {},
     config,
-    ...(await handleRequest(config)),
+    ...(await rejectAfterTimeout(handleRequest(config), config.timeout)),
   }));
 }
 

@@ -69,10 +69,3 @@ export async function expectResult(page: Page, title: string) {
     title,
   );
 }
-
-/** Submits first, because a stored draft is restored only after the form appears. */
-export async function expectEmptyForm(page: Page) {
-  await getButton(page, 'Confirm').click();
-  await expect(page.getByText('Enter your customer’s number.')).toBeVisible();
-  await expect(getField(page, 'Amount')).toBeEmpty();
-}
