@@ -2,12 +2,12 @@
 
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { createContext, useEffect, type ReactNode } from 'react';
-import { I18nextProvider } from 'react-i18next';
 import { AppState } from 'react-native';
 import { useIsInForeground } from '../hooks/useIsInForeground';
 import { useStore } from '../hooks/useStore';
 import type { Runtime } from '../services';
 import { startHealthProbe } from '../services/http/healthProbe';
+import { LocaleProvider } from './LocaleContext';
 
 export const RuntimeContext = createContext<Runtime | null>(null);
 
@@ -52,7 +52,7 @@ export function RuntimeProvider({ runtime, children }: RuntimeProviderProps) {
 
   return (
     <RuntimeContext value={runtime}>
-      <I18nextProvider i18n={runtime.i18n}>{children}</I18nextProvider>
+      <LocaleProvider i18n={runtime.i18n}>{children}</LocaleProvider>
     </RuntimeContext>
   );
 }

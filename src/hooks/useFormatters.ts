@@ -1,16 +1,12 @@
-import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
-import { createFormatters, type Formatters } from '../utils/formatters';
-import { useLocale } from './useLocale';
-import { useAccount } from './useSession';
+import { useContext } from 'react';
+import { FormattersContext } from '../contexts/SessionContext';
+import type { Formatters } from '../utils/formatters';
 
 /** Formatters for the network's currency and time zone, in the user's language. */
 export function useFormatters(): Formatters {
-  const { t } = useTranslation();
-  const { network } = useAccount();
-  const locale = useLocale();
-  return useMemo(
-    () => createFormatters(network, locale, t),
-    [network, locale, t],
-  );
+  const formatters = useContext(FormattersContext);
+  if (!formatters) {
+    throw new Error('useFormatters must be called inside SessionProvider');
+  }
+  return formatters;
 }

@@ -1,9 +1,11 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { useContext } from 'react';
+import { StyleSheet } from 'react-native';
 import { DARK_THEME, LIGHT_THEME, type Theme } from '../config/theme';
+import { ThemeContext } from '../contexts/ThemeContext';
 
 /** Returns the theme that matches the phone's appearance setting. */
 export function useTheme(): Theme {
-  return useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
+  return useContext(ThemeContext);
 }
 
 /** Builds one style sheet per theme and returns a hook that selects between them. */

@@ -1,8 +1,4 @@
-import {
-  matchesTransactionFilters,
-  type TransactionFilters,
-  type TransactionRange,
-} from '@ramal/core';
+import type { TransactionFilters, TransactionRange } from '@ramal/core';
 import { useIsFocused } from '@react-navigation/native';
 import {
   useInfiniteQuery,
@@ -16,7 +12,7 @@ import {
   getTransactionQuery,
   getTransactionSummaryQuery,
 } from '../services/queries/transactions';
-import { useAccount, useServices } from './useSession';
+import { useServices } from './useSession';
 
 const SUMMARY_REFETCH_DELAY_MS = 300;
 
@@ -28,20 +24,13 @@ export function useTransactions(filters: TransactionFilters = {}) {
   });
 }
 
-/** Applies `filters` to the cached rows of the unfiltered list. Never makes a request. */
-export function useCachedTransactions(filters: TransactionFilters) {
-  const { network } = useAccount();
-  const { data } = useInfiniteQuery({
-    ...getTransactionListQuery(useServices(), {
-      business_id: filters.business_id,
-    }),
-    select: pages =>
-      flattenPages(pages).filter(item =>
-        matchesTransactionFilters(item, filters, network),
-      ),
+/** The cached rows of the unfiltered list. Never makes a request. */
+export function useCachedTransactions(businessId?: string) {
+  return useInfiniteQuery({
+    ...getTransactionListQuery(useServices(), { business_id: businessId }),
+    select: flattenPages,
     enabled: false,
-  });
-  return data;
+  }).data;
 }
 
 /** Starts from the copy in a cached list, if there is one, and fetches the detail fields. */

@@ -57,6 +57,8 @@ function useListProps<Item>({
     ),
     onEndReached: () => onEndReached?.(),
     onEndReachedThreshold: 1,
+    // About the rows that fit under a screen's header. The rest follow in the next batch.
+    initialNumToRender: 7,
     // In screen heights. The default of 21 mounts hundreds of rows after each search keystroke.
     windowSize: 5,
     testID,

@@ -58,12 +58,20 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
   const window = useWindowDimensions();
-  const { isOpening, ...presentationProps } = useSheetQueue(visible, onHidden);
+  const { isQueued, isOpening, ...presentationProps } = useSheetQueue(
+    visible,
+    onHidden,
+  );
 
   function requestClose() {
     if (visible && dismissible) {
       onClose();
     }
+  }
+
+  // A screen can hold several closed sheets, whose modals would slow its first render.
+  if (!isQueued) {
+    return null;
   }
 
   return (

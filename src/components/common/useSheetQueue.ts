@@ -61,6 +61,7 @@ export function useSheetQueue(visible: boolean, onHidden?: () => void) {
     () => visible && queuedSheetIds[0] === sheetId,
   );
   return {
+    isQueued,
     isVisible,
     isOpening: isVisible && phase !== 'open',
     onModalWillShow: () => setPhase('opening'),

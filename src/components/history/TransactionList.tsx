@@ -1,10 +1,17 @@
 /** The matching transactions, grouped by day and paged without end. */
 
-import type { Transaction, TransactionFilters } from '@ramal/core';
+import {
+  getDayStart,
+  getNetworkDay,
+  matchesTransactionFilters,
+  type Transaction,
+  type TransactionFilters,
+} from '@ramal/core';
 import { useQueryClient } from '@tanstack/react-query';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  useAccount,
   useCachedTransactions,
   useFormatters,
   useIsOnline,
@@ -22,19 +29,17 @@ type TransactionListProps = {
   empty: ReactNode;
 };
 
-function groupByDay(
-  transactions: Transaction[],
-  getDay: (instant: string) => string,
-) {
+/** `transactions` are newest first. Intl is slow on a phone, so it runs for each day and not each row. */
+function groupByDay(transactions: Transaction[], timeZone: string) {
   const groups: { key: string; data: Transaction[] }[] = [];
+  let dayStartMs = Infinity;
   for (const transaction of transactions) {
-    const day = getDay(transaction.created_at);
-    const lastGroup = groups.at(-1);
-    if (lastGroup?.key === day) {
-      lastGroup.data.push(transaction);
-    } else {
-      groups.push({ key: day, data: [transaction] });
+    if (Date.parse(transaction.created_at) < dayStartMs) {
+      const day = getNetworkDay(transaction.created_at, timeZone);
+      dayStartMs = getDayStart(day, timeZone).getTime();
+      groups.push({ key: day, data: [] });
     }
+    groups.at(-1)?.data.push(transaction);
   }
   return groups;
 }
@@ -45,21 +50,26 @@ export function TransactionList({
   empty,
 }: TransactionListProps) {
   const { t } = useTranslation();
-  const { getDay, formatRelativeDay } = useFormatters();
+  const { network } = useAccount();
+  const { formatRelativeDay } = useFormatters();
   const now = useNow();
   const isOnline = useIsOnline();
   const queryClient = useQueryClient();
   const query = useTransactions(filters);
   const pagingProps = usePagingProps(query);
-  const cachedMatches = useCachedTransactions(filters);
+  const cachedTransactions = useCachedTransactions(filters.business_id);
 
   // Cached matches show until the server answers, and stay if it cannot.
-  const transactions = query.data ?? cachedMatches;
+  const transactions =
+    query.data ??
+    cachedTransactions?.filter(transaction =>
+      matchesTransactionFilters(transaction, filters, network),
+    );
   const isCacheOnly =
-    query.isError && !query.data && cachedMatches !== undefined;
+    query.isError && !query.data && cachedTransactions !== undefined;
   const groups = useMemo(
-    () => groupByDay(transactions ?? [], getDay),
-    [transactions, getDay],
+    () => groupByDay(transactions ?? [], network.time_zone),
+    [transactions, network.time_zone],
   );
 
   return (

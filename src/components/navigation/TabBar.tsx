@@ -5,6 +5,7 @@ import type {
   BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RADII, SIZES, SPACING } from '../../config/theme';
@@ -14,20 +15,42 @@ import { AppText, CountBadge, Touchable } from '../common';
 const RAISED_ROUTE_NAME = 'Sell';
 const RAISED_DIAMETER = 56;
 
-type TabProps = {
-  label: string;
-  options: BottomTabNavigationOptions;
+type TabProps = Pick<
+  BottomTabNavigationOptions,
+  'title' | 'tabBarIcon' | 'tabBarBadge'
+> & {
+  route: BottomTabBarProps['state']['routes'][number];
+  navigation: BottomTabBarProps['navigation'];
   focused: boolean;
-  raised: boolean;
-  onPress: () => void;
 };
 
-function Tab({ label, options, focused, raised, onPress }: TabProps) {
+const Tab = memo(function MemoizedTab({
+  route,
+  navigation,
+  focused,
+  title,
+  tabBarIcon,
+  tabBarBadge,
+}: TabProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
+  const label = title ?? route.name;
+  const raised = route.name === RAISED_ROUTE_NAME;
   const color = focused ? 'primary' : 'muted';
-  const count = Number(options.tabBarBadge ?? 0);
+  const count = Number(tabBarBadge ?? 0);
+
+  function handlePress() {
+    const event = navigation.emit({
+      type: 'tabPress',
+      target: route.key,
+      canPreventDefault: true,
+    });
+    if (!focused && !event.defaultPrevented) {
+      navigation.navigate(route.name, route.params);
+    }
+  }
+
   return (
     <Touchable
       role="tab"
@@ -37,12 +60,11 @@ function Tab({ label, options, focused, raised, onPress }: TabProps) {
       }
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={label}
-      onPress={onPress}
-      testID={options.tabBarButtonTestID}
+      onPress={handlePress}
       style={styles.tab}
     >
       <View style={[styles.icon, raised && styles.raisedIcon]}>
-        {options.tabBarIcon?.({
+        {tabBarIcon?.({
           focused,
           color: colors[raised ? 'onPrimary' : color],
           size: SIZES.iconLarge,
@@ -62,7 +84,7 @@ function Tab({ label, options, focused, raised, onPress }: TabProps) {
       </View>
     </Touchable>
   );
-}
+});
 
 function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
@@ -81,25 +103,15 @@ function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
       <View role="tablist" style={styles.tabs}>
         {state.routes.map((route, index) => {
           const options = descriptors[route.key]?.options ?? {};
-          const focused = state.index === index;
-          function handlePress() {
-            const event = navigation.emit({
-              type: 'tabPress',
-              target: route.key,
-              canPreventDefault: true,
-            });
-            if (!focused && !event.defaultPrevented) {
-              navigation.navigate(route.name, route.params);
-            }
-          }
           return (
             <Tab
               key={route.key}
-              label={options.title ?? route.name}
-              options={options}
-              focused={focused}
-              raised={route.name === RAISED_ROUTE_NAME}
-              onPress={handlePress}
+              route={route}
+              navigation={navigation}
+              focused={state.index === index}
+              title={options.title}
+              tabBarIcon={options.tabBarIcon}
+              tabBarBadge={options.tabBarBadge}
             />
           );
         })}

@@ -6,7 +6,7 @@ import {
   validateSaleTarget,
   type Product,
 } from '@ramal/core';
-import { useEffect, useRef, type RefObject } from 'react';
+import { memo, useEffect, useRef, type RefObject } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, type TextInput } from 'react-native';
@@ -33,7 +33,10 @@ type AmountInputProps = SaleFieldsProps & {
   amountInputRef: RefObject<TextInput | null>;
 };
 
-export function SaleFields(props: SaleFieldsProps) {
+/** Memoized, so that a keystroke renders only its own field and the price. */
+export const SaleFields = memo(function MemoizedSaleFields(
+  props: SaleFieldsProps,
+) {
   const amountInputRef = useRef<TextInput>(null);
   const { input_type, face_value_minor } = props.product;
   return (
@@ -48,7 +51,7 @@ export function SaleFields(props: SaleFieldsProps) {
       {input_type === 'none' && <QuantityField {...props} />}
     </>
   );
-}
+});
 
 function PhoneFields({ form, product, amountInputRef }: AmountInputProps) {
   const { t } = useTranslation();

@@ -43,7 +43,7 @@ export function SaleSummarySheet({
   // History adds the sales made on the business's other phones.
   const knownSales = [
     ...useTrackedSales().map(({ attempt }) => attempt),
-    ...(useCachedTransactions({})?.filter(
+    ...(useCachedTransactions()?.filter(
       transaction => transaction.type === 'sale',
     ) ?? []),
   ];
