@@ -1,10 +1,11 @@
 import type { CategoryId, Product } from '@ramal/core';
 import { useIsFocused } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMemo, useState } from 'react';
 import { getCatalogQuery, getMostSoldQuery } from '../services/queries/catalog';
 import {
   groupProductsByOperator,
+  rankOperatorGroups,
   type OperatorGroup,
 } from '../utils/productSearch';
 import { useServices } from './useSession';
@@ -13,17 +14,26 @@ export function useCatalog() {
   return useQuery(getCatalogQuery(useServices()));
 }
 
-/** The groups of `categoryId`, or of every category. Empty until the catalog loads. */
-export function useOperatorGroups(
-  categoryId?: CategoryId,
-): readonly OperatorGroup[] {
-  const products = useCatalog().data?.products;
+/** The groups of every category. Empty until the catalog loads. */
+export function useOperatorGroups(): readonly OperatorGroup[] {
+  return groupProductsByOperator(useCatalog().data?.products ?? []);
+}
+
+/** The groups of `categoryId`, most sold first. The ranking is read once, so rows never move under a finger. */
+export function useCategoryGroups(categoryId: CategoryId): OperatorGroup[] {
+  const groups = useOperatorGroups();
+  const queryClient = useQueryClient();
+  const { queryKey } = getMostSoldQuery(useServices());
+  const [mostSoldIds] = useState(
+    () => queryClient.getQueryData(queryKey)?.product_ids ?? [],
+  );
   return useMemo(
     () =>
-      groupProductsByOperator(products ?? []).filter(
-        group => !categoryId || group.categoryId === categoryId,
+      rankOperatorGroups(
+        groups.filter(group => group.categoryId === categoryId),
+        mostSoldIds,
       ),
-    [categoryId, products],
+    [categoryId, groups, mostSoldIds],
   );
 }
 

@@ -1,4 +1,8 @@
-import { groupProductsByOperator, searchOperatorGroups } from './productSearch';
+import {
+  groupProductsByOperator,
+  rankOperatorGroups,
+  searchOperatorGroups,
+} from './productSearch';
 
 const PRODUCTS = [
   { id: 'tigo-fixed', operator_name: 'Tigo', face_value_minor: 10_000 },
@@ -45,3 +49,26 @@ test.each([
 ])('the query "%s" finds %j', (query, expectedIds) => {
   expect(searchIds(query)).toEqual(expectedIds);
 });
+
+test.each([
+  [[], ['Tigo', 'ETB', 'WOM']],
+  [
+    ['wom', 'netflix', 'etb'],
+    ['WOM', 'ETB', 'Tigo'],
+  ],
+])(
+  'the most-sold ids %j rank the operators as %j',
+  (mostSoldIds, expectedNames) => {
+    const groups = [
+      { operatorName: 'ETB', products: [{ id: 'etb' }] },
+      {
+        operatorName: 'Tigo',
+        products: [{ id: 'tigo' }, { id: 'tigo-bundle' }],
+      },
+      { operatorName: 'WOM', products: [{ id: 'wom' }] },
+    ];
+    expect(
+      rankOperatorGroups(groups, mostSoldIds).map(group => group.operatorName),
+    ).toEqual(expectedNames);
+  },
+);

@@ -1,6 +1,7 @@
 /** Groups and searches the catalog. The work for each product is done once, not on each keystroke. */
 
 import {
+  compareText,
   formatSaleTitle,
   LOCALES,
   normalizeSearchText,
@@ -19,10 +20,6 @@ export interface OperatorGroup {
 }
 
 const THOUSANDS_SEPARATOR = /(\d)[.,](?=\d{3}(?!\d))/g;
-
-function compareText(left: string, right: string): number {
-  return Number(left > right) - Number(left < right);
-}
 
 /** Open amounts come first, then ascending face values. */
 function compareProducts(left: Product, right: Product): number {
@@ -68,6 +65,22 @@ export const groupProductsByOperator = memoizeByKey(
     );
   },
 );
+
+/** Orders `groups` by their best-ranked product in `mostSoldIds`, then by descending product count. */
+export function rankOperatorGroups(
+  groups: readonly OperatorGroup[],
+  mostSoldIds: readonly string[],
+): OperatorGroup[] {
+  const mostSoldGroups = mostSoldIds.flatMap(
+    productId =>
+      groups.find(group => group.products.some(({ id }) => id === productId)) ??
+      [],
+  );
+  const groupsBySize = [...groups].sort(
+    (left, right) => right.products.length - left.products.length,
+  );
+  return [...new Set([...mostSoldGroups, ...groupsBySize])];
+}
 
 export const getProductSearchText = memoizeByKey((product: Product) =>
   normalizeSearchText(`${product.name} ${product.description}`).replace(

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { buildWallet } from './support/memoryApi/state';
 import {
   confirmSale,
   fillTopUp,
@@ -103,6 +104,26 @@ test('two presses in one frame send one request', async () => {
   expect(
     platform.httpAdapter.mock.calls.filter(([{ url }]) => url === '/sales'),
   ).toHaveLength(1);
+});
+
+test('a debit that arrives while the sale is in flight is not subtracted twice', async () => {
+  const { api, seller, platform } = await prepareTopUp({
+    balance_minor: 10_000,
+  });
+  api.provider.delayMs = 5_000;
+  await confirmSale();
+  const wallet = buildWallet(api.state, seller.business);
+  await act(async () => platform.pushChannel.emitBatch({ events: [], wallet }));
+  await advanceTime(1);
+  expect(wallet.balance_minor).toBe(500);
+  expect(screen.queryByText(/^Insufficient balance/)).toBeNull();
+});
+
+test('the summary sheet cannot be closed while the sale is in flight', async () => {
+  const { api } = await prepareTopUp();
+  api.provider.delayMs = 5_000;
+  await confirmSale();
+  expect(screen.getByRole('button', { name: 'Go back' })).toBeDisabled();
 });
 
 test('an insufficient balance disables Confirm', async () => {

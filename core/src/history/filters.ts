@@ -5,6 +5,7 @@ import type {
   TransactionFilters,
 } from '../contract';
 import {
+  compareText,
   extractPhoneDigits,
   getNetworkDay,
   normalizeSaleReference,
@@ -96,10 +97,6 @@ export function matchesTransactionFilters(
         parseTransactionSearch(q, network.calling_code),
       ))
   );
-}
-
-function compareText(a: string, b: string): number {
-  return Number(a > b) - Number(a < b);
 }
 
 /** Sorts newest first. Within one business this is the reverse of the ledger's order. */

@@ -70,3 +70,8 @@ export function formatAccountNumber(accountNumber: string): string {
 export function maskAccountNumber(accountNumber: string): string {
   return `•••• ${accountNumber.slice(-4)}`;
 }
+
+/** Compares by code unit, which is the same on every device and faster than `localeCompare`. */
+export function compareText(left: string, right: string): number {
+  return Number(left > right) - Number(left < right);
+}

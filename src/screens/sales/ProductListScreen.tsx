@@ -24,7 +24,7 @@ import {
   useLastSyncedText,
   useWatchedRecord,
 } from '../../hooks';
-import { useOperatorGroups } from '../../hooks/useCatalog';
+import { useCategoryGroups } from '../../hooks/useCatalog';
 import { getResultKey, useProductSearch } from '../../hooks/useProductSearch';
 import type { MainScreenProps } from '../../navigation/types';
 
@@ -40,7 +40,7 @@ export function ProductListScreen({
   const [query, setQuery] = useState('');
   const [operatorName, setOperatorName] = useState<string>();
 
-  const groups = useOperatorGroups(categoryId);
+  const groups = useCategoryGroups(categoryId);
   const sections = useProductSearch(groups, query, operatorName).map(
     (group, index) => ({
       key: getResultKey(group, index),
