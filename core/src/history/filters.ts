@@ -13,6 +13,8 @@ import {
 } from '../rules';
 
 const TARGET_SUFFIX_LENGTH = 4;
+/** Keeps the search for a short number prefix within one index. */
+const MIN_PROVIDER_REFERENCE_LENGTH = 5;
 
 /** Each way to read a search text. A transaction matches if any of them does. */
 export interface TransactionSearch {
@@ -50,7 +52,10 @@ export function parseTransactionSearch(
     : [];
   return {
     saleReference: normalizeSaleReference(text),
-    providerReferences: [typedText, typedText.toUpperCase()],
+    providerReferences:
+      typedText.length < MIN_PROVIDER_REFERENCE_LENGTH
+        ? []
+        : [typedText, typedText.toUpperCase()],
     slipReference: compactSlipReference(text) || null,
     targetPrefixes: [...new Set(prefixes)].filter(prefix => prefix !== ''),
     targetSuffix: digits.length === TARGET_SUFFIX_LENGTH ? digits : null,

@@ -90,7 +90,9 @@ export function matchSales(
     search &&
       matchAny([
         matchSaleSearch(search),
-        sql`sales.provider_ref = ANY(${search.providerReferences})`,
+        ...search.providerReferences.map(
+          text => sql`sales.provider_ref = ${text}`,
+        ),
       ]),
   ]);
 }
