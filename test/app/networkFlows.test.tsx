@@ -187,3 +187,20 @@ test("a distributor's menu does not offer to lift an admin's suspension", async 
   await screen.findByText('Remove');
   expect(screen.queryByText('Reactivate')).toBeNull();
 });
+
+test('a balance request clears its draft even if the form closed before the response', async () => {
+  const api = createMemoryApi();
+  const { business } = api.createOwner({ is_distributor: true });
+  const seller = api.createOwner({ parent_business_id: business.id });
+  await renderSignedInApp(api, seller);
+  await pressButton('Request balance');
+  await enterText('Amount', '20000');
+  injectResponseFault(api, '/balance-requests', delayResponse);
+  await pressButton('Send request');
+
+  await pressButton('Back');
+  await advanceTime(SLOW_RESPONSE_MS);
+  await pressButton('Request balance');
+
+  expect(screen.getByLabelText('Amount')).toHaveDisplayValue('');
+});

@@ -10,9 +10,10 @@ import {
 } from '../ledger/walletTransaction';
 import { getBusinessState } from './businessState';
 
-/** The sum of `getCreditExposure` over joined `businesses` and `wallets` rows. */
+/** The sum of `getCreditExposure` over joined `businesses` and `wallets` rows. A top-level distributor uses no allowance. */
 export const CREDIT_EXPOSURE_SUM = sql<number>`coalesce(
-  sum(greatest(businesses.credit_limit_minor, -wallets.balance_minor)), 0)`;
+  sum(greatest(businesses.credit_limit_minor, -wallets.balance_minor))
+    FILTER (WHERE businesses.parent_business_id IS NOT NULL), 0)`;
 
 /**
  * Refuses to let a distributor's exposure grow past its allowance. Call it before writing the

@@ -161,6 +161,17 @@ it("another distributor's cursor does not reveal its sort position", async () =>
   expect(items).toEqual([]);
 });
 
+it("a top-level distributor's limit is not counted as used allowance", async () => {
+  const { api } = await server.createAdmin();
+  const { credit_used_minor } = await api.businesses.getNetworkSummary();
+
+  await server.createDistributor({ credit_limit_minor: 50_000 });
+
+  expect(await api.businesses.getNetworkSummary()).toMatchObject({
+    credit_used_minor,
+  });
+});
+
 describe('an edited business', () => {
   it('is found by its new name', async () => {
     const { distributor, shop } = await createBranch(server);

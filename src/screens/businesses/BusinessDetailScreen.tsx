@@ -14,6 +14,7 @@ import {
 import { Screen, ScreenHeader, Skeleton } from '../../components/common';
 import { RecentTransactions } from '../../components/history';
 import { TransferNotices } from '../../components/transfers';
+import { useIsOnline } from '../../hooks';
 import { useDailySales } from '../../hooks/useBusinesses';
 import type { MainScreenProps } from '../../navigation/types';
 import { BUSINESSES_QUERY_KEY } from '../../services/queries/businesses';
@@ -29,6 +30,8 @@ export function BusinessDetailScreen({
   const queryClient = useQueryClient();
   const { businessId } = route.params;
   const dailySalesQuery = useDailySales(businessId);
+  // Offline, the movements section already says that the data is not saved.
+  const isChartVisible = useIsOnline() || dailySalesQuery.data !== undefined;
 
   function refreshBusiness() {
     invalidateBusinessTransactions(queryClient, businessId);
@@ -56,12 +59,14 @@ export function BusinessDetailScreen({
         <BusinessBalance business={business} />
         {business.status !== 'pending_activation' && (
           <>
-            <QueryState
-              query={dailySalesQuery}
-              skeleton={<Skeleton height={CHART_HEIGHT} />}
-            >
-              {({ days }) => <SalesChart days={days} />}
-            </QueryState>
+            {isChartVisible && (
+              <QueryState
+                query={dailySalesQuery}
+                skeleton={<Skeleton height={CHART_HEIGHT} />}
+              >
+                {({ days }) => <SalesChart days={days} />}
+              </QueryState>
+            )}
             <RecentTransactions
               title={t('businesses.recentMovements')}
               businessId={businessId}
