@@ -9,6 +9,9 @@ import { JOBS } from './jobs/jobs';
 import { startScheduler, type Job } from './jobs/scheduler';
 import { createSyncHub, getSyncHubJobs, type SyncHub } from './sync/syncHub';
 
+/** Node's default of 511 overflows when thousands of phones connect within seconds. */
+const LISTEN_BACKLOG = 4096;
+
 export interface RunningServer {
   context: ServerContext;
   syncHub: SyncHub;
@@ -25,7 +28,10 @@ export async function startServer(
   try {
     const syncHub = createSyncHub(context);
     const app = await buildApp(context, syncHub);
-    const address = await app.listen(context.settings.listen);
+    const address = await app.listen({
+      ...context.settings.listen,
+      backlog: LISTEN_BACKLOG,
+    });
     const stopScheduler = startScheduler(context, [
       ...jobs,
       ...getSyncHubJobs(syncHub),

@@ -65,7 +65,7 @@ async function scheduleNextCheck(
   requestedAt: Date,
 ): Promise<Sale> {
   const delayMs = getNextCheckDelayMs(getSaleAgeMs(sale, requestedAt));
-  await db
+  const row = await db
     .updateTable('sales')
     .set({
       status: 'pending',
@@ -73,8 +73,9 @@ async function scheduleNextCheck(
     })
     .where('id', '=', sale.id)
     .where('status', 'in', ['created', 'pending'])
-    .execute();
-  return getSale(db, sale.id);
+    .returning(SALE_COLUMNS)
+    .executeTakeFirst();
+  return row ? toSale(row) : getSale(db, sale.id);
 }
 
 /**
