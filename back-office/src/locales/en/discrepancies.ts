@@ -20,7 +20,7 @@ export const discrepancies = {
     delivered_after_refund: {
       title: 'Delivered after its refund',
       explanation:
-        'The shop got its balance back, but the provider says it delivered the sale.',
+        'The shop got its balance back, but the provider says it delivered the sale. Check its status before you charge.',
     },
     reversed_after_success: {
       title: 'Reversed after it succeeded',

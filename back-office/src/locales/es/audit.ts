@@ -36,7 +36,7 @@ export const audit: Translation<typeof english> = {
     business_moved: 'Negocio trasladado',
     owner_invited: 'Nuevo responsable invitado',
     debt_written_off: 'Deuda condonada',
-    discrepancy_resolved: 'Diferencia resuelta',
+    discrepancy_resolved: 'Discrepancia resuelta',
     statement_reconciled: 'Extracto conciliado',
     product_created: 'Producto agregado',
     product_updated: 'Producto editado',

@@ -23,7 +23,7 @@ export const discrepancies: Translation<typeof english> = {
     delivered_after_refund: {
       title: 'Entregada tras la devolución',
       explanation:
-        'El punto de venta recuperó su saldo, pero el proveedor dice que sí entregó la venta.',
+        'El punto de venta recuperó su saldo, pero el proveedor dice que sí entregó la venta. Consulta su estado antes de cobrar.',
     },
     reversed_after_success: {
       title: 'Reversada tras ser exitosa',

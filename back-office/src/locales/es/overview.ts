@@ -37,8 +37,8 @@ export const overview: Translation<typeof english> = {
     overdueSales_other:
       '{{total}} ventas llevan más de {{minutes}} minutos pendientes',
     oldest: 'La más antigua: {{time}}',
-    discrepancies_one: '{{total}} diferencia sin resolver',
-    discrepancies_other: '{{total}} diferencias sin resolver',
+    discrepancies_one: '{{total}} discrepancia abierta',
+    discrepancies_other: '{{total}} discrepancias abiertas',
     toResolve: '{{amount}} por resolver',
     debts_one: '{{total}} negocio debe más que su cupo',
     debts_other: '{{total}} negocios deben más que su cupo',
