@@ -91,7 +91,7 @@ export function matchSales(
       matchAny([
         matchSaleSearch(search),
         ...search.providerReferences.map(
-          text => sql`sales.provider_ref = ${text}`,
+          text => sql<SqlBool>`sales.provider_ref = ${text}`,
         ),
       ]),
   ]);
