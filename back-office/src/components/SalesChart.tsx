@@ -9,6 +9,9 @@ interface SalesChartProps {
   days: DailySales[];
 }
 
+/** Replaces the `cursorFill` prop, which Mantine also forwards to the DOM. */
+const CHART_STYLE = { '--chart-cursor-fill': 'var(--ramal-panel)' };
+
 /** The chart passes the active day as `label`. */
 function DayTooltip({ days, label }: SalesChartProps & { label?: string }) {
   const { t } = useTranslation();
@@ -57,8 +60,7 @@ export function SalesChart({ days }: SalesChartProps) {
       tickLine="none"
       withYAxis={false}
       minBarSize={2}
-      // Mantine would forward its `cursorFill` prop to the DOM.
-      style={{ '--chart-cursor-fill': 'var(--ramal-panel)' }}
+      style={CHART_STYLE}
       barProps={{ radius: 3 }}
       barChartProps={{
         barCategoryGap: '16%',
