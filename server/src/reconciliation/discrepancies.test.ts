@@ -166,14 +166,16 @@ describe('a charge', () => {
     });
   });
 
-  test('covers only the 3 of 5 PINs that were delivered', async () => {
+  test('is refused for late PINs, whose codes the shop never received', async () => {
     const discrepancy = await openLateDelivery('partial', PIN_PRODUCT, {
       quantity: 5,
     });
 
-    await resolveDiscrepancy(discrepancy, 'charge');
+    await expect(
+      resolveDiscrepancy(discrepancy, 'charge'),
+    ).rejects.toMatchObject({ code: 'resolution_not_applicable' });
 
-    expect(await shop.getBalance()).toBe(INITIAL_BALANCE - 3 * 29_100);
+    expect(await shop.getBalance()).toBe(INITIAL_BALANCE);
   });
 
   test('is refundable once the provider reverses the delivery', async () => {

@@ -14,6 +14,7 @@ export function selectDiscrepancies(db: Database) {
     .selectAll('d')
     .select([
       'sales.reference',
+      'sales.input_type',
       'businesses.name as business_name',
       'users.display_name as resolved_by_name',
     ]);

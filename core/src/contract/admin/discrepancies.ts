@@ -1,5 +1,6 @@
 /** Contradictions between a settled sale and the provider, and their resolution. */
 import { z } from 'zod';
+import { inputTypeSchema } from '../catalog';
 import {
   createPageSchema,
   idParamsSchema,
@@ -28,6 +29,7 @@ const discrepancySchema = z.object({
   source: z.enum(['provider_answer', 'statement']),
   sale_id: idSchema,
   reference: z.string(),
+  input_type: inputTypeSchema,
   business_id: idSchema,
   business_name: z.string(),
   /** The delivered face value by each side. Null when the provider has no such order. */
@@ -49,13 +51,16 @@ export type DiscrepancySource = Discrepancy['source'];
 /** A charge needs the provider to have delivered more than the sale records; a refund, less. */
 export function listApplicableResolutions({
   amount_minor,
+  input_type,
   sale_value_minor,
   provider_value_minor,
 }: Discrepancy): [Resolution, ...Resolution[]] {
-  if (amount_minor === 0) {
+  const isOverDelivered = (provider_value_minor ?? 0) > sale_value_minor;
+  // Codes issued after settlement never reach the shop, so it has nothing to pay for.
+  const hasUnreceivedPins = isOverDelivered && input_type === 'none';
+  if (amount_minor === 0 || hasUnreceivedPins) {
     return ['write_off'];
   }
-  const isOverDelivered = (provider_value_minor ?? 0) > sale_value_minor;
   return [isOverDelivered ? 'charge' : 'refund', 'write_off'];
 }
 
