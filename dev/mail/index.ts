@@ -1,5 +1,1 @@
-export {
-  startFakeSmtpServer,
-  type FakeSmtpServer,
-  type ReceivedMail,
-} from './fakeSmtpServer';
+export { startFakeSmtpServer, type ReceivedMail } from './fakeSmtpServer';

@@ -1,3 +1,3 @@
 export { startFakeProvider, type FakeProvider } from './fakeProvider';
 export { PROVIDER_MODES, type ModeChooser, type ProviderMode } from './modes';
-export type { Delivery, PastDelivery, ReceivedOrder } from './orderStore';
+export type { Delivery, PastDelivery } from './orderStore';

@@ -1,10 +1,17 @@
 import { resolve } from 'node:path';
-import { createServerOptions, startDevServer, type WebServer, type WebServerOptions } from './webServer';
+import {
+  createServerOptions,
+  startDevServer,
+  type WebServer,
+  type WebServerOptions,
+} from './webServer';
 
-export const BACK_OFFICE_DIRECTORY = resolve(import.meta.dirname, '../../back-office');
+const BACK_OFFICE_DIRECTORY = resolve(import.meta.dirname, '../../back-office');
 
 /** Serves the back office's sources at the root of `port`, with the API proxied under /api. */
-export function startBackOfficePreview(options: WebServerOptions): Promise<WebServer> {
+export function startBackOfficePreview(
+  options: WebServerOptions,
+): Promise<WebServer> {
   return startDevServer({
     root: BACK_OFFICE_DIRECTORY,
     base: '/',

@@ -38,7 +38,7 @@ export const SIZES = {
 export const OPACITY = { pressed: 0.6, disabled: 0.4 } as const;
 
 /** PostScript names. Each file is one weight, so styles never set fontWeight. */
-export const FONTS = {
+const FONTS = {
   regular: 'Inter-Regular',
   semiBold: 'Inter-SemiBold',
   bold: 'Inter-Bold',

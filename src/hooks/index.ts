@@ -3,7 +3,6 @@ export { useCountdown } from './useCountdown';
 export { useErrorMessage } from './useErrorMessage';
 export { useFieldProps } from './useFieldProps';
 export { useFormatters } from './useFormatters';
-export { useFormDraft } from './useFormDraft';
 export { useLastSyncedText } from './useLastSyncedText';
 export { useLiveUpdates } from './useLiveUpdates';
 export { useLocale } from './useLocale';
@@ -17,7 +16,7 @@ export { useNotificationSettings } from './useNotificationSettings';
 export { useNow } from './useNow';
 export { useOpenNotification } from './useOpenNotification';
 export { useIsOnline, usePlatform, useRuntime } from './useRuntime';
-export { useAccount, useServices, useSession } from './useSession';
+export { useAccount, useServices } from './useSession';
 export { useStore } from './useStore';
 export { createStylesHook, useTheme } from './useTheme';
 export {

@@ -1,8 +1,7 @@
-import { ApiError, getErrorMessage } from '@ramal/core';
+import { getErrorDetails, getErrorMessage, isRefusal } from '@ramal/core';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isRefusal } from '../services';
 import { useCountdown } from './useCountdown';
 import { useErrorMessage } from './useErrorMessage';
 import { useLocale } from './useLocale';
@@ -20,10 +19,6 @@ export interface AttemptStatus {
   errorMessage: string | undefined;
   /** Set while the server's retry time counts down. */
   lockout: { message: string; retryText: string } | undefined;
-}
-
-function getErrorDetails(error: unknown) {
-  return error instanceof ApiError ? error.details : {};
 }
 
 /**

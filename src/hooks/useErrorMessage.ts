@@ -1,7 +1,6 @@
-import { ApiError, getErrorMessage } from '@ramal/core';
+import { ApiError, getErrorMessage, NoResponseError } from '@ramal/core';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NoResponseError } from '../services';
 import { useLocale } from './useLocale';
 
 /** Returns a function that turns any thrown value into text for the user. */

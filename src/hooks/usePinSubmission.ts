@@ -1,7 +1,6 @@
-import { ApiError, type Account, type ErrorCode } from '@ramal/core';
+import { ApiError, isRefusal, type Account, type ErrorCode } from '@ramal/core';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { isRefusal } from '../services';
 import { ACCOUNT_QUERY_KEY } from '../services/queries/account';
 import { BALANCE_REQUESTS_QUERY_KEY } from '../services/queries/balanceRequests';
 import { BUSINESSES_QUERY_KEY } from '../services/queries/businesses';

@@ -1,5 +1,6 @@
 import {
   ApiError,
+  getErrorDetails,
   priceSale,
   type ErrorCode,
   type Product,
@@ -39,8 +40,7 @@ export interface Checkout {
 }
 
 function applyRefusal(order: SaleOrder, error: unknown): Checkout {
-  const chargedMinor =
-    error instanceof ApiError ? error.details.charged_minor : undefined;
+  const chargedMinor = getErrorDetails(error).charged_minor;
   return chargedMinor === undefined
     ? { phase: 'reviewing', order, error }
     : {

@@ -1,7 +1,7 @@
 // Hermes has no Intl.PluralRules, which i18next requires.
 import 'intl-pluralrules';
 import type { Locale } from '@ramal/core';
-import { createInstance, type i18n, type ParseKeys } from 'i18next';
+import { createInstance, type i18n } from 'i18next';
 import * as en from './en';
 import * as es from './es';
 import type { Translation } from './types';
@@ -11,8 +11,6 @@ declare module 'i18next' {
     resources: { translation: typeof en };
   }
 }
-
-export type TranslationKey = ParseKeys;
 
 const RESOURCES = {
   en: { translation: en },

@@ -75,14 +75,14 @@ export interface Connectivity {
 export type NotificationPermission = 'undetermined' | 'granted' | 'denied';
 
 /** An Android notification channel; `name` appears in the system settings. */
-export interface NotificationChannel {
+interface NotificationChannel {
   id: string;
   name: string;
 }
 
 export type NotificationData = Record<string, string>;
 
-export interface NotificationContent {
+interface NotificationContent {
   title: string;
   body: string;
   channel: NotificationChannel;

@@ -1,7 +1,6 @@
-import { ApiError } from '@ramal/core';
+import { ApiError, NoResponseError } from '@ramal/core';
 import { createFakePlatform } from '../../test/app/support/fakePlatform';
 import { createStore } from '../utils/store';
-import { NoResponseError } from './http/errors';
 import { createInDoubtRequestStore } from './inDoubtRequests';
 import { createSessionStorage } from './session/sessionStorage';
 

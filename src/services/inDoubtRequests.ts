@@ -4,9 +4,9 @@
  * restart, its id is resolved: the server returns the result or voids the id.
  */
 
+import { isRefusal } from '@ramal/core';
 import { logError } from '../utils/logError';
 import { createStore, type ReadonlyStore } from '../utils/store';
-import { isRefusal } from './http/errors';
 import type { Session } from './session/session';
 
 const FIRST_RETRY_DELAY_MS = 1_000;

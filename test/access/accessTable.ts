@@ -23,7 +23,7 @@ export const CALLER_NAMES = [
  * `sees_owner` is a success whose response holds the owner's business id, user id or e-mail,
  * and `ok` is a success whose response holds none of them.
  */
-export type Outcome = 'sees_owner' | 'ok' | ErrorCode;
+type Outcome = 'sees_owner' | 'ok' | ErrorCode;
 
 type Outcomes = Record<(typeof CALLER_NAMES)[number], Outcome>;
 

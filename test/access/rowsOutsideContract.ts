@@ -1,6 +1,11 @@
 /** The routes that are not part of the JSON contract, by method and path pattern. */
 import { once } from 'node:events';
-import { ApiError, parseApiError, SYNC_CLOSE_CODES } from '@ramal/core';
+import {
+  ApiError,
+  hasErrorCode,
+  parseApiError,
+  SYNC_CLOSE_CODES,
+} from '@ramal/core';
 import { request } from 'undici';
 import { openSyncSocket } from '../support/syncSocket';
 import {
@@ -39,7 +44,7 @@ function prepareRequest(
 function prepareFileRequest(path: string): AccessRow['sendRequest'] {
   return (caller, scenario) =>
     prepareRequest(path)(caller, scenario).catch(error => {
-      if (error instanceof ApiError && error.code === 'not_found') {
+      if (hasErrorCode(error, 'not_found')) {
         return '';
       }
       throw error;

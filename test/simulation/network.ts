@@ -10,7 +10,7 @@ export interface Actor {
   token: string;
 }
 
-export interface BusinessActor extends Actor {
+interface BusinessActor extends Actor {
   businessId: string;
 }
 

@@ -1,5 +1,5 @@
 /** Real sync engines on two real servers, under concurrent writers, rollbacks and cut connections. */
-import { ApiError } from '@ramal/core';
+import { ApiError, isRefusal } from '@ramal/core';
 import fc from 'fast-check';
 import { sql } from 'kysely';
 import { expect, it, onTestFinished } from 'vitest';
@@ -117,7 +117,7 @@ async function runIgnoringRefusal(operation, input) {
   try {
     await operation(input);
   } catch (error) {
-    if (!(error instanceof ApiError) || error.status >= 500) {
+    if (!isRefusal(error)) {
       throw error;
     }
   }

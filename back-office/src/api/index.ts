@@ -1,3 +1,2 @@
-export { hasErrorCode, isRefusal, NoResponseError } from './errors';
 export { queryClient } from './queryClient';
 export { services } from './services';

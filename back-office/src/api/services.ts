@@ -1,6 +1,7 @@
 import {
   appContract,
   createServices,
+  NoResponseError,
   parseApiError,
   type HttpRequest,
   type Services,
@@ -8,7 +9,6 @@ import {
 import { adminContract } from '@ramal/core/admin';
 import axios, { isAxiosError } from 'axios';
 import { i18n } from '../locales';
-import { NoResponseError } from './errors';
 import { endSession, getSession } from './session';
 
 const REQUEST_TIMEOUT_MS = 15_000;

@@ -1,14 +1,14 @@
 /** Chooses a business by searching the network on the server. */
 import { Loader, Select, type SelectProps } from '@mantine/core';
 import { useDebouncedValue } from '@mantine/hooks';
-import type { Business } from '@ramal/core';
+import { MAX_SEARCH_LENGTH, type Business } from '@ramal/core';
 import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
 import { useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { services } from '../api';
 import { useErrorMessage } from '../hooks';
 import { CellText } from './DataTable';
-import { MAX_SEARCH_LENGTH, SEARCH_DELAY_MS } from './Filters';
+import { SEARCH_DELAY_MS } from './Filters';
 
 interface BusinessSelectProps extends Omit<SelectProps, 'value' | 'onChange'> {
   /** A business's id, or an empty string. */

@@ -7,13 +7,12 @@ import {
   type NativeSelectProps,
 } from '@mantine/core';
 import { useDebouncedCallback } from '@mantine/hooks';
-import { daySchema } from '@ramal/core';
+import { daySchema, MAX_SEARCH_LENGTH } from '@ramal/core';
 import { Search } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 export const SEARCH_DELAY_MS = 250;
-export const MAX_SEARCH_LENGTH = 100;
 
 interface FilterProps {
   label: string;

@@ -3,12 +3,15 @@
  * carries the same client_request_id, so a retry can never apply the action twice.
  */
 import { Paper } from '@mantine/core';
-import { ApiError, TRANSACTION_PIN_LENGTH } from '@ramal/core';
+import {
+  getErrorDetails,
+  isRefusal,
+  TRANSACTION_PIN_LENGTH,
+} from '@ramal/core';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { isRefusal } from '../api';
 import { useLockout } from '../hooks';
 import { DetailList, type Detail } from './DetailList';
 import { DigitsInput } from './DigitsInput';
@@ -77,8 +80,7 @@ export function MoneyDialog<Fields extends FieldValues, Values>({
   });
   const { error } = confirmation;
   const { isLockoutError, isLocked, remainingTime } = useLockout(error);
-  const attemptsLeft =
-    error instanceof ApiError ? error.details.attempts_left : undefined;
+  const attemptsLeft = getErrorDetails(error).attempts_left;
   const isInDoubt = error !== null && !isRefusal(error);
 
   function returnToForm() {

@@ -2,7 +2,7 @@ export { useAccount } from './useAccount';
 export { useAmountSchema } from './useAmountSchema';
 export { useErrorMessage } from './useErrorMessage';
 export { useFilters } from './useFilters';
-export { useFormatters, type Formatters } from './useFormatters';
+export { useFormatters } from './useFormatters';
 export { useLocale } from './useLocale';
 export { useLockout } from './useLockout';
 export { useSession } from './useSession';

@@ -1,6 +1,5 @@
-import { ApiError, getErrorMessage } from '@ramal/core';
+import { ApiError, getErrorMessage, NoResponseError } from '@ramal/core';
 import { useTranslation } from 'react-i18next';
-import { NoResponseError } from '../api';
 import { useLocale } from './useLocale';
 
 /** Returns a function that turns any thrown value into text for the admin. */

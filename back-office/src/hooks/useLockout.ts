@@ -1,12 +1,11 @@
-import { ApiError } from '@ramal/core';
+import { getErrorDetails } from '@ramal/core';
 import { useEffect, useState } from 'react';
 
 const SECOND_MS = 1_000;
 
 /** Counts down the `retry_after_seconds` of `error`, if it has any. */
 export function useLockout(error: unknown) {
-  const lockSeconds =
-    (error instanceof ApiError && error.details.retry_after_seconds) || 0;
+  const lockSeconds = getErrorDetails(error).retry_after_seconds ?? 0;
   const [elapsed, setElapsed] = useState({ error, seconds: 0 });
 
   useEffect(() => {

@@ -12,6 +12,11 @@ declare module 'i18next' {
 
 const LOCALE_KEY = 'ramal.locale';
 
+const RESOURCES: Record<Locale, { translation: Translation<typeof en> }> = {
+  en: { translation: en },
+  es: { translation: es },
+};
+
 /** Returns the first supported language among BCP 47 `tags`, or Spanish. */
 export function matchLocale(tags: readonly (string | null)[]): Locale {
   const matches = tags.flatMap(tag =>
@@ -29,10 +34,7 @@ i18n.on('languageChanged', language => {
 void i18n.init({
   lng: matchLocale([localStorage.getItem(LOCALE_KEY), ...navigator.languages]),
   fallbackLng: 'en',
-  resources: {
-    en: { translation: en },
-    es: { translation: es satisfies Translation<typeof en> },
-  },
+  resources: RESOURCES,
   initAsync: false,
   // React escapes the rendered text.
   interpolation: { escapeValue: false },

@@ -22,7 +22,7 @@ export const ERASURE_DELAY_DAYS = 14;
 export const DATA_EXPORT_ROW_LIMIT = 2_000;
 
 /** Fixed when the network is set up. */
-export const networkSettingsSchema = z.object({
+const networkSettingsSchema = z.object({
   currency: z.string(),
   currency_decimals: z.int(),
   time_zone: z.string(),

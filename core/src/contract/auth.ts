@@ -26,7 +26,7 @@ export type DeviceFields = z.output<typeof deviceFieldsSchema>;
 export const tokenSchema = z.object({ token: z.string() });
 const emailBodySchema = z.object({ email: emailSchema });
 
-export const signInBodySchema = deviceFieldsSchema
+const signInBodySchema = deviceFieldsSchema
   .extend({
     email: emailSchema,
     password: currentPasswordSchema.optional(),

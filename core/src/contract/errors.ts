@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { moneySchema } from './fields';
 
 /** Every error code of the API, with its HTTP status. */
-export const ERROR_STATUSES = {
+const ERROR_STATUSES = {
   invalid_request: 400,
   unauthorized: 401,
   forbidden: 403,
@@ -108,4 +108,23 @@ export function parseApiError(body: unknown): ApiError | null {
   }
   const { code, message, ...details } = result.data;
   return new ApiError(code, message, details);
+}
+
+/** The API's response did not arrive. The server may still have processed the request. */
+export class NoResponseError extends Error {
+  override readonly name = 'NoResponseError';
+}
+
+export function hasErrorCode(error: unknown, code: ErrorCode): boolean {
+  return error instanceof ApiError && error.code === code;
+}
+
+/** Empty for anything but an ApiError. */
+export function getErrorDetails(error: unknown): ErrorDetails {
+  return error instanceof ApiError ? error.details : {};
+}
+
+/** Whether the server refused the request. After any other error the outcome is unknown. */
+export function isRefusal(error: unknown): error is ApiError {
+  return error instanceof ApiError && error.status < 500;
 }

@@ -26,7 +26,7 @@ type RouteOutput<
   File,
 > = Route['response'] extends z.ZodType ? z.output<Route['response']> : File;
 
-export type Service<Routes extends RouteGroup, File> = {
+type Service<Routes extends RouteGroup, File> = {
   [Name in keyof Routes]: (
     ...input: RequestPart & keyof Routes[Name] extends never
       ? []

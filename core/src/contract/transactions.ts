@@ -14,7 +14,7 @@ import {
 import { defineRoutes, ROLES } from './route';
 import { saleSchema, saleStatusSchema } from './sales';
 
-export const ledgerEntryKindSchema = z.enum([
+const ledgerEntryKindSchema = z.enum([
   'sale',
   'sale_refund',
   'transfer_in',
@@ -157,7 +157,7 @@ const REPORTED_STATUSES = {
   failed: 'refunded',
 } as const;
 
-export const transactionFiltersSchema = transactionRangeSchema.safeExtend({
+const transactionFiltersSchema = transactionRangeSchema.safeExtend({
   type: z.enum(TRANSACTION_TYPES).optional(),
   status: z
     .enum([...saleStatusSchema.options, 'created', 'failed'])

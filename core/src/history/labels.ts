@@ -99,10 +99,7 @@ export function getFailureMessage(
   return LABELS[locale].failures[reason];
 }
 
-export function getLedgerKindLabel(
-  kind: LedgerEntryKind,
-  locale: Locale,
-): string {
+function getLedgerKindLabel(kind: LedgerEntryKind, locale: Locale): string {
   return LABELS[locale].kinds[kind];
 }
 

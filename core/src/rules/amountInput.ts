@@ -13,7 +13,7 @@ export type AmountError =
 export type ParsedAmount =
   { ok: true; amountMinor: number } | { ok: false; error: AmountError };
 
-export type PercentError =
+type PercentError =
   | 'percent_required'
   | 'percent_invalid'
   | 'percent_fraction'

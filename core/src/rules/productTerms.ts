@@ -24,7 +24,7 @@ export const PRODUCT_RULE_CODES = [
   'length_needs_account',
 ] as const;
 
-export type ProductRuleCode = (typeof PRODUCT_RULE_CODES)[number];
+type ProductRuleCode = (typeof PRODUCT_RULE_CODES)[number];
 
 export type ProductTerms = SaleInputProduct &
   ProductPricing & { commission_bps: number };

@@ -8,7 +8,7 @@ import {
 
 export const MAX_PIN_QUANTITY = 5;
 
-export const SALE_INPUT_ERRORS = [
+const SALE_INPUT_ERRORS = [
   'phone_required',
   'phone_invalid',
   'phone_prefix',
@@ -49,7 +49,7 @@ export type ValidSaleInput = {
   quantity: number;
 };
 
-export type SaleInputFailure = {
+type SaleInputFailure = {
   ok: false;
   field: SaleInputField;
   error: SaleInputError;
@@ -145,7 +145,7 @@ export function validateSaleAmount(
 }
 
 /** `requestedQuantity` defaults to 1. Only products without a target allow more. */
-export function validateSaleQuantity(
+function validateSaleQuantity(
   product: SaleInputProduct,
   requestedQuantity: RawSaleInput['quantity'],
 ): ValidationResult<'quantity'> {

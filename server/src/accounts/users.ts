@@ -8,7 +8,7 @@ export const LIVE_USER_STATUSES = [
   'deletion_requested',
 ] as const;
 
-export function selectUsers(db: Database) {
+function selectUsers(db: Database) {
   return db
     .selectFrom('users')
     .select([

@@ -15,7 +15,7 @@ export function canManageBusiness(
   );
 }
 
-export function canViewBusiness(
+function canViewBusiness(
   user: SessionUser,
   business: BusinessPosition,
 ): boolean {

@@ -38,7 +38,7 @@ export interface DeliveredOutcome {
 }
 
 /** The outcomes common to placing an order and checking its status. */
-export type CommonOutcome =
+type CommonOutcome =
   | DeliveredOutcome
   | { status: 'failed'; reason: ProviderFailureReason }
   | { status: 'pending' }
@@ -53,7 +53,7 @@ export type OrderOutcome =
 export type StatusOutcome =
   CommonOutcome | { status: 'not_found' } | { status: 'reversed' };
 
-export interface ProductAvailability {
+interface ProductAvailability {
   providerCode: string;
   available: boolean;
 }

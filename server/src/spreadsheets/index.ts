@@ -9,20 +9,10 @@ export {
   type CellParser,
   type CellResult,
 } from './cellParsers';
-export { createDayParser, type DateOrder } from './dayParser';
-export { MAX_IMPORT_FILE_BYTES, MAX_IMPORT_ROWS } from './importLimits';
+export { createDayParser } from './dayParser';
 export type { Cell } from './sheet';
-export type { TableColumn, TableColumns } from './tableHeader';
-export { limitProblems, type TableProblem } from './tableProblems';
-export {
-  readTable,
-  type Table,
-  type TableRow,
-  type TableValues,
-} from './tableReader';
+export type { TableColumn } from './tableHeader';
+export { limitProblems } from './tableProblems';
+export { readTable, type TableRow } from './tableReader';
 export { XLSX_CONTENT_TYPE } from '@ramal/core';
-export {
-  createXlsxStream,
-  MAX_XLSX_DATA_ROWS,
-  type ExportColumn,
-} from './xlsxWriter';
+export { createXlsxStream, type ExportColumn } from './xlsxWriter';

@@ -18,7 +18,7 @@ export type SheetRow = {
   syntaxError?: 'row_quotes_invalid' | 'row_too_long';
 };
 
-export type CellPosition = { rowNumber: number; columnIndex: number };
+type CellPosition = { rowNumber: number; columnIndex: number };
 export type CellRange = { start: CellPosition; end: CellPosition };
 
 /** Non-empty rows, few enough to process in one turn of the event loop. */

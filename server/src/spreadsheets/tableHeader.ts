@@ -14,7 +14,7 @@ export type TableColumn<Value = unknown> = {
 
 export type TableColumns = Record<string, TableColumn>;
 
-export type MatchedColumn = TableColumn & {
+type MatchedColumn = TableColumn & {
   key: string;
   title: string;
   columnIndex: number;

@@ -17,7 +17,7 @@ import {
 import { parseRow, validateMergedRange } from './tableRows';
 
 /** An optional column is null where its cell is empty or the column is absent. */
-export type TableValues<Columns extends TableColumns> = {
+type TableValues<Columns extends TableColumns> = {
   [Key in keyof Columns]: Columns[Key] extends TableColumn<infer Value>
     ? Columns[Key] extends { required: true }
       ? Value

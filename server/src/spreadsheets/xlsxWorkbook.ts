@@ -21,7 +21,7 @@ const BUILT_IN_DATE_FORMAT_IDS = [
 const FORMAT_LITERALS = /"[^"]*"|\[[^[\]]*\]|[\\_*]./g;
 
 /** `minDigits` is set by formats such as `0000000`, which show leading zeros. */
-export type NumberStyle = {
+type NumberStyle = {
   type: 'number' | 'percent' | 'date';
   minDigits?: number;
 };

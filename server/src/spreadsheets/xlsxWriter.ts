@@ -22,7 +22,7 @@ import {
 } from './xlsxTemplate';
 
 /** The format's limit of 1,048,576 rows, less the header. */
-export const MAX_XLSX_DATA_ROWS = 1_048_575;
+const MAX_XLSX_DATA_ROWS = 1_048_575;
 
 const XML_CHUNK_LENGTH = 64 * 1024;
 const DEFAULT_COLUMN_WIDTHS = {

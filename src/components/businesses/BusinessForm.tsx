@@ -1,6 +1,6 @@
 /** Creates or edits a business. Raising its credit limit takes the PIN. */
 
-import { ApiError, type Business } from '@ramal/core';
+import { getErrorDetails, type Business } from '@ramal/core';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -58,7 +58,7 @@ export function BusinessForm({
   const formError = form.formState.errors.root?.message;
 
   function showError(error: unknown) {
-    const field = error instanceof ApiError ? error.details.field : undefined;
+    const field = getErrorDetails(error).field;
     const isFieldError = field === 'email' || field === 'credit_limit_minor';
     form.setError(
       isFieldError ? field : 'root',

@@ -1,6 +1,6 @@
 /** Confirms the suspension, reactivation or removal of a business. */
 
-import { ApiError, type Business } from '@ramal/core';
+import { hasErrorCode, type Business } from '@ramal/core';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useErrorMessage, useServices } from '../../hooks';
@@ -50,8 +50,7 @@ export function StatusChangeSheet({
     onClose();
   }
 
-  const hasBalanceToReclaim =
-    error instanceof ApiError && error.code === 'has_balance';
+  const hasBalanceToReclaim = hasErrorCode(error, 'has_balance');
   const confirmProps =
     hasBalanceToReclaim && parentId
       ? {

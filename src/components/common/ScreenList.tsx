@@ -74,7 +74,7 @@ export function ScreenList<Item>({
   return <FlatList {...useListProps(listProps)} data={items} />;
 }
 
-export type ListSection<Item> = {
+type ListSection<Item> = {
   key: string;
   title: string;
   data: readonly Item[];

@@ -1,2 +1,1 @@
 export { RecentTransactions } from './RecentTransactions';
-export { TransactionRow } from './TransactionRow';

@@ -1,10 +1,9 @@
 /** One masked card for each PIN of a succeeded sale. Codes not on the phone load on the first tap. */
 
-import type { PinCode, Sale } from '@ramal/core';
+import { NoResponseError, type PinCode, type Sale } from '@ramal/core';
 import { useTranslation } from 'react-i18next';
 import { useErrorMessage, useFormatters } from '../../hooks';
 import { usePinCodes } from '../../hooks/usePinCodes';
-import { NoResponseError } from '../../services';
 import { Column, Notice } from '../common';
 import { PinCodeCard } from './PinCodeCard';
 

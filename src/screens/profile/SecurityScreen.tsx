@@ -1,6 +1,6 @@
 /** Leads to the password change, and lists the signed-in devices so that a lost one can be signed out. */
 
-import { ApiError, type Device } from '@ramal/core';
+import { hasErrorCode, type Device } from '@ramal/core';
 import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
 import Lock from 'lucide-react-native/icons/lock';
 import { useState } from 'react';
@@ -29,7 +29,7 @@ import { getDevicesQuery } from '../../services/queries/devices';
 
 /** A session that no longer exists is signed out, as the user asked. */
 function ignoreNotFound(error: unknown): void {
-  if (!(error instanceof ApiError && error.code === 'not_found')) {
+  if (!hasErrorCode(error, 'not_found')) {
     throw error;
   }
 }

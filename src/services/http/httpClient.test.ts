@@ -1,9 +1,9 @@
+import { NoResponseError } from '@ramal/core';
 import {
   createFakeAdapter,
   createFakePlatform,
 } from '../../../test/app/support/fakePlatform';
 import { getRuntime } from '../runtime';
-import { NoResponseError } from './errors';
 import { assertSecureUrl } from './secureUrl';
 
 function createClient(handleRequest, overrides = {}) {

@@ -1,8 +1,12 @@
-import { catalogRoutes, parseApiError, type HttpRequest } from '@ramal/core';
+import {
+  catalogRoutes,
+  NoResponseError,
+  parseApiError,
+  type HttpRequest,
+} from '@ramal/core';
 import axios, { type AxiosResponse } from 'axios';
 import type { Platform } from '../../platform';
 import { parseJson } from '../../utils/json';
-import { NoResponseError } from './errors';
 import { assertSecureUrl } from './secureUrl';
 
 const REQUEST_TIMEOUT_MS = 15_000;

@@ -1,4 +1,4 @@
-import { ApiError, type ErrorCode } from '@ramal/core';
+import { hasErrorCode, type ErrorCode } from '@ramal/core';
 
 interface RecoveryOptions<Result> {
   /** How the server refuses a repetition, because the first request used its credential up. */
@@ -18,8 +18,7 @@ export async function recoverLostResponse<Result>(
   try {
     return await request;
   } catch (error) {
-    const mayBeReplay =
-      error instanceof ApiError && error.code === replayErrorCode;
+    const mayBeReplay = hasErrorCode(error, replayErrorCode);
     if (!mayBeReplay || !confirmChange) {
       throw error;
     }

@@ -1,4 +1,8 @@
-import { ApiError, type Business, type CreateBusinessBody } from '@ramal/core';
+import {
+  hasErrorCode,
+  type Business,
+  type CreateBusinessBody,
+} from '@ramal/core';
 import type { AppServices } from '../appServices';
 
 async function findPendingBusiness(
@@ -19,8 +23,7 @@ export async function createBusinessOnce(
   try {
     return await services.businesses.createBusiness({ body });
   } catch (error) {
-    const isEmailTaken =
-      error instanceof ApiError && error.code === 'email_taken';
+    const isEmailTaken = hasErrorCode(error, 'email_taken');
     const business =
       isEmailTaken && (await findPendingBusiness(services, body));
     if (!business) {

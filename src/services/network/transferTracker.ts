@@ -30,7 +30,7 @@ interface OrderResult {
   request?: BalanceRequest;
 }
 
-export interface TransferResolution {
+interface TransferResolution {
   order: TransferOrder;
   /** Null if the request id was voided, so that no balance moved. */
   result: OrderResult | null;

@@ -1,4 +1,4 @@
-import { ApiError } from '@ramal/core';
+import { hasErrorCode } from '@ramal/core';
 import type { QueryClient } from '@tanstack/react-query';
 import type { Platform } from '../../platform';
 import { logError } from '../../utils/logError';
@@ -59,7 +59,7 @@ export async function openSession(
     try {
       return await httpClient.sendRequest(request, { token, signal });
     } catch (error) {
-      if (error instanceof ApiError && error.code === 'unauthorized') {
+      if (hasErrorCode(error, 'unauthorized')) {
         onUnauthorized();
       }
       throw error;

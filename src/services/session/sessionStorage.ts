@@ -6,7 +6,7 @@ import type {
 import { parseJson } from '../../utils/json';
 
 /** Stores JSON values. A write has reached the disk when its promise resolves. */
-export interface JsonStorage<Key extends string = string> {
+interface JsonStorage<Key extends string = string> {
   getItem<Value>(key: Key): Promise<Value | null>;
   setItem(key: Key, value: unknown): Promise<void>;
   removeItem(key: Key): Promise<void>;

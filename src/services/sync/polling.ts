@@ -5,7 +5,7 @@ import type { Runtime } from '../runtime';
 import type { Session } from '../session/session';
 import { getSyncEngine } from './syncEngine';
 
-export const POLL_INTERVAL_MS = 30_000;
+const POLL_INTERVAL_MS = 30_000;
 
 /** Polls for changes while notifications are not permitted, and always for an admin's views. */
 export function startPolling(session: Session, runtime: Runtime): Unsubscribe {

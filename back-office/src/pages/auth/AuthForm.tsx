@@ -1,9 +1,9 @@
 /** A signed-out form: its heading, fields, failure or lockout, and main button. */
 import { Button, Group, Stack, Text, Title } from '@mantine/core';
 import { useDocumentTitle } from '@mantine/hooks';
+import { hasErrorCode } from '@ramal/core';
 import type { FormEventHandler, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { hasErrorCode } from '../../api';
 import { ErrorNotice, Notice } from '../../components';
 import { useLockout } from '../../hooks';
 

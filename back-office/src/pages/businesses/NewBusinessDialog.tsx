@@ -1,12 +1,13 @@
 /** Creates a top-level distributor, or a shop under `parentId`, and invites its owner. */
 import { zodResolver } from '@hookform/resolvers/zod';
 import { SimpleGrid } from '@mantine/core';
+import { hasErrorCode } from '@ramal/core';
 import { useMutation } from '@tanstack/react-query';
 import { Controller, FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useNavigate } from 'react-router';
 import type { z } from 'zod';
-import { hasErrorCode, services } from '../../api';
+import { services } from '../../api';
 import { AmountInput, FormDialog, showToast } from '../../components';
 import { useAmountSchema, useFormatters, useLocale } from '../../hooks';
 import {

@@ -1,10 +1,11 @@
 /** Uploads a catalog file, previews what it changes and applies it. */
 import { Button, List } from '@mantine/core';
+import { hasErrorCode } from '@ramal/core';
 import { MAX_CATALOG_ROWS, PRODUCT_FIELD_LABELS } from '@ramal/core/admin';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useNavigate } from 'react-router';
-import { hasErrorCode, services } from '../../api';
+import { services } from '../../api';
 import {
   BackLink,
   ErrorNotice,

@@ -1,6 +1,7 @@
 /** Adds a product, or edits the one given. */
 import { zodResolver } from '@hookform/resolvers/zod';
 import { SimpleGrid } from '@mantine/core';
+import { hasErrorCode } from '@ramal/core';
 import {
   getChangedValues,
   PRODUCT_DEFAULTS,
@@ -11,7 +12,7 @@ import {
 import { useMutation } from '@tanstack/react-query';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { hasErrorCode, services } from '../../api';
+import { services } from '../../api';
 import { FormDialog, showToast } from '../../components';
 import { useErrorMessage, useFormatters } from '../../hooks';
 import { ProductAvailabilityField } from './ProductAvailabilityField';

@@ -1,6 +1,6 @@
 /** A saved reconciliation: its totals and every order that did not match. */
 import { Button, NativeSelect } from '@mantine/core';
-import type { PageQuery } from '@ramal/core';
+import { hasErrorCode, type PageQuery } from '@ramal/core';
 import {
   countFindings,
   FINDING_KIND_LABELS,
@@ -11,7 +11,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { Link, useParams } from 'react-router';
 import { z } from 'zod';
-import { hasErrorCode, services } from '../../api';
+import { services } from '../../api';
 import {
   BackLink,
   DownloadButton,

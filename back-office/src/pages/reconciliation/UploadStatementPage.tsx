@@ -1,10 +1,11 @@
 /** Compares the provider's statement with sales, and saves the result once it is reviewed. */
 import { Button, List, Text } from '@mantine/core';
+import { hasErrorCode } from '@ramal/core';
 import { countFindings, STATEMENT_COLUMN_LABELS } from '@ramal/core/admin';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useNavigate } from 'react-router';
-import { hasErrorCode, services } from '../../api';
+import { services } from '../../api';
 import {
   BackLink,
   ErrorNotice,

@@ -1,10 +1,11 @@
 /** One sale, with its discrepancies and a status check on demand. */
 import { Button, SimpleGrid } from '@mantine/core';
+import { hasErrorCode } from '@ramal/core';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { RefreshCw } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { useParams } from 'react-router';
-import { hasErrorCode, services } from '../../api';
+import { services } from '../../api';
 import {
   BackLink,
   ErrorNotice,

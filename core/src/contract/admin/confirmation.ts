@@ -6,4 +6,3 @@ export const confirmationSchema = z.object({
   client_request_id: idSchema,
   pin: transactionPinSchema,
 });
-export type Confirmation = z.output<typeof confirmationSchema>;

@@ -12,7 +12,7 @@ import {
 } from '../fields';
 import { defineRoutes } from '../route';
 
-export const createDistributorBodySchema = createBusinessBodySchema
+const createDistributorBodySchema = createBusinessBodySchema
   .omit({ parent_business_id: true })
   .extend({ credit_allowance_minor: creditSchema.default(0) });
 export type CreateDistributorBody = z.output<

@@ -36,7 +36,7 @@ export interface MemoryUser {
 }
 
 /** The switch that forces a failure or a delay on the provider call. */
-export interface ProviderSwitch {
+interface ProviderSwitch {
   failure: FailureReason | null;
   delayMs: number;
   /** Delivers at most this many PINs of an order. */
