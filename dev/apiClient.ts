@@ -41,7 +41,9 @@ async function sendRequest(
     const text = await response.body.text();
     throw (
       parseApiError(JSON.parse(text)) ??
-      new Error(`${method} ${path} answered ${response.statusCode}: ${text}`)
+      new Error(
+        `${method} ${path} returned HTTP ${response.statusCode}: ${text}`,
+      )
     );
   }
   return isDownload

@@ -153,7 +153,7 @@ export async function startFakeProvider(
       store.balanceMinor = balanceMinor;
     },
     reset() {
-      // Answers the stalled requests, which would otherwise stay open.
+      // Responds to the stalled requests, which would otherwise stay open.
       processor.settleHeldOrders('fail');
       store.reset();
       receivedOrders.clear();

@@ -1,4 +1,3 @@
-import { randomInt } from 'node:crypto';
 import { addYears } from 'date-fns/addYears';
 import { z } from 'zod';
 import type { OrderResponse } from '../../server/src/provider/protocol';
@@ -6,6 +5,7 @@ import type {
   DeliveredPin,
   ProviderFailureReason,
 } from '../../server/src/provider/provider';
+import { createRandomDigits } from '../../server/src/security/randomDigits';
 
 export const receivedOrderSchema = z.object({
   reference: z.string().min(1),
@@ -41,14 +41,10 @@ export type PastDelivery = Pick<
 
 const INITIAL_BALANCE_MINOR = 850_000_000;
 
-function generateDigits(length: number): string {
-  return String(randomInt(10 ** length)).padStart(length, '0');
-}
-
 function generatePin(now: Date): DeliveredPin {
   return {
-    code: Array.from({ length: 4 }, () => generateDigits(4)).join('-'),
-    serial: generateDigits(10),
+    code: Array.from({ length: 4 }, () => createRandomDigits(4)).join('-'),
+    serial: createRandomDigits(10),
     expires_on: addYears(now, 1).toISOString().slice(0, 10),
     instructions: 'Ingresa a tu cuenta y elige "Canjear código".',
   };
@@ -105,7 +101,7 @@ export class OrderStore {
     const pinCount = order.target === null ? quantity : 0;
     const delivery = {
       ...order,
-      provider_ref: `P${generateDigits(12)}`,
+      provider_ref: `P${createRandomDigits(12)}`,
       delivered_quantity: quantity,
       delivered_at: now,
       pins: Array.from({ length: pinCount }, () => generatePin(now)),

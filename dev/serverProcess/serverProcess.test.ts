@@ -79,7 +79,7 @@ describe('SIGTERM during a sale', () => {
     return exit;
   }
 
-  test('answers the waiting seller before exiting', async () => {
+  test('responds to the waiting seller before exiting', async () => {
     const serverProcess = await startProcess();
     const { response } = await startStalledSale(serverProcess);
 
@@ -91,7 +91,7 @@ describe('SIGTERM during a sale', () => {
     expect(await response).toMatchObject({ status: 'succeeded' });
   });
 
-  test('settles a sale that was answered as pending before exiting', async () => {
+  test('settles a sale that was reported as pending before exiting', async () => {
     const serverProcess = await startProcess({ SALE_RESPONSE_TIMEOUT_MS: '1' });
     const { response } = await startStalledSale(serverProcess);
     const { id } = await response;

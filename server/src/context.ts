@@ -80,7 +80,7 @@ export async function openContext(
 /** Waits for background tasks, then closes every connection, the dependencies' included. */
 export async function closeContext(context: ServerContext): Promise<void> {
   await context.backgroundTasks.waitForAll();
-  await context.changes.flush();
+  await context.changes.flushTopics();
   await context.provider.close();
   context.mailer.close();
   await context.db.destroy();

@@ -24,7 +24,7 @@ export interface AttemptStatus {
 /**
  * Runs a call that the server limits: a password, a code or a request for a code.
  * A lockout applies only while `scope`, such as the typed e-mail, stays the same.
- * `isRetryInDoubt` is true once an earlier call has ended without the server's answer.
+ * `isRetryInDoubt` is true once an earlier call has ended without the server's response.
  */
 export function useAttempt<Input = void>(
   sendAttempt: (input: Input, isRetryInDoubt: boolean) => Promise<unknown>,

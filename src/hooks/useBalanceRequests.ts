@@ -26,7 +26,7 @@ export function useOpenRequestTotals() {
   return data;
 }
 
-/** Runs a call that answers with the changed request, and caches that answer. */
+/** Runs a call that responds with the changed request, and caches that response. */
 export function useRequestMutation<Input = void>(
   sendChange: (input: Input) => Promise<BalanceRequest>,
 ) {
@@ -34,7 +34,7 @@ export function useRequestMutation<Input = void>(
   return useMutation({
     mutationFn: sendChange,
     onSuccess: request => cacheBalanceRequest(queryClient, request),
-    // The other side may have acted first, or the call may have succeeded unanswered.
+    // The other side may have acted first, or the call may have succeeded with its response lost.
     onError() {
       void queryClient.invalidateQueries({
         queryKey: BALANCE_REQUESTS_QUERY_KEY,

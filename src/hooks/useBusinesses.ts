@@ -39,7 +39,7 @@ function useAggregateOptions() {
   return { enabled: useIsFocused(), refetchInterval: getRefetchDelay };
 }
 
-/** `cachedMatches` is empty once the server has answered. */
+/** `cachedMatches` is empty once the server has responded. */
 export function useBusinesses(filters: BusinessFilters) {
   const queryClient = useQueryClient();
   const options = getBusinessListQuery(useServices(), filters);
@@ -90,7 +90,7 @@ export function useParentBalance(parentId: string): number | undefined {
   return (isOwnBusiness ? wallet : parent)?.balance_minor;
 }
 
-/** Runs a call that answers with the changed business, and caches that answer. */
+/** Runs a call that responds with the changed business, and caches that response. */
 export function useBusinessMutation<Input = void>(
   sendChange: (input: Input) => Promise<Business>,
 ) {

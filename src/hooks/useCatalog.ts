@@ -19,7 +19,7 @@ export function useOperatorGroups(): readonly OperatorGroup[] {
   return groupProductsByOperator(useCatalog().data?.products ?? []);
 }
 
-/** The groups of `categoryId`, most sold first. The ranking is read once, so rows never move under a finger. */
+/** The groups of `categoryId`, most sold first. The ranking is read once, so rows never reorder during a tap. */
 export function useCategoryGroups(categoryId: CategoryId): OperatorGroup[] {
   const groups = useOperatorGroups();
   const queryClient = useQueryClient();

@@ -5,6 +5,7 @@ import {
   getNotificationListQuery,
   UNREAD_COUNT_QUERY,
 } from '../services/queries/notifications';
+import { flattenPages } from '../services/queries/pages';
 import { useIsScreenVisible } from './useIsScreenVisible';
 import { useRuntime } from './useRuntime';
 import { useServices, useSession } from './useSession';
@@ -24,7 +25,7 @@ export function useNotifications() {
 
   return useInfiniteQuery({
     ...getNotificationListQuery(useServices()),
-    select: ({ pages }) => pages.flatMap(page => page.items),
+    select: flattenPages,
   });
 }
 

@@ -9,15 +9,15 @@ import { useAccount } from './useSession';
 export function useOpenNotification() {
   const navigation = useNavigation();
   const { role } = useAccount();
-  const { markRead } = useNotificationCenter();
+  const { markAsRead } = useNotificationCenter();
   return useCallback(
     (notification: UserNotification) => {
       navigation.dispatch(getNotificationAction(notification, role));
       if (!notification.read) {
         // Offline, the record still opens and the notification stays unread.
-        void Promise.allSettled([markRead(notification)]);
+        void Promise.allSettled([markAsRead(notification)]);
       }
     },
-    [markRead, navigation, role],
+    [markAsRead, navigation, role],
   );
 }

@@ -10,7 +10,7 @@ export interface StepProgress {
 }
 
 /**
- * Walks one screen through `steps`; `step` is undefined after the last one.
+ * Advances one screen through `steps`; `step` is undefined after the last one.
  * Until then a back action returns to the previous step. Any other, such as a notification's, leaves.
  */
 export function useSteps<const Step>(steps: readonly Step[]) {

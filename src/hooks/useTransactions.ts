@@ -5,7 +5,7 @@ import {
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
-import { flattenPages } from '../services/queries/transactionPages';
+import { flattenPages } from '../services/queries/pages';
 import {
   findCachedTransaction,
   getTransactionListQuery,

@@ -17,7 +17,7 @@ const RESOURCES = {
   es: { translation: es satisfies Translation<typeof en> },
 };
 
-/** Returns an initialised instance. Its `t` works outside React too. */
+/** Returns an initialized instance. Its `t` works outside React too. */
 export function createI18n(locale: Locale): i18n {
   const instance = createInstance();
   void instance.init({

@@ -73,7 +73,7 @@ export function createSocketPushChannel({
     function connectSocket(): void {
       const startTimeMs = Date.now();
       cancelAttempt = openConnection(openSocket(url), handler, closeCode => {
-        // An acknowledgement proves too little: the server then drops a link too slow for its backlog.
+        // An acknowledgement does not prove stability: the server can still drop a slow connection.
         const wasStable = Date.now() - startTimeMs > SYNC_HEARTBEAT_INTERVAL_MS;
         if (wasStable) {
           attemptCount = 0;

@@ -43,7 +43,7 @@ test('sends nothing when the request cannot be stored', async () => {
   expect(send).not.toHaveBeenCalled();
 });
 
-test('removes an answered request', async () => {
+test('removes a completed request', async () => {
   const { store, readStored } = createContext();
   await store.sendRequest(REQUEST, async () => 'result');
   expect(await readStored()).toEqual([]);

@@ -11,7 +11,7 @@ import type { TestServer } from '../support/testServer';
 /** In calling order: a caller that may change the owner's records comes after those that may not. */
 export const CALLER_NAMES = [
   'nobody',
-  'stranger',
+  'unrelated',
   'sibling',
   'grandparent',
   'owner',
@@ -28,7 +28,7 @@ type Outcome = 'sees_owner' | 'ok' | ErrorCode;
 type Outcomes = Record<(typeof CALLER_NAMES)[number], Outcome>;
 
 /**
- * grandparent > parent > owner and sibling, which are shops. The stranger is another top-level
+ * grandparent > parent > owner and sibling, which are shops. `unrelated` is another top-level
  * distributor. The owner has received a transfer, sold a PIN and has an open balance request.
  */
 export async function createScenario(server: TestServer) {
@@ -39,7 +39,7 @@ export async function createScenario(server: TestServer) {
     parent_business_id: grandparent.businessId,
     balance_minor: 1_000_000,
   });
-  const [owner, sibling, stranger, admin, product] = await Promise.all([
+  const [owner, sibling, unrelated, admin, product] = await Promise.all([
     server.createShop({ parent_business_id: parent.businessId }),
     server.createShop({
       parent_business_id: parent.businessId,
@@ -57,7 +57,7 @@ export async function createScenario(server: TestServer) {
     server,
     /** Has no token. Its other fields only fill request bodies. */
     nobody: { ...admin, token: '', api: server.api },
-    stranger,
+    unrelated,
     sibling,
     grandparent,
     owner,
@@ -87,7 +87,7 @@ export type AccessRows<Resource extends keyof typeof fullContract> = Record<
 function createSignedInOutcomes(outcome: Outcome): Outcomes {
   return {
     nobody: 'unauthorized',
-    stranger: outcome,
+    unrelated: outcome,
     sibling: outcome,
     grandparent: outcome,
     owner: outcome,

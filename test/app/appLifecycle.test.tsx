@@ -5,14 +5,10 @@ import { App } from '../../App';
 import { getRuntime, registerBackgroundTasks } from '../../src/services';
 import { createMemoryApi } from './support/memoryApi';
 import { createSignedInPlatform } from './support/renderApp';
-import { pressButton } from './support/userActions';
+import { advanceTime, pressButton } from './support/userActions';
 
 let api;
 let platform;
-
-function advanceTime(durationMs) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
 
 async function mountScreens() {
   render(<App platform={platform} />);

@@ -63,7 +63,7 @@ describe('a search', () => {
     await advanceTime(300);
   }
 
-  test('shows only cached matches until the server answers', async () => {
+  test('shows only cached matches until the server responds', async () => {
     await searchWithFault(delayResponse);
 
     expect(screen.getByText('Papelería El Sol')).toBeOnTheScreen();

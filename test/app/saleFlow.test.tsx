@@ -38,7 +38,7 @@ test('a TV recharge keeps the leading zeros of the account', async () => {
   ]);
 });
 
-test('sharing a masked PIN hands over the real code', async () => {
+test('sharing a masked PIN sends the real code', async () => {
   const { api, platform } = await openSaleForm(PIN_PRODUCT);
   await confirmSale();
   await findResult('1 PIN sold');

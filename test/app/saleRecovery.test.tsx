@@ -16,7 +16,7 @@ afterEach(() => jest.clearAllTimers());
 const stallRequest = () => new Promise(() => {});
 const failRequest = () => Promise.reject(new Error('Network Error'));
 
-test('an unanswered sale shows Processing after the 15-second timeout', async () => {
+test('a sale with no response shows Processing after the 15-second timeout', async () => {
   const { api } = await prepareTopUp();
   api.handleRequest = stallRequest;
   await confirmSale();

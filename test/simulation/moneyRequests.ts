@@ -1,4 +1,4 @@
-/** Sends calls that move money as an unreliable phone would, and records every answer. */
+/** Sends calls that move money as an unreliable phone would, and records every response. */
 import { randomUUID } from 'node:crypto';
 import type { ErrorCode } from '@ramal/core';
 import type { ApiClient } from '../../dev/apiClient';
@@ -25,13 +25,13 @@ interface MoneyRequest<Result extends MoneyRecord> {
   resolve?(api: ApiClient, clientRequestId: string): Promise<Result | null>;
 }
 
-/** Everything that a client was told about one client_request_id. */
+/** Every response that a client received for one client_request_id. */
 export interface RequestHistory<Result extends MoneyRecord = MoneyRecord> {
   request: MoneyRequest<Result>;
   clientRequestId: string;
   results: Result[];
   isVoided: boolean;
-  hasUnansweredAttempt: boolean;
+  hasAttemptInDoubt: boolean;
 }
 
 type Step = (
@@ -40,7 +40,7 @@ type Step = (
   history: RequestHistory,
 ) => Promise<unknown>;
 
-/** An id that was already answered must get the same answer again. */
+/** An id that already got a response must get the same one again. */
 function getExpectedRefusals({
   request,
   results,
@@ -65,7 +65,7 @@ const sendRequest: Step = async (simulation, random, history) => {
     outcome.status === 'unknown' ||
     random.nextBoolean(LOST_RESPONSE_PROBABILITY)
   ) {
-    history.hasUnansweredAttempt = true;
+    history.hasAttemptInDoubt = true;
   } else if (outcome.status === 'accepted') {
     history.results.push(outcome.result);
   } else if (outcome.code === 'request_voided') {
@@ -76,7 +76,7 @@ const sendRequest: Step = async (simulation, random, history) => {
 const resolveRequest: Step = async (simulation, random, history) => {
   const { actor, resolve } = history.request;
   if (!resolve) {
-    history.hasUnansweredAttempt = false;
+    history.hasAttemptInDoubt = false;
     await sendRequest(simulation, random, history);
     return;
   }
@@ -103,11 +103,11 @@ const SENDING_PATTERNS: WeightedItems<Step[]> = [
 ];
 
 function isInDoubt({
-  hasUnansweredAttempt,
+  hasAttemptInDoubt,
   results,
   isVoided,
 }: RequestHistory): boolean {
-  return hasUnansweredAttempt && results.length === 0 && !isVoided;
+  return hasAttemptInDoubt && results.length === 0 && !isVoided;
 }
 
 async function runSteps(
@@ -139,7 +139,7 @@ export async function submitMoneyRequest<Result extends MoneyRecord>(
     clientRequestId: randomUUID(),
     results: [],
     isVoided: false,
-    hasUnansweredAttempt: false,
+    hasAttemptInDoubt: false,
   };
   await runSteps(
     simulation,

@@ -14,7 +14,7 @@ const OUTCOMES_QUERY = sql<{ name: string; row_count: number }>`
   UNION ALL SELECT concat('discrepancies: ', resolution), count(*) FROM discrepancies GROUP BY 1`;
 
 /** Adds the counts that show which paths the run exercised. */
-export async function countOutcomes({
+export async function recordOutcomeCounts({
   context,
   report,
 }: Simulation): Promise<void> {

@@ -1,10 +1,10 @@
 import { createRandom } from '../../dev/random';
-import { checkAnswers, checkMoves } from './checks/answerChecks';
+import { checkResponses, checkMoves } from './checks/responseChecks';
 import { checkDatabase } from './checks/databaseChecks';
 import { checkProviderLogs } from './checks/providerChecks';
 import { createModeChooser, injectFaults, killServer } from './faults';
 import { OPERATIONS } from './operations';
-import { countOutcomes } from './outcomeCounts';
+import { recordOutcomeCounts } from './outcomeCounts';
 import { runRecovery } from './recovery';
 import { Report } from './report';
 import { startSimulation, type Simulation } from './simulation';
@@ -77,10 +77,10 @@ export async function runSimulation(
     await runWorkload(simulation, options);
     await runRecovery(simulation, random);
     await checkDatabase(simulation);
-    await checkAnswers(simulation);
+    await checkResponses(simulation);
     await checkMoves(simulation);
     await checkProviderLogs(simulation);
-    await countOutcomes(simulation);
+    await recordOutcomeCounts(simulation);
     return report;
   } finally {
     for (const cleanUp of cleanups.reverse()) {

@@ -22,11 +22,22 @@ export async function repeatRequest(
   return bodies;
 }
 
+/** Resolves with 'ok' for each fulfilled call and the error code for each refused one. */
+export function collectOutcomes(calls: Promise<unknown>[]): Promise<string[]> {
+  return Promise.all(
+    calls.map(call =>
+      call.then(
+        () => 'ok',
+        error => error.code,
+      ),
+    ),
+  );
+}
+
 /** Counts the outcomes of parallel requests by error code, and their successes as `ok`. */
 export async function countOutcomes(requests: Promise<unknown>[]) {
   const counts: Record<string, number> = {};
-  for (const result of await Promise.allSettled(requests)) {
-    const outcome = result.status === 'fulfilled' ? 'ok' : result.reason.code;
+  for (const outcome of await collectOutcomes(requests)) {
     counts[outcome] = (counts[outcome] ?? 0) + 1;
   }
   return counts;

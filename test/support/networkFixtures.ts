@@ -16,7 +16,7 @@ const { password, pin } = getTestLogin('seller');
 export const WRONG_PIN = createWrongDigits(pin);
 
 /** A top-level distributor, by default holding 100,000, and one shop under it. */
-export async function createBranch(
+export async function createDistributorWithShop(
   server: TestServer,
   options: { distributor?: BusinessOptions; shop?: BusinessOptions } = {},
 ) {
@@ -113,16 +113,4 @@ export function listNotificationContents(server: TestServer, userId: string) {
     .select(['type', 'payload'])
     .where('user_id', '=', userId)
     .execute();
-}
-
-/** Resolves with 'ok' for each fulfilled call and the error code for each refused one. */
-export function collectOutcomes(calls: Promise<unknown>[]): Promise<string[]> {
-  return Promise.all(
-    calls.map(call =>
-      call.then(
-        () => 'ok',
-        error => error.code,
-      ),
-    ),
-  );
 }

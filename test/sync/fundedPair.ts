@@ -1,4 +1,7 @@
-import { buildTransferRequest, createBranch } from '../support/networkFixtures';
+import {
+  buildTransferRequest,
+  createDistributorWithShop,
+} from '../support/networkFixtures';
 import type { TestServer } from '../support/testServer';
 
 /** A distributor with 100,000, one of its shops, and a function that transfers between them. */
@@ -6,7 +9,7 @@ export async function createFundedPair(
   server: TestServer,
   shopOptions: Parameters<TestServer['createShop']>[0] = {},
 ) {
-  const { distributor, shop } = await createBranch(server, {
+  const { distributor, shop } = await createDistributorWithShop(server, {
     shop: shopOptions,
   });
 

@@ -8,7 +8,7 @@ import type { LocalNotification } from '../../src/platform';
 import { createSocketPushChannel } from '../../src/platform/socketPushChannel';
 import { getRuntime, registerBackgroundTasks } from '../../src/services';
 import { ACCOUNT_QUERY_KEY } from '../../src/services/queries/account';
-import { getViewKey } from '../../src/services/queries/balanceRequests';
+import { getRequestListKey } from '../../src/services/queries/balanceRequests';
 import { CATALOG_QUERY_KEY } from '../../src/services/queries/catalog';
 import {
   listCachedNotifications,
@@ -36,7 +36,8 @@ export function readCachedState({ queryClient, services }) {
     wallet: queryClient.getQueryData(WALLET_QUERY_KEY),
     products: queryClient.getQueryData(CATALOG_QUERY_KEY)?.products,
     transactions: queryClient.getQueryData(transactionsKey)?.pages[0].items,
-    sentRequests: queryClient.getQueryData(getViewKey('sent'))?.pages[0].items,
+    sentRequests: queryClient.getQueryData(getRequestListKey('sent'))?.pages[0]
+      .items,
     notifications: listCachedNotifications(queryClient),
     unreadCount: queryClient.getQueryData(UNREAD_COUNT_QUERY_KEY)?.count,
   };

@@ -36,7 +36,7 @@ export function AccountMenu() {
   });
   const signOut = useMutation({
     mutationFn: () => services.auth.signOut(),
-    // The browser forgets the token even when the server cannot be reached.
+    // The browser discards the token even when the server cannot be reached.
     onSettled: () => endSession('signed_out'),
   });
 

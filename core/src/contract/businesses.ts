@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { LOCALES, MAX_AMOUNT_MINOR, normalizeTaxId } from '../rules';
+import { LOCALES, MAX_AMOUNT_MINOR } from '../rules';
+import { normalizeTaxId } from '../rules/taxId';
 import { businessSchema, businessStatusSchema } from './business';
 import {
   createPageSchema,

@@ -12,7 +12,7 @@ const requestPayloadSchema = z.object({
   amount_minor: moneySchema,
 });
 
-/** What a notification says, as data. Each client words it in the user's language. */
+/** What a notification says, as data. Each client formats it in the user's language. */
 export const notificationContentSchema = z.discriminatedUnion('type', [
   z.object({
     type: z.enum(['transfer_received', 'balance_reclaimed']),

@@ -1,5 +1,7 @@
 import { z } from 'zod';
+import type { SaleInputField } from '../rules/saleInput';
 import { categoryIdSchema, inputTypeSchema } from './catalog';
+import type { ErrorCode } from './errors';
 import {
   idParamsSchema,
   idSchema,
@@ -77,6 +79,13 @@ const createSaleBodySchema = z.object({
   expected_charged_minor: moneySchema.nullish(),
 });
 export type CreateSaleBody = z.output<typeof createSaleBodySchema>;
+
+/** The error code for each field that `validateSaleInput` can reject. */
+export const SALE_FIELD_ERROR_CODES: Record<SaleInputField, ErrorCode> = {
+  target: 'invalid_number',
+  amount_minor: 'invalid_amount',
+  quantity: 'invalid_quantity',
+};
 
 export const saleRoutes = defineRoutes({
   createSale: {

@@ -6,7 +6,8 @@ import type {
   SaleStatus,
   Transaction,
 } from '../contract';
-import { formatAccountNumber, formatPhone, type Locale } from '../rules';
+import { formatPhone, type Locale } from '../rules';
+import { formatAccountNumber } from '../rules/accountNumber';
 
 const ENGLISH_LABELS = {
   saleTitles: {
@@ -103,7 +104,7 @@ function getLedgerKindLabel(kind: LedgerEntryKind, locale: Locale): string {
   return LABELS[locale].kinds[kind];
 }
 
-/** The label of the transaction's ledger kind, with reclaims told apart from transfers. */
+/** The label of the transaction's ledger kind, with reclaims distinguished from transfers. */
 export function getTransactionLabel(
   transaction: Transaction,
   locale: Locale,

@@ -1,4 +1,5 @@
-import { normalizeSearchText, normalizeTaxId } from './text';
+import { normalizeTaxId } from './taxId';
+import { normalizeSearchText } from './text';
 
 /** The text that a search matches. It starts with the name, because lists also sort by it. */
 export function buildSearchText(

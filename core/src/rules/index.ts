@@ -1,3 +1,4 @@
+export * from './accountNumber';
 export * from './amountInput';
 export * from './businessSearch';
 export * from './calendar';
@@ -11,4 +12,5 @@ export * from './price';
 export * from './saleInput';
 export * from './saleReference';
 export * from './tableProblemCodes';
+export * from './taxId';
 export * from './text';

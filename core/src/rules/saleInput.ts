@@ -1,10 +1,10 @@
-import { MAX_AMOUNT_MINOR } from './money';
-import { matchesPrefixes, normalizePhone } from './phone';
 import {
   MAX_ACCOUNT_NUMBER_LENGTH,
   normalizeAccountNumber,
-  normalizeTypedText,
-} from './text';
+} from './accountNumber';
+import { MAX_AMOUNT_MINOR } from './money';
+import { matchesPrefixes, normalizePhone } from './phone';
+import { normalizeTypedText } from './text';
 
 export const MAX_PIN_QUANTITY = 5;
 

@@ -4,12 +4,6 @@ const INVISIBLE_CHARACTERS =
 const UNICODE_DASHES = /[\u2010-\u2015\u2212\ufe58\ufe63\uff0d]/g;
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 
-const TAX_ID_LABEL = /^(NIT|C\.?C|RUT|RFC)[.: ]+(?=[^ ])/;
-const MIN_TAX_ID_LENGTH = 5;
-const MAX_TAX_ID_LENGTH = 20;
-
-export const MAX_ACCOUNT_NUMBER_LENGTH = 32;
-
 /** Drops invisible characters, maps dashes to `-` and collapses whitespace. */
 export function normalizeTypedText(text: string): string {
   return text
@@ -33,42 +27,6 @@ export function normalizeSearchText(text: string): string {
 
 export function normalizeEmail(text: string): string {
   return text.replace(INVISIBLE_CHARACTERS, '').trim().toLowerCase();
-}
-
-/**
- * Turns `NIT 900.123.456 – 7` into `900123456-7`. Only the dash before a check
- * digit is kept. Returns null if `text` cannot be a tax ID.
- */
-export function normalizeTaxId(text: string): string | null {
-  const compact = normalizeTypedText(text)
-    .toUpperCase()
-    .replace(TAX_ID_LABEL, '')
-    .replace(/[ .,'’]/g, '');
-  if (!/^[0-9A-ZÑ&]+(-[0-9A-ZÑ&]+)*$/.test(compact) || !/\d/.test(compact)) {
-    return null;
-  }
-  const taxId = compact.replace(/-(?!.$)/g, '');
-  return taxId.length >= MIN_TAX_ID_LENGTH && taxId.length <= MAX_TAX_ID_LENGTH
-    ? taxId
-    : null;
-}
-
-/** Returns the digits, with leading zeros, or null for any other content. */
-export function normalizeAccountNumber(text: string): string | null {
-  const digits = normalizeTypedText(text).replace(/[ .-]/g, '');
-  return /^\d+$/.test(digits) && digits.length <= MAX_ACCOUNT_NUMBER_LENGTH
-    ? digits
-    : null;
-}
-
-/** Groups a normalized account number in fours: `0012 3456 4471`. */
-export function formatAccountNumber(accountNumber: string): string {
-  return accountNumber.replace(/(.{4})(?=.)/g, '$1 ');
-}
-
-/** Shows only the last four digits: `•••• 4471`. */
-export function maskAccountNumber(accountNumber: string): string {
-  return `•••• ${accountNumber.slice(-4)}`;
 }
 
 /** Compares by code unit, which is the same on every device and faster than `localeCompare`. */

@@ -1,9 +1,8 @@
 import { expect, it } from 'vitest';
 import { readMailedCode } from '../../../test/support/mail';
+import { WRONG_PIN } from '../../../test/support/networkFixtures';
 import { setUpTestServer } from '../../../test/support/setUpTestServer';
 import { PIN_POLICY } from './transactionPin';
-
-const WRONG_PIN = '9173';
 
 const server = setUpTestServer();
 

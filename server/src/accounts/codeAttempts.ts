@@ -39,7 +39,7 @@ export function verifyCode(
   });
 }
 
-/** Uses the code up and runs `onRedeemed` in the same transaction. */
+/** Consumes the code and runs `onRedeemed` in the same transaction. */
 export async function redeemCode<Result>(
   context: ServerContext,
   attempt: CodeAttempt,

@@ -1,4 +1,4 @@
-/** E-mails one-time codes. Known and unknown addresses get the same answer and the same limit. */
+/** E-mails one-time codes. Known and unknown addresses get the same response and the same limit. */
 import { setTimeout as delay } from 'node:timers/promises';
 import { ApiError } from '@ramal/core';
 import { addMilliseconds } from 'date-fns/addMilliseconds';

@@ -59,7 +59,7 @@ describe('resetting a password', () => {
     expect(await closeCode).toBe(SYNC_CLOSE_CODES.unauthorized);
   });
 
-  test('uses the code up', async () => {
+  test('consumes the code', async () => {
     const { email } = await server.createShop();
     const code = await receiveResetCode(email);
     await resetPassword(email, code);

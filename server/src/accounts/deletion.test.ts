@@ -51,7 +51,7 @@ describe('a deletion request', () => {
     expect(mail.subject).toBe('We received your deletion request');
   });
 
-  test('tells the distributor which balance to settle', async () => {
+  test('notifies the distributor of the balance to settle', async () => {
     const { distributor, shop } = await createNetwork(42_000);
     await shop.api.account.requestDeletion();
     const { items } = await distributor.api.notifications.listNotifications({

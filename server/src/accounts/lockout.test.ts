@@ -59,7 +59,7 @@ describe('the sign-in lockout', () => {
     await expect(signIn({ email, code })).resolves.toHaveProperty('token');
   });
 
-  test('50 parallel password and code guesses on two servers get 5 tries', async () => {
+  test('50 parallel password and code guesses on two servers get 5 attempts', async () => {
     const { email } = await server.createShop();
     const code = createWrongDigits(await receiveCode(email));
     const outcomes = await sendToBothServers((api, index) =>
@@ -77,7 +77,7 @@ describe('the sign-in lockout', () => {
     ]);
   });
 
-  test('known and unknown e-mails get the same answers', async () => {
+  test('known and unknown e-mails get the same responses', async () => {
     const { email } = await server.createShop();
     expect(await failSignIns(6, createUnknownEmail())).toEqual(
       await failSignIns(6, email),
@@ -152,7 +152,7 @@ describe('the PIN lock', () => {
     await expect(verifyPin(api, pin)).resolves.toEqual({});
   });
 
-  test('50 parallel guesses on two servers get 3 tries', async () => {
+  test('50 parallel guesses on two servers get 3 attempts', async () => {
     const { token, pin } = await server.createShop();
     const outcomes = await sendToBothServers(
       api => verifyPin(api, createWrongDigits(pin)),

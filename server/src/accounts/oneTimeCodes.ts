@@ -89,7 +89,7 @@ export async function checkCode(
   );
 }
 
-/** Uses the code up and returns whether it was valid. The caller counts the attempt. */
+/** Consumes the code and returns whether it was valid. The caller counts the attempt. */
 export async function consumeCode(
   context: ServerContext,
   db: Database,

@@ -2,7 +2,7 @@ import { subMilliseconds } from 'date-fns/subMilliseconds';
 import { DAY_MS } from '../clock';
 import type { ServerContext } from '../context';
 
-/** A count of failed attempts is forgotten after this long without an attempt. */
+/** A count of failed attempts is deleted after this long without an attempt. */
 const ATTEMPT_RETENTION_MS = DAY_MS;
 
 /** Deletes the sessions, codes and counters that can no longer affect a request. */

@@ -132,15 +132,15 @@ describe('code requests', () => {
     },
   );
 
-  test('known and unknown e-mails get the same answers, over the limit too', async () => {
+  test('known and unknown e-mails get the same responses, over the limit too', async () => {
     const { email } = await server.createShop();
     const unknownEmail = createUnknownEmail();
-    const [knownAnswers, unknownAnswers] = await Promise.all([
+    const [knownResponses, unknownResponses] = await Promise.all([
       repeatRequest(11, () => requestCode(email)),
       repeatRequest(11, () => requestCode(unknownEmail)),
     ]);
-    expect(unknownAnswers).toEqual(knownAnswers);
-    expect(knownAnswers[10]).toMatchObject({
+    expect(unknownResponses).toEqual(knownResponses);
+    expect(knownResponses[10]).toMatchObject({
       code: 'too_many_codes',
       retry_after_seconds: 3600,
     });

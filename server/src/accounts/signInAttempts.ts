@@ -55,7 +55,7 @@ export function lockSignInAttempts(
 /**
  * Counts one password or code against its e-mail, and returns the result of `verify` or throws.
  * `verify` does not run during a lockout, so parallel guesses learn nothing beyond the limit
- * and a correct code is not used up.
+ * and a correct code is not consumed.
  */
 export async function runSignInAttempt<Result>(
   context: ServerContext,

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import {
   buildApprovalRequest,
-  createBranch,
+  createDistributorWithShop,
   listNotificationContents,
   requestBalance,
   WRONG_PIN,
@@ -14,7 +14,10 @@ const ALREADY_DECIDED = { code: 'request_already_decided' };
 
 /** An open request for 20,000. Every approval reuses one request id. */
 async function setUpRequest(options = {}) {
-  const { distributor, shop } = await createBranch(server, options);
+  const { distributor, shop } = await createDistributorWithShop(
+    server,
+    options,
+  );
   const request = await requestBalance(shop, 20_000, 'Slip 4471');
   const { params, body } = buildApprovalRequest(request);
   const routes = distributor.api.balanceRequests;
@@ -155,7 +158,7 @@ describe('an approval', () => {
 });
 
 describe('a rejection', () => {
-  it('tells the shop the reason', async () => {
+  it('notifies the shop of the reason', async () => {
     const { shop, rejectRequest } = await setUpRequest();
     await rejectRequest('No payment yet');
 

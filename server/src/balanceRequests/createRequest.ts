@@ -3,8 +3,8 @@ import { v7 as createUuid } from 'uuid';
 import type { BusinessUser } from '../accounts/sessions';
 import type { ServerContext } from '../context';
 import { notifyBusiness } from '../ledger/events';
+import { assertActive } from '../network/businessAssertions';
 import {
-  assertActive,
   getBusinessState,
   runParentChildTransaction,
 } from '../network/businessState';
@@ -22,7 +22,10 @@ export async function createBalanceRequest(
   const requester = await getBusinessState(context.db, user.business_id);
   const distributorId = requester.parent_business_id;
   if (!distributorId) {
-    throw new ApiError('no_distributor', `Business ${requester.id} has no parent`);
+    throw new ApiError(
+      'no_distributor',
+      `Business ${requester.id} has no parent`,
+    );
   }
 
   return runParentChildTransaction(
@@ -45,7 +48,13 @@ export async function createBalanceRequest(
       };
       await db
         .insertInto('balance_requests')
-        .values({ ...request, amount_minor, note, status: 'open', created_at: now })
+        .values({
+          ...request,
+          amount_minor,
+          note,
+          status: 'open',
+          created_at: now,
+        })
         .execute();
       await appendRequestEvents(transaction, request);
       await notifyBusiness(

@@ -7,7 +7,7 @@ export type RequestParties = Pick<
   'id' | 'business_id' | 'distributor_id'
 >;
 
-/** Tells the phones of both sides that a request was created or decided. */
+/** Notifies the phones of both sides that a request was created or decided. */
 export async function appendRequestEvents(
   transaction: WalletTransaction,
   request: RequestParties,

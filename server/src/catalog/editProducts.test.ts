@@ -135,7 +135,7 @@ describe('PATCH /admin/products/:id', () => {
     ]);
   });
 
-  test('answers not_found for an unknown id', async () => {
+  test('responds with not_found for an unknown id', async () => {
     await expect(
       patchProduct({ id: randomUUID() }, { available: false }),
     ).rejects.toMatchObject({ code: 'not_found' });

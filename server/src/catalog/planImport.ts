@@ -23,7 +23,7 @@ function getProviderCode({ fields }: CatalogRow): string {
   return fields.provider_code ?? '';
 }
 
-/** Folds what a spreadsheet or a typist changes by accident: case, spacing and leading zeros. */
+/** Folds what a spreadsheet or manual entry changes by accident: case, spacing and leading zeros. */
 function foldProviderCode(code: string): string {
   return code.toUpperCase().replace(/\s|^0+/g, '');
 }

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { describe, expect, it } from 'vitest';
 import { buildSaleRequest } from '../../../test/support/fixtures';
 import {
-  createBranch,
+  createDistributorWithShop,
   listNotificationContents,
 } from '../../../test/support/networkFixtures';
 import { setUpTestServer } from '../../../test/support/setUpTestServer';
@@ -13,7 +13,7 @@ const server = setUpTestServer();
 
 /** A sale of 10,000 earns the distributor 150. Each test starts and ends at noon in Bogotá. */
 async function setUpCommission() {
-  const { distributor, shop } = await createBranch(server, {
+  const { distributor, shop } = await createDistributorWithShop(server, {
     distributor: { balance_minor: 0 },
     shop: { balance_minor: 100_000 },
   });

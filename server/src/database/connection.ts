@@ -34,9 +34,9 @@ export function connectDatabase(
   const pool = new pg.Pool({
     ...config,
     types: createTypeParsers(),
-    // Releases the wallet locks of a server that vanished in mid-transaction.
+    // Releases the wallet locks of a server that became unreachable in mid-transaction.
     idle_in_transaction_session_timeout: 30 * SECOND_MS,
-    // Fails a query whose database vanished, which would otherwise block its wallet's queue forever.
+    // Fails a query whose database is unreachable, which would otherwise block its wallet's queue forever.
     keepAlive: true,
     keepAliveInitialDelayMillis: 10 * SECOND_MS,
   });

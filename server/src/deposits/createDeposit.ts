@@ -15,8 +15,8 @@ import { runWalletTransaction } from '../ledger/walletTransaction';
 import {
   assertActivated,
   assertDistributor,
-  getBusinessState,
-} from '../network/businessState';
+} from '../network/businessAssertions';
+import { getBusinessState } from '../network/businessState';
 import { getDeposit } from './depositQueries';
 import { postDeposit } from './postDeposit';
 

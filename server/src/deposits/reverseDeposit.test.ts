@@ -117,7 +117,7 @@ describe('reversing a deposit', () => {
     ]);
   });
 
-  it('refuses a wrong PIN without using up the request id', async () => {
+  it('refuses a wrong PIN without consuming the request id', async () => {
     const { distributor, reverseDeposit } = await setUpDeposit();
     const client_request_id = randomUUID();
 
@@ -140,7 +140,7 @@ describe('reversing a deposit', () => {
     ).rejects.toMatchObject({ code: 'request_conflict' });
   });
 
-  it('answers parallel copies of one request with one reversal', async () => {
+  it('responds to parallel copies of one request with one reversal', async () => {
     const { distributor, reverseDeposit } = await setUpDeposit();
     const client_request_id = randomUUID();
 

@@ -49,7 +49,7 @@ describe('filters', () => {
     ['created', 'pending'],
     ['refunded', 'refunded'],
     ['failed', 'refunded'],
-  ])('answers status=%s with the %s sale', async (status, saleName) => {
+  ])('responds to status=%s with the %s sale', async (status, saleName) => {
     expect(await listShopTransactions({ status })).toEqual([sales[saleName]]);
   });
 

@@ -1,10 +1,14 @@
 import { expect, it } from 'vitest';
-import { createHistoryScenario, listAllTransactions } from '../../../test/support/historyScenario';
+import {
+  createHistoryScenario,
+  listAllTransactions,
+} from '../../../test/support/historyScenario';
 import { setUpTestServer } from '../../../test/support/setUpTestServer';
 
 const server = setUpTestServer();
 
-const getDetail = (user, { id }) => user.api.transactions.getTransaction({ params: { id } });
+const getDetail = (user, { id }) =>
+  user.api.transactions.getTransaction({ params: { id } });
 
 it('returns every field of a sale, with its business and seller', async () => {
   const { distributor, createSale } = await createHistoryScenario(server);
@@ -58,18 +62,24 @@ it("leaves the sender's ledger entry out of a received transfer", async () => {
   const { shop } = await createHistoryScenario(server);
   const [transfer] = await listAllTransactions(shop);
 
-  expect((await getDetail(shop, transfer)).ledger_entries).toMatchObject([{ kind: 'transfer_in' }]);
+  expect((await getDetail(shop, transfer)).ledger_entries).toMatchObject([
+    { kind: 'transfer_in' },
+  ]);
 });
 
 it('names the admin who recorded a deposit', async () => {
   const distributor = await server.createDistributor({ balance_minor: 1_000 });
   const [deposit] = await listAllTransactions(distributor);
 
-  expect((await getDetail(distributor, deposit)).created_by_name).toBe('Lucía Herrera');
+  expect((await getDetail(distributor, deposit)).created_by_name).toBe(
+    'Lucía Herrera',
+  );
 });
 
-it("answers not_found for another shop's sale", async () => {
+it("responds with not_found for another shop's sale", async () => {
   const sale = await (await createHistoryScenario(server)).createSale();
 
-  await expect(getDetail(await server.createShop(), sale)).rejects.toMatchObject({ code: 'not_found' });
+  await expect(
+    getDetail(await server.createShop(), sale),
+  ).rejects.toMatchObject({ code: 'not_found' });
 });

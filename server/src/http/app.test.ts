@@ -72,7 +72,7 @@ it('names the invalid field', async () => {
   ).rejects.toMatchObject({ details: { field: 'email' } });
 });
 
-it('answers 429 with the retry time past the rate limit', async () => {
+it('responds with 429 with the retry time past the rate limit', async () => {
   const instance = await server.startInstance({ RATE_LIMIT_PER_MINUTE: '1' });
   await sendRawRequest('/wallet', {}, instance.url);
 

@@ -18,7 +18,7 @@ function toApiError(error: FastifyError | ApiError): ApiError {
   return new ApiError('internal_error', 'Unexpected server error');
 }
 
-/** Answers every error as `{ code, message }`. */
+/** Sends every error as `{ code, message }`. */
 export function sendError(
   error: FastifyError | ApiError,
   request: FastifyRequest,

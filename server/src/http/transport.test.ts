@@ -61,7 +61,7 @@ describe('with its own certificate', () => {
     });
   });
 
-  it('does not answer plain HTTP', async () => {
+  it('does not respond to plain HTTP', async () => {
     const { port } = await startApp(DIRECT_TLS);
     await expect(fetch(`http://127.0.0.1:${port}`)).rejects.toThrow(
       'fetch failed',

@@ -12,7 +12,7 @@ import { pruneEvents } from '../sync/pruneEvents';
 import type { Job } from './scheduler';
 
 export const JOBS: readonly Job[] = [
-  // Runs overlap, so that one unanswered status request does not delay other sales.
+  // Runs overlap, so that one stalled status request does not delay other sales.
   { run: checkDueSales, intervalMs: SECOND_MS, maxConcurrentRuns: 16 },
   { run: sendDueMail, intervalMs: SECOND_MS / 2 },
   { run: refreshProviderBalance, intervalMs: 10 * SECOND_MS },

@@ -72,7 +72,7 @@ async function insertIfUnused(
   return result.numInsertedOrUpdatedRows === 1n;
 }
 
-/** Uses up the id in the transaction that moves the money, so that a rollback frees it. */
+/** Consumes the id in the transaction that moves the money, so that a rollback frees it. */
 export async function claimClientRequest(
   db: Database,
   request: ClientRequest,

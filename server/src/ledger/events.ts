@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { EventType } from '../database/tables/ledger';
 import { getLockedWallet, type WalletTransaction } from './walletTransaction';
 
-/** Tells a business's phones that a record changed. Ledger entries append their own event. */
+/** Notifies a business's phones that a record changed. Ledger entries append their own event. */
 export async function appendEvent(
   transaction: WalletTransaction,
   businessId: string,

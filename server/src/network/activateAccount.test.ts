@@ -1,10 +1,10 @@
 import { describe, expect, it } from 'vitest';
+import { collectOutcomes } from '../../../test/support/attempts';
 import { createInvitationFixtures } from '../../../test/support/invitationFixtures';
 import { createWrongDigits } from '../../../test/support/mail';
 import {
   buildActivationRequest,
   buildBusinessRequest,
-  collectOutcomes,
   receiveInvitation,
 } from '../../../test/support/networkFixtures';
 import { setUpTestServer } from '../../../test/support/setUpTestServer';

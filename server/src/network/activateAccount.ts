@@ -13,7 +13,7 @@ import {
   type WalletTransaction,
 } from '../ledger/walletTransaction';
 
-/** Uses the code up, stores the credentials and returns a session's token. `db` is a transaction. */
+/** Consumes the code, stores the credentials and returns a session's token. `db` is a transaction. */
 async function activateUser(
   context: ServerContext,
   db: Database,

@@ -7,12 +7,8 @@ import type { ServerContext } from '../context';
 import type { Tables } from '../database/tables';
 import { appendEvent } from '../ledger/events';
 import type { WalletTransaction } from '../ledger/walletTransaction';
-import {
-  assertCallerActive,
-  createNotActiveError,
-  runParentChildTransaction,
-  type BusinessState,
-} from './businessState';
+import { assertCallerActive, createNotActiveError } from './businessAssertions';
+import { runParentChildTransaction, type BusinessState } from './businessState';
 
 export interface BusinessChange {
   context: ServerContext;

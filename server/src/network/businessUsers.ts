@@ -25,7 +25,7 @@ export async function removeBusinessUsers(
   for (const { id, deletion_requested_at } of users) {
     await db.deleteFrom('sessions').where('user_id', '=', id).execute();
     await db.deleteFrom('one_time_codes').where('user_id', '=', id).execute();
-    // The confirmation of a deletion request is still owed; other mail holds a code that is now void.
+    // The confirmation of a deletion request must still be sent; other mail holds a code that is now void.
     if (!deletion_requested_at) {
       await db.deleteFrom('mail_outbox').where('user_id', '=', id).execute();
     }

@@ -5,12 +5,9 @@ import { recordAuditEntry } from '../audit/auditLog';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
 import { runWalletTransaction } from '../ledger/walletTransaction';
+import { assertActive, assertDistributor } from './businessAssertions';
 import { getBusiness } from './businessQueries';
-import {
-  assertActive,
-  assertDistributor,
-  getBusinessState,
-} from './businessState';
+import { getBusinessState } from './businessState';
 import { assertWithinAllowance, verifyPinForCredit } from './credit';
 import { insertBusiness, type NewBusiness } from './insertBusiness';
 import { inviteUser } from './invitations';
@@ -97,7 +94,11 @@ export async function createChildBusiness(
       const parent = await getBusinessState(transaction.db, parentId);
       assertDistributor(parent);
       assertActive(parent);
-      await assertWithinAllowance(transaction, parentId, body.credit_limit_minor);
+      await assertWithinAllowance(
+        transaction,
+        parentId,
+        body.credit_limit_minor,
+      );
       return insertInvitedBusiness(context, transaction.db, user, body, {
         parent_business_id: parentId,
         is_distributor: false,

@@ -3,7 +3,7 @@ import { buildSaleRequest } from '../../../test/support/fixtures';
 import {
   buildBusinessRequest,
   buildTransferRequest,
-  createBranch,
+  createDistributorWithShop,
   deleteBusiness,
   patchBusiness,
   WRONG_PIN,
@@ -17,7 +17,7 @@ const EXCEEDED = { code: 'credit_allowance_exceeded' };
 
 /** An allowance of 50,000, all of it granted to `shop`. */
 async function setUpFullAllowance() {
-  const { distributor, shop } = await createBranch(server, {
+  const { distributor, shop } = await createDistributorWithShop(server, {
     distributor: { credit_allowance_minor: 50_000 },
     shop: { credit_limit_minor: 50_000 },
   });
@@ -46,7 +46,7 @@ describe('the transaction PIN', () => {
     [undefined, 'pin_required'],
     [WRONG_PIN, 'wrong_pin'],
   ])('%s cannot raise a limit', async (pin, code) => {
-    const { distributor, shop } = await createBranch(server, {
+    const { distributor, shop } = await createDistributorWithShop(server, {
       distributor: { credit_allowance_minor: 50_000 },
     });
 
@@ -204,7 +204,7 @@ describe('a sub-distributor', () => {
   });
 
   it('is not promoted by its parent', async () => {
-    const { distributor, shop } = await createBranch(server);
+    const { distributor, shop } = await createDistributorWithShop(server);
 
     await expect(
       patchBusiness(distributor, shop, { is_distributor: true }),
@@ -212,7 +212,7 @@ describe('a sub-distributor', () => {
   });
 
   it('gets no allowance from its parent', async () => {
-    const { distributor, shop } = await createBranch(server, {
+    const { distributor, shop } = await createDistributorWithShop(server, {
       shop: { is_distributor: true },
     });
 

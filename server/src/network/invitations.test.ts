@@ -4,7 +4,7 @@ import { dumpDatabase } from '../../../test/support/dumpDatabase';
 import { createInvitationFixtures } from '../../../test/support/invitationFixtures';
 import {
   buildBusinessRequest,
-  createBranch,
+  createDistributorWithShop,
   patchBusiness,
   receiveInvitation,
 } from '../../../test/support/networkFixtures';
@@ -165,7 +165,7 @@ describe('correcting an invitation', () => {
   });
 
   it('refuses another e-mail after activation', async () => {
-    const { distributor, shop } = await createBranch(server);
+    const { distributor, shop } = await createDistributorWithShop(server);
 
     await expect(
       patchBusiness(distributor, shop, { email: 'other@example.com' }),
@@ -173,7 +173,7 @@ describe('correcting an invitation', () => {
   });
 
   it("refuses a distributor's correction of a new owner's e-mail", async () => {
-    const { distributor, shop } = await createBranch(server);
+    const { distributor, shop } = await createDistributorWithShop(server);
     const admin = await server.createAdmin();
     await admin.api.businessAdministration.inviteOwner({
       params: { id: shop.businessId },
@@ -190,7 +190,7 @@ describe('correcting an invitation', () => {
   });
 
   it('refuses a resend after activation', async () => {
-    const { distributor, shop } = await createBranch(server);
+    const { distributor, shop } = await createDistributorWithShop(server);
 
     await expect(
       distributor.api.businesses.resendInvitation({

@@ -1,7 +1,7 @@
 import { beforeAll, describe, expect, it } from 'vitest';
 import { buildSaleRequest } from '../../../test/support/fixtures';
 import {
-  createBranch,
+  createDistributorWithShop,
   deleteBusiness,
   patchBusiness,
 } from '../../../test/support/networkFixtures';
@@ -144,7 +144,7 @@ describe("a distributor's businesses", () => {
 });
 
 it("another distributor's cursor does not reveal its sort position", async () => {
-  const { distributor } = await createBranch(server);
+  const { distributor } = await createDistributorWithShop(server);
   await server.createShop({
     parent_business_id: distributor.businessId,
     name: 'Abarrotes',
@@ -152,9 +152,10 @@ it("another distributor's cursor does not reveal its sort position", async () =>
   const { next_cursor } = await distributor.api.businesses.listBusinesses({
     query: { limit: 1 },
   });
-  const { distributor: stranger } = await createBranch(server);
+  const { distributor: otherDistributor } =
+    await createDistributorWithShop(server);
 
-  const { items } = await stranger.api.businesses.listBusinesses({
+  const { items } = await otherDistributor.api.businesses.listBusinesses({
     query: { cursor: next_cursor },
   });
 
@@ -174,7 +175,7 @@ it("a top-level distributor's limit is not counted as used allowance", async () 
 
 describe('an edited business', () => {
   it('is found by its new name', async () => {
-    const { distributor, shop } = await createBranch(server);
+    const { distributor, shop } = await createDistributorWithShop(server);
     await patchBusiness(distributor, shop, { name: 'Miscelánea Central' });
 
     const { items } = await distributor.api.businesses.listBusinesses({
@@ -187,7 +188,7 @@ describe('an edited business', () => {
 
 describe("a business's daily sales", () => {
   it('cover 30 network days that end today', async () => {
-    const { distributor, shop } = await createBranch(server, {
+    const { distributor, shop } = await createDistributorWithShop(server, {
       shop: { balance_minor: 50_000 },
     });
     // 02:00 UTC on 11 March, which is still 10 March in Bogotá.

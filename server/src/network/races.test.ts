@@ -1,14 +1,14 @@
 /**
- * Each contender runs on a server of its own, so that PostgreSQL's locks decide
+ * Each request runs on a server of its own, so that PostgreSQL's locks decide
  * the race and not one process's wallet queue.
  */
 import { beforeAll, describe, expect, it } from 'vitest';
+import { collectOutcomes } from '../../../test/support/attempts';
 import { buildSaleRequest } from '../../../test/support/fixtures';
 import {
   buildApprovalRequest,
   buildTransferRequest,
-  collectOutcomes,
-  createBranch,
+  createDistributorWithShop,
   deleteBusiness,
   patchBusiness,
   requestBalance,
@@ -38,12 +38,12 @@ function connectUser(instance, user) {
 }
 
 /**
- * Holds the wallet lock of `business` until every contender is queued on it, in the
- * order given, and `whileQueued` has run. Resolves with the contenders' outcomes.
+ * Holds the wallet lock of `business` until every request is queued on it, in the
+ * order given, and `whileQueued` has run. Resolves with their outcomes.
  */
 async function raceOnWallet(
   business,
-  contenders,
+  requestSenders,
   whileQueued = async () => {},
 ) {
   const outcomes = [];
@@ -54,8 +54,8 @@ async function raceOnWallet(
       .where('business_id', '=', business.businessId)
       .forNoKeyUpdate()
       .execute();
-    for (const [index, startContender] of contenders.entries()) {
-      outcomes.push(collectOutcomes([startContender(instances[index])]));
+    for (const [index, sendRequest] of requestSenders.entries()) {
+      outcomes.push(collectOutcomes([sendRequest(instances[index])]));
       await waitForLockWaiters(server.db, index + 1);
     }
     await whileQueued();
@@ -82,14 +82,17 @@ function prepareLimitChange(distributor, shop, limitMinor) {
 }
 
 it('crossing transfers and reclaims on three levels all complete', async () => {
-  const { distributor: top, shop: middle } = await createBranch(server, {
-    shop: { is_distributor: true, balance_minor: 100_000 },
-  });
+  const { distributor: top, shop: middle } = await createDistributorWithShop(
+    server,
+    {
+      shop: { is_distributor: true, balance_minor: 100_000 },
+    },
+  );
   const bottom = await server.createShop({
     parent_business_id: middle.businessId,
     balance_minor: 100_000,
   });
-  const contenders = Array.from({ length: 10 }).flatMap(() => [
+  const requestSenders = Array.from({ length: 10 }).flatMap(() => [
     prepareTransfer(top, buildTransferRequest(top, middle, 3_000)),
     prepareTransfer(top, buildTransferRequest(middle, top, 1_000)),
     prepareTransfer(middle, buildTransferRequest(middle, bottom, 700)),
@@ -97,8 +100,8 @@ it('crossing transfers and reclaims on three levels all complete', async () => {
   ]);
 
   await Promise.all(
-    contenders.map((startContender, index) =>
-      startContender(instances[index % 3]),
+    requestSenders.map((sendRequest, index) =>
+      sendRequest(instances[index % 3]),
     ),
   );
 
@@ -109,7 +112,7 @@ it('crossing transfers and reclaims on three levels all complete', async () => {
 });
 
 it('a transfer whose id is voided during its lock wait moves nothing', async () => {
-  const { distributor, shop } = await createBranch(server);
+  const { distributor, shop } = await createDistributorWithShop(server);
   const request = buildTransferRequest(distributor, shop, 1_000);
 
   const outcomes = await raceOnWallet(
@@ -129,9 +132,9 @@ describe('two approvals and a cancellation', () => {
   ])(
     'in the order %j decide the request once',
     async (order, expectedBalanceMinor) => {
-      const { distributor, shop } = await createBranch(server);
+      const { distributor, shop } = await createDistributorWithShop(server);
       const { id } = await requestBalance(shop);
-      const contenders = {
+      const requestSenders = {
         approve: instance =>
           connectUser(
             instance,
@@ -147,7 +150,7 @@ describe('two approvals and a cancellation', () => {
 
       const outcomes = await raceOnWallet(
         shop,
-        order.map(name => contenders[name]),
+        order.map(name => requestSenders[name]),
       );
 
       expect(outcomes).toEqual([
@@ -164,10 +167,10 @@ describe('a sale and a reclaim of the same 10,000', () => {
   it.each([[['sale', 'reclaim']], [['reclaim', 'sale']]])(
     'in the order %j spend it once',
     async order => {
-      const { distributor, shop } = await createBranch(server, {
+      const { distributor, shop } = await createDistributorWithShop(server, {
         shop: { balance_minor: 10_000 },
       });
-      const contenders = {
+      const requestSenders = {
         sale: prepareSale(shop),
         reclaim: prepareTransfer(
           distributor,
@@ -177,7 +180,7 @@ describe('a sale and a reclaim of the same 10,000', () => {
 
       const outcomes = await raceOnWallet(
         shop,
-        order.map(name => contenders[name]),
+        order.map(name => requestSenders[name]),
       );
 
       expect(outcomes).toEqual(['ok', 'insufficient_balance']);
@@ -191,8 +194,8 @@ describe('a transfer and a removal', () => {
     [['transfer', 'removal'], 'has_balance'],
     [['removal', 'transfer'], 'business_not_active'],
   ])('in the order %j refuse the second with %s', async (order, code) => {
-    const { distributor, shop } = await createBranch(server);
-    const contenders = {
+    const { distributor, shop } = await createDistributorWithShop(server);
+    const requestSenders = {
       transfer: prepareTransfer(
         distributor,
         buildTransferRequest(distributor, shop, 1_000),
@@ -204,7 +207,7 @@ describe('a transfer and a removal', () => {
     expect(
       await raceOnWallet(
         shop,
-        order.map(name => contenders[name]),
+        order.map(name => requestSenders[name]),
       ),
     ).toEqual(['ok', code]);
   });
@@ -212,7 +215,7 @@ describe('a transfer and a removal', () => {
 
 describe('an allowance of 10,000', () => {
   async function setUpAllowance() {
-    const branch = await createBranch(server, {
+    const branch = await createDistributorWithShop(server, {
       distributor: { credit_allowance_minor: 10_000 },
     });
     const sibling = await server.createShop({
@@ -246,7 +249,7 @@ describe('an allowance of 10,000', () => {
     async (order, expectedOutcomes) => {
       const { distributor, shop, sibling } = await setUpAllowance();
       await prepareLimitChange(distributor, shop, 10_000)(server);
-      const contenders = {
+      const requestSenders = {
         spend: prepareSale(shop),
         zero: prepareLimitChange(distributor, shop, 0),
         grant: prepareLimitChange(distributor, sibling, 10_000),
@@ -254,7 +257,7 @@ describe('an allowance of 10,000', () => {
 
       const outcomes = await raceOnWallet(
         shop,
-        order.map(name => contenders[name]),
+        order.map(name => requestSenders[name]),
       );
 
       expect(outcomes).toEqual(expectedOutcomes);
@@ -266,7 +269,7 @@ describe('an allowance of 10,000', () => {
 });
 
 it('two servers post a commission once', async () => {
-  const { distributor, shop } = await createBranch(server, {
+  const { distributor, shop } = await createDistributorWithShop(server, {
     shop: { balance_minor: 10_000 },
   });
   await prepareSale(shop)(server);

@@ -4,7 +4,7 @@ import {
   buildActivationRequest,
   buildBusinessRequest,
   buildTransferRequest,
-  createBranch,
+  createDistributorWithShop,
   deleteBusiness,
   patchBusiness,
   receiveInvitation,
@@ -22,7 +22,7 @@ async function sellAirtime(shop, productFields = {}) {
 
 describe('removal is refused', () => {
   it('with a balance', async () => {
-    const { distributor, shop } = await createBranch(server, {
+    const { distributor, shop } = await createDistributorWithShop(server, {
       shop: { balance_minor: 1_000 },
     });
 
@@ -32,7 +32,7 @@ describe('removal is refused', () => {
   });
 
   it('with debt', async () => {
-    const { distributor, shop } = await createBranch(server, {
+    const { distributor, shop } = await createDistributorWithShop(server, {
       shop: { credit_limit_minor: 9_500 },
     });
     await sellAirtime(shop);
@@ -43,7 +43,7 @@ describe('removal is refused', () => {
   });
 
   it('with an unsettled sale', async () => {
-    const { distributor, shop } = await createBranch(server, {
+    const { distributor, shop } = await createDistributorWithShop(server, {
       shop: { balance_minor: 9_500 },
     });
     server.provider.setMode('pending');
@@ -55,7 +55,7 @@ describe('removal is refused', () => {
   });
 
   it('with a live child', async () => {
-    const { distributor, shop } = await createBranch(server, {
+    const { distributor, shop } = await createDistributorWithShop(server, {
       shop: { is_distributor: true },
     });
     await shop.api.businesses.createBusiness(buildBusinessRequest());
@@ -66,7 +66,7 @@ describe('removal is refused', () => {
   });
 
   it('with unposted commission', async () => {
-    const { distributor, shop } = await createBranch(server, {
+    const { distributor, shop } = await createDistributorWithShop(server, {
       distributor: { balance_minor: 0 },
       shop: { balance_minor: 9_500 },
     });
@@ -81,7 +81,7 @@ describe('removal is refused', () => {
 
 describe('removal', () => {
   async function setUpRemovedShop() {
-    const { distributor, shop } = await createBranch(server, {
+    const { distributor, shop } = await createDistributorWithShop(server, {
       shop: { balance_minor: 9_500 },
     });
     const sale = await sellAirtime(shop);

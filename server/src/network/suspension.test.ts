@@ -4,7 +4,7 @@ import {
   buildApprovalRequest,
   buildBusinessRequest,
   buildTransferRequest,
-  createBranch,
+  createDistributorWithShop,
   listNotificationContents,
   patchBusiness,
   requestBalance,
@@ -18,7 +18,7 @@ const server = setUpTestServer();
 const SUSPENDED = { code: 'suspended' };
 
 async function setUpBranch() {
-  const branch = await createBranch(server, {
+  const branch = await createDistributorWithShop(server, {
     shop: { balance_minor: 50_000 },
   });
   const product = await server.createProduct();
@@ -167,7 +167,7 @@ describe("an admin's suspension", () => {
 it.each(['active', 'suspended'])(
   'a pending business cannot be set to %s',
   async status => {
-    const { distributor, shop } = await createBranch(server, {
+    const { distributor, shop } = await createDistributorWithShop(server, {
       shop: { status: 'pending_activation' },
     });
 

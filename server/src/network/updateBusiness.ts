@@ -8,6 +8,7 @@ import type { SessionUser } from '../accounts/sessions';
 import type { ServerContext } from '../context';
 import { notifyBusiness } from '../ledger/events';
 import { getLockedWallet } from '../ledger/walletTransaction';
+import { assertActivated, assertDistributor } from './businessAssertions';
 import {
   auditChange,
   changeBusiness,
@@ -15,12 +16,7 @@ import {
   type BusinessChange,
 } from './businessChange';
 import { getBusiness } from './businessQueries';
-import {
-  assertActivated,
-  assertDistributor,
-  getBusinessState,
-  getManagedBusiness,
-} from './businessState';
+import { getBusinessState, getManagedBusiness } from './businessState';
 import {
   assertWithinAllowance,
   createPinRequiredError,

@@ -62,7 +62,7 @@ export async function updateDetails(
   await auditChange(change, 'business_updated', { fields: changedFields });
 }
 
-/** Readdresses the invitation. After activation that would hand the account over, so it is refused. */
+/** Readdresses the invitation. After activation that would transfer the account, so it is refused. */
 export async function updateLoginEmail(
   change: BusinessChange,
   email: string,

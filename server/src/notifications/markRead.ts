@@ -30,7 +30,7 @@ async function updateReadState(
   return rows.map(row => row.id);
 }
 
-/** Marks every notification as read unless `notificationId` is given, and tells the user's other devices. */
+/** Marks every notification as read unless `notificationId` is given, and notifies the user's other devices. */
 export async function markNotificationsRead(
   context: ServerContext,
   user: SessionUser,

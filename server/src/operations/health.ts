@@ -27,7 +27,7 @@ export function registerHealthRoutes(
       });
     } catch (error) {
       request.log.warn({ err: error }, 'Readiness check failed');
-      throw new ApiError('overloaded', 'The database does not answer');
+      throw new ApiError('overloaded', 'The database does not respond');
     }
     return { status: 'ok' };
   });

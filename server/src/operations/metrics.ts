@@ -64,7 +64,7 @@ export function registerMetrics(
   const registry = createRegistry(context);
   const requestDuration = new Histogram({
     name: 'ramal_http_request_duration_seconds',
-    help: 'Time to answer a request',
+    help: 'Request duration',
     labelNames: ['method', 'route', 'status'],
     registers: [registry],
   });

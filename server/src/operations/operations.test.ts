@@ -44,7 +44,7 @@ describe('metrics', () => {
 });
 
 describe('readiness', () => {
-  it('passes while the database answers', async () => {
+  it('passes while the database responds', async () => {
     expect(await sendGet('/ready')).toMatchObject({ status: 200 });
   });
 

@@ -42,7 +42,7 @@ export function createHttpsProvider(settings: ProviderSettings): Provider {
     schema: z.ZodType<Body>,
   ): Promise<Body> {
     const result = await client.requestJson(path, schema);
-    if (result.status !== 'answered') {
+    if (result.status !== 'responded') {
       throw new Error(`Provider request GET ${path} failed: ${result.cause}`);
     }
     return result.body;
@@ -59,7 +59,7 @@ export function createHttpsProvider(settings: ProviderSettings): Provider {
         currency: order.currency,
         expires_at: order.expiresAt,
       });
-      if (result.status !== 'answered') {
+      if (result.status !== 'responded') {
         return result;
       }
       const outcome = convertToOutcome(result.body, order.reference);
@@ -87,7 +87,7 @@ export function createHttpsProvider(settings: ProviderSettings): Provider {
         orderResponseSchema,
       );
       // A status request that was not sent says nothing about the order.
-      return result.status === 'answered'
+      return result.status === 'responded'
         ? convertToOutcome(result.body, reference)
         : { status: 'unknown', cause: result.cause };
     },

@@ -15,7 +15,7 @@ const MAX_GET_TIMEOUT_MS = 15_000;
 const textDecoder = new TextDecoder();
 
 export type JsonResult<Body> =
-  { status: 'answered'; body: Body } | RequestFailure;
+  { status: 'responded'; body: Body } | RequestFailure;
 
 /** A failure's `cause` never quotes the body, which can hold PIN codes. */
 function parseBody<Body>(
@@ -33,7 +33,7 @@ function parseBody<Body>(
     const field = parsed.error.issues[0]?.path.join('.') || 'body';
     return { status: 'unknown', cause: `response has an invalid ${field}` };
   }
-  return { status: 'answered', body: parsed.data };
+  return { status: 'responded', body: parsed.data };
 }
 
 /** Authenticated JSON requests to the provider over a keep-alive TLS pool. */
@@ -64,7 +64,7 @@ export function createProviderClient(settings: ProviderSettings) {
   });
 
   return {
-    /** POSTs `payload` if given, otherwise GETs. Only HTTP 200 counts as answered. */
+    /** POSTs `payload` if given, otherwise GETs. Only HTTP 200 counts as `responded`. */
     async requestJson<Body>(
       path: string,
       responseSchema: z.ZodType<Body>,
@@ -80,7 +80,7 @@ export function createProviderClient(settings: ProviderSettings) {
         },
         payload ? settings.timeoutMs : getTimeoutMs,
       );
-      if (result.status !== 'answered') {
+      if (result.status !== 'responded') {
         return result;
       }
       if (result.statusCode !== 200) {

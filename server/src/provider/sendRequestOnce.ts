@@ -6,7 +6,7 @@ export interface RequestFailure {
 }
 
 type RequestResult =
-  { status: 'answered'; statusCode: number; body: Buffer } | RequestFailure;
+  { status: 'responded'; statusCode: number; body: Buffer } | RequestFailure;
 
 function getErrorCode(error: NodeJS.ErrnoException): string {
   return error.code ?? error.message;
@@ -61,7 +61,7 @@ export function sendRequestOnce(
       onResponseEnd() {
         clearTimeout(timer);
         resolve({
-          status: 'answered',
+          status: 'responded',
           statusCode,
           body: Buffer.concat(chunks),
         });

@@ -29,7 +29,7 @@ async function loadStatementOrders(
 
 /**
  * A sale is missing at the provider only if it was both made and settled inside the period.
- * One that spans either end may rightly be in the neighbouring statement.
+ * One that spans either end may belong to the adjacent statement.
  */
 async function createComparisonTable(
   db: Database,

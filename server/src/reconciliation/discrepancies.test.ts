@@ -97,7 +97,7 @@ describe('checking a status now', () => {
     expect(response).not.toContain(server.provider.deliveries[0].pins[0].code);
   });
 
-  test('an unreadable answer opens no discrepancy, even after 24 hours', async () => {
+  test('an unreadable response opens no discrepancy, even after 24 hours', async () => {
     const sale = await createSale();
     await timeOutPendingSales();
     server.provider.setStatusOutage(true);
@@ -134,7 +134,7 @@ describe('checking a status now', () => {
   });
 });
 
-test("an order's own answer after the refund opens a discrepancy and moves no balance", async () => {
+test("an order's own response after the refund opens a discrepancy and moves no balance", async () => {
   server.provider.setMode('stall');
   const saleResponse = createSale();
   await server.provider.waitForOrder();

@@ -51,7 +51,7 @@ export async function openDiscrepancies(
   return Number(result.numAffectedRows);
 }
 
-/** Null means that the provider has no such order; undefined, that the answer proves nothing. */
+/** Null means that the provider has no such order; undefined, that the response proves nothing. */
 function getReportedQuantity(
   outcome: OrderOutcome | StatusOutcome,
   ageMs: number,
@@ -71,7 +71,7 @@ function getReportedQuantity(
   }
 }
 
-/** Runs after every provider answer, so it queries only when `outcome` may contradict `sale`. */
+/** Runs after every provider response, so it queries only when `outcome` may contradict `sale`. */
 export async function recordContradiction(
   { db, clock }: ServerContext,
   sale: Sale,

@@ -17,10 +17,10 @@ import {
 import { getNextCheckDelayMs, getSaleAgeMs } from './schedule';
 import { decideSettlement, type Settlement } from './settlement';
 
-interface ProviderAnswer {
+interface ProviderResponse {
   outcome: OrderOutcome | StatusOutcome;
   requestedAt: Date;
-  /** False while the seller's own request is still waiting for this answer. */
+  /** False while the seller's own request is still waiting for this response. */
   shouldNotify: boolean;
 }
 
@@ -80,12 +80,12 @@ async function scheduleNextCheck(
 
 /**
  * Returns the sale as it now stands. A sale that has already settled is left unchanged,
- * and an answer that contradicts it opens a discrepancy.
+ * and a response that contradicts it opens a discrepancy.
  */
 export async function applyOutcome(
   context: ServerContext,
   sale: UnsettledSale,
-  { outcome, requestedAt, shouldNotify }: ProviderAnswer,
+  { outcome, requestedAt, shouldNotify }: ProviderResponse,
 ): Promise<Sale> {
   if ('cause' in outcome) {
     context.logger.warn(

@@ -95,7 +95,7 @@ describe('a successful sale', () => {
     expect(server.provider.deliveries[0].target).toBe('001234564471');
   });
 
-  it('commits the debit before the provider answers', async () => {
+  it('commits the debit before the provider responds', async () => {
     const { shop, sellProduct } = await setUpShop();
     server.provider.setMode('stall');
 
@@ -158,7 +158,7 @@ describe('a refused sale', () => {
     ['invalid_quantity', {}, { quantity: 2 }],
     ['price_changed', {}, { expected_charged_minor: 9_400 }],
   ])(
-    'answers %s and moves no money (case %#)',
+    'responds with %s and moves no money (case %#)',
     async (code, productFields, fields) => {
       const { shop, sellProduct } = await setUpShop(productFields);
 
@@ -181,7 +181,7 @@ describe('a refused sale', () => {
     });
   });
 
-  it('answers suspended for a suspended business', async () => {
+  it('responds with suspended for a suspended business', async () => {
     const { shop, sellProduct } = await setUpShop();
     await server.db
       .updateTable('businesses')
@@ -192,7 +192,7 @@ describe('a refused sale', () => {
     await expect(sellProduct()).rejects.toMatchObject({ code: 'suspended' });
   });
 
-  it('answers pin_locked until the PIN lock ends', async () => {
+  it('responds with pin_locked until the PIN lock ends', async () => {
     const { shop, sellProduct } = await setUpShop();
     await Promise.allSettled(
       ['0001', '0002', '0003'].map(pin =>

@@ -2,21 +2,14 @@
 import {
   ApiError,
   priceSale,
+  SALE_FIELD_ERROR_CODES,
   validateSaleInput,
   type CreateSaleBody,
-  type ErrorCode,
   type ProductPricing,
-  type SaleInputField,
   type SaleInputProduct,
 } from '@ramal/core';
 import type { ServerContext } from '../context';
 import { prepareStatement } from '../database/preparedStatement';
-
-const INPUT_ERROR_CODES: Record<SaleInputField, ErrorCode> = {
-  target: 'invalid_number',
-  amount_minor: 'invalid_amount',
-  quantity: 'invalid_quantity',
-};
 
 export interface ProductTerms extends SaleInputProduct, ProductPricing {
   provider_code: string;
@@ -52,7 +45,7 @@ function createQuote(
   const input = validateSaleInput(product, body, callingCode);
   if (!input.ok) {
     const { field, error } = input;
-    return new ApiError(INPUT_ERROR_CODES[field], `${field}: ${error}`, {
+    return new ApiError(SALE_FIELD_ERROR_CODES[field], `${field}: ${error}`, {
       field,
     });
   }

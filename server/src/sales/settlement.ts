@@ -1,4 +1,4 @@
-/** Decides what a provider's answer means for a sale. Null leaves the sale pending. */
+/** Decides what a provider's response means for a sale. Null leaves the sale pending. */
 import type { FailureReason, PinCode, Sale } from '@ramal/core';
 import type {
   DeliveredOutcome,
@@ -28,7 +28,7 @@ function createFailure(failureReason: FailureReason): Settlement {
   return { deliveredQuantity: 0, pins: [], providerRef: null, failureReason };
 }
 
-/** A delivery that does not fit the order is treated like an unreadable answer. */
+/** A delivery that does not fit the order is treated like an unreadable response. */
 function createDelivery(
   sale: Sale,
   { deliveredQuantity, pins, providerRef }: DeliveredOutcome,
@@ -71,7 +71,7 @@ function interpretOutcome(
   }
 }
 
-/** `ageMs` is the sale's age when the provider was asked, not when it answered. */
+/** `ageMs` is the sale's age when the provider was asked, not when it responded. */
 export function decideSettlement(
   sale: Sale,
   outcome: OrderOutcome | StatusOutcome,

@@ -127,7 +127,7 @@ it('refunds a sale that a crash left without an order', async () => {
   expect(server.provider.orders).toEqual([]);
 });
 
-it('answers pending for a slow provider and lets the call finish', async () => {
+it('responds with pending for a slow provider and lets the call finish', async () => {
   const { shop, request } = await setUpShop();
   const instance = await server.startInstance({
     SALE_RESPONSE_TIMEOUT_MS: '100',

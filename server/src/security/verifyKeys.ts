@@ -20,7 +20,7 @@ function describeKey(keyId: number): string {
 
 /**
  * Throws if a configured key differs from the one that the database was first used with, or if
- * a key that still encrypts PIN codes is missing. Records new keys and forgets retired ones.
+ * a key that still encrypts PIN codes is missing. Records new keys and deletes retired ones.
  */
 export async function verifyKeys(
   database: Database,

@@ -11,9 +11,9 @@ function usesTls(databaseUrl) {
 }
 
 /** Connects with a remote host's settings, through a socket redirected to a local stub. */
-async function connectToRemoteStub(answerTlsRequest) {
+async function connectToRemoteStub(handleTlsRequest) {
   const server = createServer(socket =>
-    socket.once('data', () => answerTlsRequest(socket)),
+    socket.once('data', () => handleTlsRequest(socket)),
   );
   const port = await listenDuringTest(server);
   class RedirectedSocket extends Socket {

@@ -35,7 +35,7 @@ export interface Settings {
   secretKey: Buffer;
   /** Never empty. The first key encrypts; all of them decrypt. */
   pinCodeKeys: PinCodeKey[];
-  /** How long a sale waits for the provider before it answers `pending`. */
+  /** How long a sale waits for the provider before it returns `pending`. */
   saleResponseTimeoutMs: number;
   /** Limits for each client IP address. */
   rateLimits: { requestsPerMinute: number; authRequestsPerMinute: number };

@@ -162,13 +162,15 @@ test('reads a record split across chunks at any byte', async () => {
 
 test('yields to the event loop between chunks', async () => {
   let hasYielded = false;
-  function parse() {
+  function parseCell() {
     setImmediate(() => {
       hasYielded = true;
     });
     return { ok: true, value: hasYielded };
   }
   const file = Buffer.from(`name\n${'Recarga de prueba\n'.repeat(5000)}`);
-  const { rows } = await readTable(file, { name: { headers: [], parse } });
+  const { rows } = await readTable(file, {
+    name: { headers: [], parse: parseCell },
+  });
   expect(rows.at(-1).values.name).toBe(true);
 });

@@ -10,7 +10,7 @@ export type ChangeTopic = 'catalog' | `business:${string}` | `user:${string}`;
 export interface ChangePublisher {
   /** Call after commit. NOTIFY inside a transaction would serialize all commits. */
   publish(topic: ChangeTopic): void;
-  flush(): Promise<void>;
+  flushTopics(): Promise<void>;
 }
 
 /** Wakes the listeners of every server. Delivery is best effort, so listeners also poll. */
@@ -21,7 +21,7 @@ export function createChangePublisher(
   const pendingTopics = new Set<ChangeTopic>();
   let timer: NodeJS.Timeout | undefined;
 
-  async function flush(): Promise<void> {
+  async function flushTopics(): Promise<void> {
     const topics = [...pendingTopics];
     pendingTopics.clear();
     clearTimeout(timer);
@@ -42,8 +42,8 @@ export function createChangePublisher(
   return {
     publish(topic) {
       pendingTopics.add(topic);
-      timer ??= setTimeout(flush, COALESCE_DELAY_MS);
+      timer ??= setTimeout(flushTopics, COALESCE_DELAY_MS);
     },
-    flush,
+    flushTopics,
   };
 }

@@ -52,7 +52,7 @@ export function createChildDelivery(
     );
     for (const [parentId, changedChildren] of childrenByParent) {
       const message = encodeChildren(changedChildren);
-      for (const subscriber of distributors.find(parentId)) {
+      for (const subscriber of distributors.listSubscribers(parentId)) {
         sendMessage(subscriber, message);
       }
     }

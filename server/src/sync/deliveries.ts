@@ -81,7 +81,7 @@ export async function deliverUnreadCounts(
 }
 
 /** Closes the connections whose session was revoked or has expired. */
-export async function closeUnauthorized(
+export async function closeUnauthorizedSockets(
   { db, clock }: ServerContext,
   subscribers: Subscriber[],
 ): Promise<void> {
@@ -107,7 +107,7 @@ export async function deliverHeartbeats(
   context: ServerContext,
   subscribers: Subscriber[],
 ): Promise<void> {
-  await closeUnauthorized(context, subscribers);
+  await closeUnauthorizedSockets(context, subscribers);
   for (const subscriber of subscribers) {
     if (subscriber.isAwaitingPong) {
       subscriber.socket.terminate();

@@ -4,7 +4,7 @@ export interface SubscriberIndex {
   add(subscriber: Subscriber): void;
   remove(subscriber: Subscriber): void;
   /** Oldest first. */
-  find(key: string): Subscriber[];
+  listSubscribers(key: string): Subscriber[];
   listKeys(): string[];
 }
 
@@ -13,13 +13,13 @@ export function createSubscriberIndex(
   getKey: (subscriber: Subscriber) => string | null,
 ): SubscriberIndex {
   const groups = new Map<string, Subscriber[]>();
-  const find = (key: string) => groups.get(key) ?? [];
+  const listSubscribers = (key: string) => groups.get(key) ?? [];
 
   return {
     add(subscriber) {
       const key = getKey(subscriber);
       if (key !== null) {
-        groups.set(key, [...find(key), subscriber]);
+        groups.set(key, [...listSubscribers(key), subscriber]);
       }
     },
     remove(subscriber) {
@@ -27,14 +27,16 @@ export function createSubscriberIndex(
       if (key === null) {
         return;
       }
-      const remaining = find(key).filter(other => other !== subscriber);
+      const remaining = listSubscribers(key).filter(
+        other => other !== subscriber,
+      );
       if (remaining.length > 0) {
         groups.set(key, remaining);
       } else {
         groups.delete(key);
       }
     },
-    find,
+    listSubscribers,
     listKeys: () => [...groups.keys()],
   };
 }

@@ -8,7 +8,7 @@ import { createChangePoller } from './changePoller';
 import type { ChangeTopic } from './changePublisher';
 import { createChildDelivery } from './childDelivery';
 import {
-  closeUnauthorized,
+  closeUnauthorizedSockets,
   deliverBusinessChanges,
   deliverCatalogChanges,
   deliverHeartbeats,
@@ -45,7 +45,7 @@ function createQueues(context: ServerContext, distributors: SubscriberIndex) {
   return {
     unreadCounts,
     business: createSubscriberQueue(deliverBusinessChanges),
-    sessionChecks: createSubscriberQueue(closeUnauthorized),
+    sessionChecks: createSubscriberQueue(closeUnauthorizedSockets),
     heartbeats: createSubscriberQueue(deliverHeartbeats),
     catalog: createBatchQueue<Subscriber>(context, {
       async processBatch(subscribers) {
@@ -79,9 +79,9 @@ export function createSyncHub(context: ServerContext): SyncHub {
     if (kind === 'catalog') {
       queues.catalog.enqueue(subscribers);
     } else if (kind === 'user') {
-      queues.sessionChecks.enqueue(byUser.find(id));
+      queues.sessionChecks.enqueue(byUser.listSubscribers(id));
     } else if (kind === 'business') {
-      queues.business.enqueue(byBusiness.find(id));
+      queues.business.enqueue(byBusiness.listSubscribers(id));
       queues.children.enqueue([id]);
     }
   }
@@ -95,7 +95,7 @@ export function createSyncHub(context: ServerContext): SyncHub {
 
   function closeExcessConnections({ user }: Subscriber): void {
     byUser
-      .find(user.id)
+      .listSubscribers(user.id)
       .filter(other => other.user.session_id === user.session_id)
       .slice(0, -MAX_CONNECTIONS_PER_SESSION)
       .forEach(({ socket }) => closeSocket(socket, 'replaced'));

@@ -172,7 +172,7 @@ describe('limits', () => {
     });
   });
 
-  it('drops a client that does not answer pings', async () => {
+  it('drops a client that does not respond to pings', async () => {
     const shop = await server.createShop();
     const connection = await subscribeToSync(
       server,

@@ -70,7 +70,7 @@ function handleConnection(
   socket.removeAllListeners('error').on('error', () => socket.terminate());
   const timer = setTimeout(() => socket.terminate(), SUBSCRIPTION_TIMEOUT_MS);
   socket.once('close', () => clearTimeout(timer));
-  // Each ping is answered automatically, which also fills the send buffer.
+  // Each ping gets an automatic pong, which also fills the send buffer.
   socket.on('ping', () => {
     if (socket.bufferedAmount > MAX_BUFFERED_BYTES) {
       socket.terminate();

@@ -1,10 +1,10 @@
 import { describe, expect, it } from 'vitest';
 import { MEXICAN_NETWORK } from '../../../dev/networks';
+import { collectOutcomes } from '../../../test/support/attempts';
 import { buildSaleRequest } from '../../../test/support/fixtures';
 import {
   buildTransferRequest,
-  collectOutcomes,
-  createBranch,
+  createDistributorWithShop,
   listNotificationContents,
   WRONG_PIN,
 } from '../../../test/support/networkFixtures';
@@ -15,7 +15,10 @@ const server = setUpTestServer();
 
 /** A transfer of 30,000 from a distributor that holds 100,000. Every call reuses its request id. */
 async function setUpTransfer(options = {}) {
-  const { distributor, shop } = await createBranch(server, options);
+  const { distributor, shop } = await createDistributorWithShop(
+    server,
+    options,
+  );
   const { body } = buildTransferRequest(distributor, shop, 30_000);
   const { transfers } = distributor.api;
   return {
@@ -86,7 +89,7 @@ describe('a transfer', () => {
 });
 
 describe('a reclaim', () => {
-  it('tells the shop who took how much, with the note', async () => {
+  it('notifies the shop of the author, amount and note', async () => {
     const { shop, sendReclaim } = await setUpTransfer({
       shop: { balance_minor: 50_000 },
     });
@@ -270,7 +273,8 @@ describe('in a currency with 2 decimals', () => {
   ])(
     'a transfer of %i minor units ends as %s',
     async (amountMinor, outcome) => {
-      const { distributor, shop } = await createBranch(mexicanServer);
+      const { distributor, shop } =
+        await createDistributorWithShop(mexicanServer);
       const request = buildTransferRequest(distributor, shop, amountMinor);
 
       expect(

@@ -8,11 +8,8 @@ import {
   getLockedWallet,
   type WalletTransaction,
 } from '../ledger/walletTransaction';
-import {
-  assertActivated,
-  assertActive,
-  type BusinessState,
-} from '../network/businessState';
+import { assertActivated, assertActive } from '../network/businessAssertions';
+import { type BusinessState } from '../network/businessState';
 
 interface NewTransfer {
   user: SessionUser;

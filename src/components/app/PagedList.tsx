@@ -10,6 +10,7 @@ import {
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../hooks';
+import { flattenPages } from '../../services/queries/pages';
 import { dropLaterPages } from '../../services/queries/patchQueries';
 import { Notice, ScreenList } from '../common';
 import { QueryState } from './QueryState';
@@ -52,7 +53,7 @@ export function PagedList<Item extends { id: string }>({
     <ScreenList
       {...listProps}
       {...pagingProps}
-      items={query.data?.pages.flatMap(page => page.items) ?? cachedItems}
+      items={query.data ? flattenPages(query.data) : cachedItems}
       loadingMore={isCacheOnly ? query.isFetching : pagingProps.loadingMore}
       header={
         <>

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { PasswordField, TextField } from '../common';
 import type { TextFieldProps } from '../common/TextField';
 
-/** `error` only says that the value is invalid: each field words its own rule. */
+/** `error` only says that the value is invalid: each field supplies its own error text. */
 type CredentialFieldProps = Omit<TextFieldProps, 'label'>;
 
 export function EmailField({ error, ...fieldProps }: CredentialFieldProps) {

@@ -3,5 +3,5 @@ export { CodeStep } from './CodeStep';
 export { EmailField, NewPasswordField } from './CredentialFields';
 export { InvitationCodeStep } from './InvitationCodeStep';
 export { NewPasswordStep } from './NewPasswordStep';
-export { NewPinPad } from './NewPinPad';
+export { NewPinStep } from './NewPinStep';
 export { StepScreen } from './StepScreen';

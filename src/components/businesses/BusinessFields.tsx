@@ -33,7 +33,7 @@ type BusinessFieldsProps = {
 type TextFieldName =
   'name' | 'tax_id' | 'city' | 'contact_name' | 'phone' | 'email';
 
-/** A field words its own rule. An error from the server is already a text for the user. */
+/** A field supplies its own error text. An error from the server is already a text for the user. */
 function useTextField(
   form: BusinessFormApi,
   name: TextFieldName,

@@ -30,7 +30,7 @@ const PHONE_FORMS = [
 ];
 
 describe.each(['type', 'paste'])('PhoneField on %s', method => {
-  it.each(PHONE_FORMS)('normalises %j', async text => {
+  it.each(PHONE_FORMS)('normalizes %j', async text => {
     const { input } = renderPhoneField();
     await userEvent[method](input, text);
     expect(input).toHaveDisplayValue('300 123 4567');

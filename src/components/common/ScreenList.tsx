@@ -1,4 +1,4 @@
-/** Virtualised bodies for `<Screen scrollable={false}>`. */
+/** Virtualized bodies for `<Screen scrollable={false}>`. */
 
 import type { ReactElement, ReactNode } from 'react';
 import { FlatList, SectionList, StyleSheet, View } from 'react-native';

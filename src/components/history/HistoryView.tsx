@@ -47,7 +47,7 @@ export function HistoryView({
   const { dataUpdatedAt } = useTransactions({ business_id: businessId });
   const lastSyncedText = useLastSyncedText(dataUpdatedAt);
   const subtitleParts = [businessName, dataUpdatedAt > 0 && lastSyncedText];
-  // With no range chosen, the summary is the one that closes today's till.
+  // With no range chosen, the summary covers today.
   const summaryDates = selection.dates === 'all' ? 'today' : selection.dates;
 
   const empty = isFiltered ? (

@@ -59,7 +59,7 @@ export function TransactionList({
   const pagingProps = usePagingProps(query);
   const cachedTransactions = useCachedTransactions(filters.business_id);
 
-  // Cached matches show until the server answers, and stay if it cannot.
+  // Cached matches show until the server responds, and stay if it cannot.
   const transactions =
     query.data ??
     cachedTransactions?.filter(transaction =>

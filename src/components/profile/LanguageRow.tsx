@@ -1,4 +1,4 @@
-/** The menu row that changes the account's language. The app switches before the server answers. */
+/** The menu row that changes the account's language. The app switches before the server responds. */
 
 import {
   LANGUAGE_NAMES,

@@ -1,4 +1,4 @@
-/** One PIN code, masked until revealed. Copy and share hand over the real code either way. */
+/** One PIN code, masked until revealed. Copy and share use the real code either way. */
 
 import type { PinCode } from '@ramal/core';
 import Copy from 'lucide-react-native/icons/copy';

@@ -6,10 +6,10 @@ import {
   AttemptButton,
   InvitationCodeStep,
   NewPasswordStep,
-  NewPinPad,
+  NewPinStep,
   StepScreen,
 } from '../../components/auth';
-import { CheckboxRow, Spacer } from '../../components/common';
+import { CheckboxRow } from '../../components/common';
 import { PrivacyNotice } from '../../components/profile';
 import { useServices } from '../../hooks';
 import { useAttempt } from '../../hooks/useAttempt';
@@ -74,14 +74,7 @@ export function ActivationScreen({ route }: AuthScreenProps<'Activation'>) {
       );
     case 'pin':
       return (
-        <StepScreen
-          {...flowProps}
-          heading={t('auth.newPin.heading')}
-          message={t('auth.newPin.message')}
-        >
-          <Spacer />
-          <NewPinPad onComplete={pin => completeStep({ pin })} />
-        </StepScreen>
+        <NewPinStep {...flowProps} onComplete={pin => completeStep({ pin })} />
       );
     default:
       return (

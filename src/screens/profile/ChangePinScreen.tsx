@@ -2,7 +2,7 @@
 
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NewPinPad, StepScreen } from '../../components/auth';
+import { NewPinStep, StepScreen } from '../../components/auth';
 import { Button, PinPad, Spacer } from '../../components/common';
 import { PinChangedResult } from '../../components/profile';
 import { useServices } from '../../hooks';
@@ -65,14 +65,11 @@ export function ChangePinScreen({ navigation }: MainScreenProps<'ChangePin'>) {
       );
     case 'newPin':
       return (
-        <StepScreen
+        <NewPinStep
           {...flowProps}
-          heading={t('auth.newPin.heading')}
-          message={t('auth.newPin.message')}
-        >
-          <Spacer />
-          <NewPinPad attempt={change} onComplete={change.submit} />
-        </StepScreen>
+          attempt={change}
+          onComplete={change.submit}
+        />
       );
     default:
       return <PinChangedResult />;

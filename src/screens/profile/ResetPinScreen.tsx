@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import {
   AttemptButton,
   CodeStep,
-  NewPinPad,
+  NewPinStep,
   StepScreen,
 } from '../../components/auth';
 import {
@@ -18,7 +18,6 @@ import {
   PasswordField,
   Screen,
   ScreenHeader,
-  Spacer,
 } from '../../components/common';
 import { PinChangedResult } from '../../components/profile';
 import { useAccount, useFieldProps, useServices } from '../../hooks';
@@ -134,14 +133,7 @@ export function ResetPinScreen({ navigation }: MainScreenProps<'ResetPin'>) {
       );
     case 'pin':
       return (
-        <StepScreen
-          {...flowProps}
-          heading={t('auth.newPin.heading')}
-          message={t('auth.newPin.message')}
-        >
-          <Spacer />
-          <NewPinPad attempt={reset} onComplete={reset.submit} />
-        </StepScreen>
+        <NewPinStep {...flowProps} attempt={reset} onComplete={reset.submit} />
       );
     default:
       return <PinChangedResult />;

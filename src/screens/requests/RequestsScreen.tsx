@@ -35,7 +35,7 @@ import {
 } from '../../hooks/useBalanceRequests';
 import type { TabParamList } from '../../navigation/types';
 import {
-  getViewKey,
+  getRequestListKey,
   type RequestView,
 } from '../../services/queries/balanceRequests';
 
@@ -132,7 +132,7 @@ export function RequestsScreen() {
     >
       <PagedList
         query={query}
-        queryKey={getViewKey(view)}
+        queryKey={getRequestListKey(view)}
         separator="gap"
         renderItem={renderRequest}
         header={

@@ -1,7 +1,7 @@
 import { hasErrorCode, type ErrorCode } from '@ramal/core';
 
 interface RecoveryOptions<Result> {
-  /** How the server refuses a repetition, because the first request used its credential up. */
+  /** How the server refuses a repetition, because the first request consumed its credential. */
   replayErrorCode: ErrorCode;
   /** Tries the new credential. Leave it out when no earlier request can have succeeded. */
   confirmChange: (() => Promise<Result>) | undefined;

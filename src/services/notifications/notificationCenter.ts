@@ -29,7 +29,7 @@ const MAX_ANNOUNCEMENTS_PER_BATCH = 5;
 export interface NotificationCenter {
   /** Announces each unread notification once, and removes the read ones from the tray. */
   announceNotifications(notifications: UserNotification[]): Promise<void>;
-  markRead(notification: UserNotification): Promise<void>;
+  markAsRead(notification: UserNotification): Promise<void>;
   markAllRead(): Promise<void>;
   /** While a record is on screen, its notifications are marked as read instead of announced. */
   watchRecord(watchKey: string): Unsubscribe;
@@ -102,7 +102,7 @@ function createNotificationCenter(
     removeFromTray(notifications).catch(logError);
   }
 
-  async function markRead(notification: UserNotification): Promise<void> {
+  async function markAsRead(notification: UserNotification): Promise<void> {
     const unread = await services.notifications.markNotificationRead({
       params: { id: notification.id },
     });
@@ -157,9 +157,9 @@ function createNotificationCenter(
         await showNotification(notification);
       }
       // A failed request only leaves the notification unread.
-      await Promise.allSettled(watched.map(markRead));
+      await Promise.allSettled(watched.map(markAsRead));
     },
-    markRead,
+    markAsRead,
     async markAllRead() {
       const notifications = listCachedNotifications(queryClient).filter(
         notification => !notification.read,

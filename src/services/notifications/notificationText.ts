@@ -20,7 +20,7 @@ function appendNote(body: string, note: string): string {
   return note ? `${body} · ${note}` : body;
 }
 
-/** Words a notification for the list and for the system tray. */
+/** Formats a notification for the list and for the system tray. */
 export function formatNotification(
   { type, payload }: NotificationContent,
   { t, locale, formatMoney }: TextContext,

@@ -1,6 +1,6 @@
 import { QueryClient } from '@tanstack/react-query';
 import { ACCOUNT_QUERY_KEY } from './account';
-import { cacheBalanceRequest, getViewKey } from './balanceRequests';
+import { cacheBalanceRequest, getRequestListKey } from './balanceRequests';
 
 const OPEN_REQUEST = {
   id: 'request-1',
@@ -19,7 +19,7 @@ function cacheRequests(...requests) {
   const views = ['open', 'decided', 'sent'];
   queryClient.setQueryData(ACCOUNT_QUERY_KEY, { business_id: 'distributor' });
   for (const view of views) {
-    queryClient.setQueryData(getViewKey(view), {
+    queryClient.setQueryData(getRequestListKey(view), {
       pages: [{ items: [], next_cursor: null }],
       pageParams: [undefined],
     });
@@ -29,7 +29,7 @@ function cacheRequests(...requests) {
   return Object.fromEntries(
     views.map(view => [
       view,
-      queryClient.getQueryData(getViewKey(view)).pages[0],
+      queryClient.getQueryData(getRequestListKey(view)).pages[0],
     ]),
   );
 }

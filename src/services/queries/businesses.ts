@@ -13,6 +13,7 @@ import {
 import { filterBusinesses } from '../../utils/filterBusinesses';
 import type { AppServices } from '../appServices';
 import { cacheRequesterBalance } from './balanceRequests';
+import { CURSOR_PAGING_OPTIONS, flattenPages, replaceItems } from './pages';
 import { patchQueries, updateQueries } from './patchQueries';
 import { invalidateBusinessTransactions } from './transactions';
 
@@ -45,8 +46,7 @@ export function getBusinessListQuery(
       services.businesses.listBusinesses({
         query: { ...filters, cursor: pageParam },
       }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: page => page.next_cursor,
+    ...CURSOR_PAGING_OPTIONS,
   });
 }
 
@@ -63,8 +63,7 @@ function listCachedCopies(queryClient: QueryClient): Business[] {
     .flatMap(([, business]) => business ?? []);
   const listedBusinesses = queryClient
     .getQueriesData<BusinessPages>({ queryKey: LISTS_QUERY_KEY })
-    .flatMap(([, data]) => data?.pages ?? [])
-    .flatMap(page => page.items);
+    .flatMap(([, data]) => (data ? flattenPages(data) : []));
   const summary = queryClient.getQueryData<NetworkSummary>(SUMMARY_QUERY_KEY);
   return [
     ...details,
@@ -150,13 +149,9 @@ export function cacheBusiness(
   patchQueries<Business>(queryClient, [...DETAILS_QUERY_KEY, id], cached =>
     selectNewerBusiness(cached, business),
   );
-  patchQueries<BusinessPages>(queryClient, LISTS_QUERY_KEY, data => ({
-    ...data,
-    pages: data.pages.map(page => ({
-      ...page,
-      items: replaceBusiness(page.items, business),
-    })),
-  }));
+  patchQueries<BusinessPages>(queryClient, LISTS_QUERY_KEY, data =>
+    replaceItems(data, page => replaceBusiness(page.items, business)),
+  );
   patchQueries<NetworkSummary>(queryClient, SUMMARY_QUERY_KEY, summary => ({
     ...summary,
     low_balance_businesses: replaceBusiness(

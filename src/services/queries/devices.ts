@@ -1,5 +1,6 @@
 import { infiniteQueryOptions } from '@tanstack/react-query';
 import type { AppServices } from '../appServices';
+import { CURSOR_PAGING_OPTIONS, flattenPages } from './pages';
 
 export const DEVICES_QUERY_KEY = ['devices'] as const;
 
@@ -9,17 +10,13 @@ export function getDevicesQuery(services: AppServices) {
     queryKey: DEVICES_QUERY_KEY,
     queryFn: ({ pageParam }) =>
       services.account.listDevices({
-        query: { cursor: pageParam || undefined },
+        query: { cursor: pageParam },
       }),
-    initialPageParam: '',
-    getNextPageParam: page => page.next_cursor,
+    ...CURSOR_PAGING_OPTIONS,
     select: data =>
-      data.pages
-        .flatMap(page => page.items)
-        .sort(
-          (first, second) =>
-            Number(second.is_current) - Number(first.is_current),
-        ),
+      flattenPages(data).sort(
+        (first, second) => Number(second.is_current) - Number(first.is_current),
+      ),
     staleTime: 0,
   });
 }

@@ -8,6 +8,13 @@ import {
 } from '@tanstack/react-query';
 import type { AppServices } from '../appServices';
 import { getReplacementKey } from '../notifications/notificationKeys';
+import {
+  compareNewestFirst,
+  CURSOR_PAGING_OPTIONS,
+  flattenPages,
+  removeItem,
+  upsertItem,
+} from './pages';
 import { replaceData, updateQueries } from './patchQueries';
 
 export const NOTIFICATIONS_QUERY_KEY = ['notifications'] as const;
@@ -25,8 +32,7 @@ export function getNotificationListQuery(services: AppServices) {
       services.notifications.listNotifications({
         query: { cursor: pageParam },
       }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: page => page.next_cursor,
+    ...CURSOR_PAGING_OPTIONS,
   });
 }
 
@@ -51,14 +57,7 @@ export function listCachedNotifications(
   const data = queryClient.getQueryData<NotificationPages>(
     NOTIFICATIONS_QUERY_KEY,
   );
-  return data?.pages.flatMap(page => page.items) ?? [];
-}
-
-/** The server's list order. */
-function isNewer(a: UserNotification, b: UserNotification): boolean {
-  return a.created_at === b.created_at
-    ? a.id > b.id
-    : a.created_at > b.created_at;
+  return data ? flattenPages(data) : [];
 }
 
 function storeInPages(
@@ -66,32 +65,18 @@ function storeInPages(
   notification: UserNotification,
 ): NotificationPages {
   const key = getReplacementKey(notification);
-  const cached = data.pages
-    .flatMap(page => page.items)
-    .find(item => getReplacementKey(item) === key);
+  const cached = flattenPages(data).find(
+    item => getReplacementKey(item) === key,
+  );
   const isOutdated =
     cached?.id === notification.id
       ? cached.read
-      : cached && isNewer(cached, notification);
+      : cached && compareNewestFirst(cached, notification) < 0;
   if (isOutdated) {
     return data;
   }
-
-  // Undefined when the notification belongs to a page that is not loaded yet.
-  const targetPage = data.pages.find(
-    page =>
-      page.next_cursor === null ||
-      page.items.some(item => !isNewer(notification, item)),
-  );
-  const pages = data.pages.map(page => {
-    const items = page.items.filter(item => item !== cached);
-    if (page === targetPage) {
-      items.push(notification);
-      items.sort((a, b) => (isNewer(a, b) ? -1 : 1));
-    }
-    return { ...page, items };
-  });
-  return { ...data, pages };
+  const remainingData = cached ? removeItem(data, cached.id) : data;
+  return upsertItem(remainingData, notification, compareNewestFirst);
 }
 
 /** Stores `notification` in the cached list. An older copy never replaces a newer one. */

@@ -6,6 +6,7 @@ import {
   type QueryClient,
   type QueryKey,
 } from '@tanstack/react-query';
+import { selectFirstPage } from './pages';
 
 /** Runs `callback` once the result of the query's fetch in flight has been cached. */
 export function runAfterFetch(query: Query, callback: () => void): void {
@@ -66,9 +67,6 @@ export function dropLaterPages(
   const query = queryClient.getQueryCache().find({ queryKey });
   const data = queryClient.getQueryData<InfiniteData<unknown>>(queryKey);
   if (query && data) {
-    replaceData(queryClient, query, {
-      pages: data.pages.slice(0, 1),
-      pageParams: data.pageParams.slice(0, 1),
-    });
+    replaceData(queryClient, query, selectFirstPage(data));
   }
 }

@@ -1,6 +1,7 @@
 /** Pure updates of the loaded pages of a transaction list. */
 import { compareTransactions, type Page, type Transaction } from '@ramal/core';
 import type { InfiniteData } from '@tanstack/react-query';
+import { flattenPages, removeItem, upsertItem } from './pages';
 
 export type TransactionPages = InfiniteData<Page<Transaction>>;
 
@@ -19,10 +20,6 @@ export function mergeTransaction(
     : { ...cached, ...received };
 }
 
-export function flattenPages({ pages }: TransactionPages): Transaction[] {
-  return pages.flatMap(page => page.items);
-}
-
 export function findInPages(
   data: TransactionPages,
   id: string,
@@ -30,22 +27,7 @@ export function findInPages(
   return flattenPages(data).find(item => item.id === id);
 }
 
-/** Whether `transaction` sorts before the rows that `page.next_cursor` leads to. */
-function isBeforeNextPage(
-  page: Page<Transaction>,
-  transaction: Transaction,
-): boolean {
-  const lastItem = page.items.at(-1);
-  return (
-    page.next_cursor === null ||
-    (lastItem !== undefined && compareTransactions(transaction, lastItem) <= 0)
-  );
-}
-
-/**
- * Inserts, replaces or, if it no longer matches the list, removes `transaction`.
- * One that belongs to a page not yet loaded is left to arrive with that page.
- */
+/** Inserts, replaces or, if it no longer matches the list, removes `transaction`. */
 export function storeInPages(
   data: TransactionPages,
   transaction: Transaction,
@@ -55,18 +37,7 @@ export function storeInPages(
     findInPages(data, transaction.id),
     transaction,
   );
-  const targetPage = data.pages.find(page => isBeforeNextPage(page, merged));
-  if (!targetPage) {
-    return data;
-  }
-  const otherItems = targetPage.items.filter(item => item.id !== merged.id);
-  const items = matchesList(merged)
-    ? [merged, ...otherItems].sort(compareTransactions)
-    : otherItems;
-  return {
-    ...data,
-    pages: data.pages.map(page =>
-      page === targetPage ? { ...page, items } : page,
-    ),
-  };
+  return matchesList(merged)
+    ? upsertItem(data, merged, compareTransactions)
+    : removeItem(data, merged.id);
 }

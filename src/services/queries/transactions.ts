@@ -15,6 +15,7 @@ import {
 } from '@tanstack/react-query';
 import type { AppServices } from '../appServices';
 import { ACCOUNT_QUERY_KEY } from './account';
+import { CURSOR_PAGING_OPTIONS } from './pages';
 import { dropLaterPages, replaceData, updateQueries } from './patchQueries';
 import {
   findInPages,
@@ -70,8 +71,7 @@ export function getTransactionListQuery(
       services.transactions.listTransactions({
         query: { ...filters, limit: PAGE_SIZE, cursor: pageParam },
       }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: page => page.next_cursor,
+    ...CURSOR_PAGING_OPTIONS,
   });
 }
 

@@ -39,7 +39,7 @@ export interface SaleTracker {
   lastResolvedSale: ReadonlyStore<SaleAttempt | null>;
   /** Resolves with the orders that an earlier process left in doubt. */
   restoration: Promise<readonly SaleOrder[]>;
-  /** Resolves once `order` is answered or in doubt. Rejects only if nothing was charged. */
+  /** Resolves once `order` has a response or is in doubt. Rejects only if nothing was charged. */
   submitSale(order: SaleOrder): Promise<void>;
   /** Applies a newer copy of a tracked sale. Other sales are ignored. */
   applySale(sale: Sale): Promise<void>;
@@ -83,10 +83,10 @@ function createSaleTracker(
 
   /** Orders in doubt are left out, because the request store persists them. */
   function saveSales(): Promise<void> {
-    const answered = sales
+    const storedSales = sales
       .getValue()
       .filter(({ attempt }) => attempt.status !== 'in_doubt');
-    return storage.setItem(STORAGE_KEY, answered).catch(logError);
+    return storage.setItem(STORAGE_KEY, storedSales).catch(logError);
   }
 
   /** Returns false if the tracked copy is at least as new as `attempt`. */

@@ -7,6 +7,7 @@ import {
 } from '@tanstack/react-query';
 import { parseJson } from '../../utils/json';
 import { logError } from '../../utils/logError';
+import { selectFirstPage } from '../queries/pages';
 import { isSyncedQuery } from '../queries/syncedQueryKeys';
 import { readChunks, removeChunks, writeChunks } from './chunkedStorage';
 import type { TextStorage } from './sessionStorage';
@@ -47,14 +48,7 @@ function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
 }
 
 function serializeFirstPage(data: unknown): string {
-  return JSON.stringify(
-    isInfiniteData(data)
-      ? {
-          pages: data.pages.slice(0, 1),
-          pageParams: data.pageParams.slice(0, 1),
-        }
-      : data,
-  );
+  return JSON.stringify(isInfiniteData(data) ? selectFirstPage(data) : data);
 }
 
 /** Stores each query under `persistedKeys` separately, so only changed data is serialized. */

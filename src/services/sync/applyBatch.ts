@@ -1,7 +1,10 @@
 import type { Catalog, SyncBatch, SyncEvent } from '@ramal/core';
 import type { Query, QueryClient, QueryKey } from '@tanstack/react-query';
 import { ACCOUNT_QUERY_KEY, cacheSyncedAccount } from '../queries/account';
-import { cacheBalanceRequest, getViewKey } from '../queries/balanceRequests';
+import {
+  cacheBalanceRequest,
+  getRequestListKey,
+} from '../queries/balanceRequests';
 import { BUSINESSES_QUERY_KEY, cacheBusiness } from '../queries/businesses';
 import { cacheProducts, CATALOG_QUERY_KEY } from '../queries/catalog';
 import { cacheNotification, cacheUnreadCount } from '../queries/notifications';
@@ -62,7 +65,7 @@ function applySnapshots(
   if (snapshots.includes('children')) {
     reloadQueries(queryClient, BUSINESSES_QUERY_KEY);
     // An open request shows its shop's balance.
-    reloadQueries(queryClient, getViewKey('open'));
+    reloadQueries(queryClient, getRequestListKey('open'));
     reloadQueries(
       queryClient,
       TRANSACTION_LISTS_QUERY_KEY,

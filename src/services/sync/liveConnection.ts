@@ -55,10 +55,10 @@ function createLiveConnection(
   const holders = new Set<ConnectionHolder>();
   let stopSubscription: Unsubscribe | undefined;
 
-  /** Always replaces the socket, which may have died silently while the app or the network was away. */
+  /** Always replaces the socket, which may be half-open after a suspension or a network outage. */
   function restartSubscription(): void {
     stopSubscription?.();
-    // Children's changes only feed screens, so the background does not pay for their traffic.
+    // Children's changes only feed screens, so the background subscription omits them.
     stopSubscription =
       holders.size > 0 && !session.signal.aborted
         ? startSubscription(session, runtime, holders.has('screens'))

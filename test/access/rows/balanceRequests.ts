@@ -29,7 +29,7 @@ export const balanceRequests: AccessRows<'balanceRequests'> = {
   createBalanceRequest: {
     expected: {
       ...OWN_WALLET,
-      stranger: 'no_distributor',
+      unrelated: 'no_distributor',
       grandparent: 'no_distributor',
       owner: 'request_already_open',
     },

@@ -13,13 +13,13 @@ export const businessAdministration: AccessRows<'businessAdministration'> = {
   },
   moveBusiness: {
     expected: ADMIN_SEES_OWNER,
-    sendRequest: ({ api, pin }, { owner, stranger }) =>
+    sendRequest: ({ api, pin }, { owner, unrelated }) =>
       api.businessAdministration.moveBusiness({
         params: { id: owner.businessId },
         body: {
           client_request_id: randomUUID(),
           pin,
-          parent_business_id: stranger.businessId,
+          parent_business_id: unrelated.businessId,
         },
       }),
   },

@@ -18,7 +18,7 @@ export const businesses: AccessRows<'businesses'> = {
   createBusiness: {
     expected: {
       ...NO_SELLERS,
-      stranger: 'not_found',
+      unrelated: 'not_found',
       grandparent: 'not_found',
     },
     sendRequest: ({ api }, { parent }) =>

@@ -1,12 +1,5 @@
 import type { Page } from '@playwright/test';
-
-export async function pressButton(page: Page, name: string) {
-  await page.getByRole('button', { name, exact: true }).click();
-}
-
-export async function fillField(page: Page, name: string, value: string) {
-  await page.getByRole('textbox', { name, exact: true }).fill(value);
-}
+import { fillField, pressButton } from './controls';
 
 export async function enterCode(page: Page, code: string) {
   await fillField(page, `${code.length}-digit code`, code);

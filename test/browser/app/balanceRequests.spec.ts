@@ -1,4 +1,7 @@
-import { createBranch, requestBalance } from '../../support/networkFixtures';
+import {
+  createDistributorWithShop,
+  requestBalance,
+} from '../../support/networkFixtures';
 import {
   expect,
   expectAccessible,
@@ -6,19 +9,19 @@ import {
   setAirplaneMode,
   test,
 } from '../support';
-import { enterPin, fillField, pressButton } from './accountSteps';
+import { enterPin } from './accountSteps';
+import { fillField, pressButton, getButton } from './controls';
 import {
   dropResponses,
   expectVisibleText,
   pressSheetButton,
 } from './networkSteps';
-import { getButton } from './sellingSteps';
 
 test('an approved request transfers its amount to the seller', async ({
   server,
   openPhone,
 }) => {
-  const { distributor, shop } = await createBranch(server);
+  const { distributor, shop } = await createDistributorWithShop(server);
   const shopPage = await openPhone(shop);
   await pressButton(shopPage, 'Request balance');
   await fillField(shopPage, 'Amount', '20.000');
@@ -48,7 +51,7 @@ test('a rejection shows the seller its reason', async ({
   server,
   openPhone,
 }) => {
-  const { distributor, shop } = await createBranch(server);
+  const { distributor, shop } = await createDistributorWithShop(server);
   await requestBalance(shop);
   const distributorPage = await openPhone(distributor);
   await openTab(distributorPage, 'Requests');
@@ -86,7 +89,7 @@ test('an approval whose response is lost is resolved and reported', async ({
   server,
   openPhone,
 }) => {
-  const { distributor, shop } = await createBranch(server);
+  const { distributor, shop } = await createDistributorWithShop(server);
   await requestBalance(shop);
   const page = await openPhone(distributor);
   await dropResponses(page, '**/approve');
@@ -103,7 +106,7 @@ test("an approval's summary ignores a live update that precedes the response", a
   server,
   openPhone,
 }) => {
-  const { distributor, shop } = await createBranch(server);
+  const { distributor, shop } = await createDistributorWithShop(server);
   await requestBalance(shop);
   const page = await openPhone(distributor);
   await page.route('**/approve', route => route.fetch());
@@ -122,7 +125,7 @@ test('offline, a request cannot be approved, and the card says why', async ({
   server,
   openPhone,
 }) => {
-  const { distributor, shop } = await createBranch(server);
+  const { distributor, shop } = await createDistributorWithShop(server);
   await requestBalance(shop);
   const page = await openPhone(distributor);
   await openTab(page, 'Requests, 1 new');

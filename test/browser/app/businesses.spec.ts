@@ -1,7 +1,10 @@
 import { createUnknownEmail } from '../../support/attempts';
 import { buildSaleRequest } from '../../support/fixtures';
 import { readMailedCode } from '../../support/mail';
-import { createBranch, patchBusiness } from '../../support/networkFixtures';
+import {
+  createDistributorWithShop,
+  patchBusiness,
+} from '../../support/networkFixtures';
 import {
   expect,
   expectAccessible,
@@ -10,12 +13,8 @@ import {
   setAirplaneMode,
   test,
 } from '../support';
-import {
-  activateAccount,
-  enterPin,
-  fillField,
-  pressButton,
-} from './accountSteps';
+import { activateAccount, enterPin } from './accountSteps';
+import { fillField, pressButton, getButton, getField } from './controls';
 import {
   confirmMenuAction,
   expectVisibleText,
@@ -28,8 +27,6 @@ import {
 import {
   createNamedProduct,
   expectResult,
-  getButton,
-  getField,
   openSaleForm,
   sellTopUp,
 } from './sellingSteps';
@@ -94,7 +91,7 @@ test('a suspended seller sees a notice and cannot sell', async ({
   server,
   openPhone,
 }) => {
-  const { distributor, shop } = await createBranch(server, {
+  const { distributor, shop } = await createDistributorWithShop(server, {
     shop: { balance_minor: 50_000 },
   });
   const product = await createNamedProduct(server);
@@ -117,7 +114,7 @@ test('a distributor reactivates a suspended business', async ({
   server,
   openPhone,
 }) => {
-  const { distributor, shop } = await createBranch(server);
+  const { distributor, shop } = await createDistributorWithShop(server);
   await patchBusiness(distributor, shop, { status: 'suspended' });
   const page = await openPhone(distributor);
   await openBusiness(page);
@@ -133,7 +130,7 @@ test('removing a funded business is refused, and leads to the reclaim', async ({
   server,
   openPhone,
 }) => {
-  const { distributor } = await createBranch(server, {
+  const { distributor } = await createDistributorWithShop(server, {
     shop: { balance_minor: 1_000 },
   });
   const page = await openPhone(distributor);
@@ -153,7 +150,7 @@ test('the list is searched and filtered, with matching totals', async ({
   server,
   openPhone,
 }) => {
-  const { distributor } = await createBranch(server, {
+  const { distributor } = await createDistributorWithShop(server, {
     shop: { balance_minor: 248_500 },
   });
   await server.createShop({
@@ -178,7 +175,7 @@ test('the chart shows the day of the tapped bar', async ({
   server,
   openPhone,
 }) => {
-  const { distributor, shop } = await createBranch(server, {
+  const { distributor, shop } = await createDistributorWithShop(server, {
     shop: { balance_minor: 50_000 },
   });
   await shop.api.sales.createSale(
@@ -216,7 +213,7 @@ test('raising a credit limit takes the PIN and stays within the allowance', asyn
   server,
   openPhone,
 }) => {
-  const { distributor } = await createBranch(server, {
+  const { distributor } = await createDistributorWithShop(server, {
     distributor: { credit_allowance_minor: 50_000 },
   });
   const page = await openPhone(distributor);
@@ -242,7 +239,7 @@ test('offline, the saved list opens and a typed form survives a restart', async 
   server,
   openPhone,
 }) => {
-  const { distributor } = await createBranch(server);
+  const { distributor } = await createDistributorWithShop(server);
   const page = await openPhone(distributor);
   await openTab(page, 'Businesses');
   await expect
@@ -267,7 +264,7 @@ test("a distributor's Home summarizes its shops", async ({
   server,
   openPhone,
 }) => {
-  const { distributor, shop } = await createBranch(server, {
+  const { distributor, shop } = await createDistributorWithShop(server, {
     distributor: { credit_allowance_minor: 80_000 },
     shop: { balance_minor: 13_700, credit_limit_minor: 20_000 },
   });
@@ -289,7 +286,9 @@ test('an admin sees the network total and transfers from a parent to its shop', 
   openPhone,
 }) => {
   const name = `Tienda ${crypto.randomUUID().slice(0, 8)}`;
-  const { distributor } = await createBranch(server, { shop: { name } });
+  const { distributor } = await createDistributorWithShop(server, {
+    shop: { name },
+  });
   const admin = await server.createAdmin();
   const { balance_minor } = await admin.api.businesses.getNetworkSummary();
   const page = await openPhone(admin);

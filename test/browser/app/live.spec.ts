@@ -1,5 +1,8 @@
 import { buildSaleRequest } from '../../support/fixtures';
-import { createBranch, requestBalance } from '../../support/networkFixtures';
+import {
+  createDistributorWithShop,
+  requestBalance,
+} from '../../support/networkFixtures';
 import { createFundedPair } from '../../sync/fundedPair';
 import {
   expect,
@@ -10,13 +13,14 @@ import {
   setAppState,
   test,
 } from '../support';
+import { getButton } from './controls';
 import { recordRequests, waitForFirstSync } from './liveSteps';
 import {
   expectVisibleText,
   openBusiness,
   submitTransfer,
 } from './networkSteps';
-import { createNamedProduct, getButton, openSaleForm } from './sellingSteps';
+import { createNamedProduct, openSaleForm } from './sellingSteps';
 
 test('a sale on another phone updates Home without a request', async ({
   server,
@@ -175,7 +179,7 @@ test("a transfer reaches the shop's phone with its notification", async ({
   server,
   openPhone,
 }) => {
-  const { distributor, shop } = await createBranch(server);
+  const { distributor, shop } = await createDistributorWithShop(server);
   const [page, shopPage] = await Promise.all([
     openPhone(distributor),
     openPhone(shop),
@@ -196,7 +200,7 @@ test("a distributor sees its shop's balance move", async ({
   openPhone,
 }) => {
   const product = await createNamedProduct(server);
-  const { distributor, shop } = await createBranch(server, {
+  const { distributor, shop } = await createDistributorWithShop(server, {
     shop: { balance_minor: 50_000 },
   });
   const page = await openPhone(distributor);
@@ -210,7 +214,7 @@ test("a shop's request appears in its distributor's open list", async ({
   server,
   openPhone,
 }) => {
-  const { distributor, shop } = await createBranch(server);
+  const { distributor, shop } = await createDistributorWithShop(server);
   const page = await openPhone(distributor);
   await openTab(page, 'Requests');
   await requestBalance(shop, 20_000, 'Para el puente');

@@ -12,9 +12,8 @@ import {
   activateAccount,
   enterCode,
   fillActivationSteps,
-  fillField,
-  pressButton,
 } from './accountSteps';
+import { fillField, pressButton } from './controls';
 
 const NEW_PASSWORD = 'a brand new password';
 

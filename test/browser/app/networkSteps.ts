@@ -1,7 +1,8 @@
 /** The steps of managing a network, as a distributor takes them in English. */
 import type { Page } from '@playwright/test';
 import { expect, openTab } from '../support';
-import { enterPin, fillField, pressButton } from './accountSteps';
+import { enterPin } from './accountSteps';
+import { fillField, pressButton } from './controls';
 
 export const SHOP_NAME = 'Tienda La Esquina';
 

@@ -1,4 +1,7 @@
-import { createBranch, requestBalance } from '../../support/networkFixtures';
+import {
+  createDistributorWithShop,
+  requestBalance,
+} from '../../support/networkFixtures';
 import { createFundedPair } from '../../sync/fundedPair';
 import {
   expect,
@@ -202,7 +205,7 @@ test("a request's notification opens the Requests tab", async ({
   server,
   openPhone,
 }) => {
-  const branch = await createBranch(server);
+  const branch = await createDistributorWithShop(server);
   await requestBalance(branch.shop);
   const page = await openPhone(branch.distributor);
   await page.getByTestId('notification-bell').click();

@@ -8,11 +8,11 @@ import {
   setAppState,
   test as base,
 } from '../support';
+import { getButton } from './controls';
 import {
   confirmSale,
   createNamedProduct,
   expectResult,
-  getButton,
   openSaleForm,
 } from './sellingSteps';
 
@@ -62,7 +62,7 @@ test('two PINs appear masked and are revealed one at a time', async ({
   await expectAccessible(page);
 });
 
-test('copy and share hand over a masked code with its serial, expiry and instructions', async ({
+test('copy and share output a masked code with its serial, expiry and instructions', async ({
   sellPins,
 }) => {
   const { page, shop } = await sellPins(2);

@@ -6,12 +6,8 @@ import {
   readStoredText,
   test,
 } from '../support';
-import {
-  enterCode,
-  fillField,
-  openProfileEntry,
-  pressButton,
-} from './accountSteps';
+import { enterCode, openProfileEntry } from './accountSteps';
+import { fillField, pressButton } from './controls';
 
 let shop;
 

@@ -1,11 +1,10 @@
 import { expect, openTab, setAirplaneMode, test as base } from '../support';
+import { getButton, getField } from './controls';
 import {
   confirmSale,
   createNamedProduct,
   expectResult,
   fillTopUp,
-  getButton,
-  getField,
   getVisibleText,
   openSaleForm,
 } from './sellingSteps';

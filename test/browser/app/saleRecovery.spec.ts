@@ -1,11 +1,11 @@
 import { expect, setAirplaneMode, test as base } from '../support';
+import { getButton } from './controls';
 import { recordRequests } from './liveSteps';
 import {
   confirmSale,
   createNamedProduct,
   expectResult,
   fillTopUp,
-  getButton,
   getVisibleText,
   openSaleForm,
 } from './sellingSteps';

@@ -1,12 +1,12 @@
 import { VALID_PHONE } from '../../support/fixtures';
 import { expect, expectAccessible, openTab, test } from '../support';
+import { getButton } from './controls';
 import { recordRequests, waitForFirstSync } from './liveSteps';
 import {
   confirmSale,
   createNamedProduct,
   expectResult,
   fillTopUp,
-  getButton,
   openSaleForm,
   sellTopUp,
 } from './sellingSteps';

@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { VALID_PHONE } from '../../support/fixtures';
 import type { TestServer } from '../../support/testServer';
 import { expect, openTab } from '../support';
+import { getButton, getField } from './controls';
 
 type ProductFields = Parameters<TestServer['createProduct']>[0];
 
@@ -15,14 +16,6 @@ export function createNamedProduct(
     ...fields,
     name: `Plan ${crypto.randomUUID().slice(0, 8)}`,
   });
-}
-
-export function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-export function getField(page: Page, name: string) {
-  return page.getByRole('textbox', { name, exact: true });
 }
 
 export function getVisibleText(page: Page, text: string | RegExp) {

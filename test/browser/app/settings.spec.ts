@@ -4,10 +4,9 @@ import {
   choosePin,
   enterCode,
   enterPin,
-  fillField,
   openProfileEntry,
-  pressButton,
 } from './accountSteps';
+import { fillField, pressButton } from './controls';
 
 const NEW_PIN = '9051';
 let shop;

@@ -13,7 +13,7 @@ async function failSignIn(page, email) {
   await response;
 }
 
-async function lockOut(page, email) {
+async function triggerLockout(page, email) {
   for (let attempt = 1; attempt <= 5; attempt++) {
     await failSignIn(page, email);
   }
@@ -69,7 +69,7 @@ test('five failures lock sign-in until the countdown ends', async ({
   const shop = await server.createShop();
   const page = await openPhone();
   await page.clock.install();
-  await lockOut(page, shop.email);
+  await triggerLockout(page, shop.email);
   await expect(page.getByRole('alert')).toContainText('Wait 5 minutes');
   await expect(
     page.getByRole('button', { name: 'Sign in', exact: true }),
@@ -93,7 +93,7 @@ test('a lockout does not block another e-mail', async ({
     await server.createShop(),
   ];
   const page = await openPhone();
-  await lockOut(page, lockedShop.email);
+  await triggerLockout(page, lockedShop.email);
   await submitSignIn(page, otherShop);
   await expect(page.getByTestId('home-balance')).toBeVisible();
 });

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import {
-  createBranch,
+  createDistributorWithShop,
   listNotificationContents,
   WRONG_PIN,
 } from '../../support/networkFixtures';
@@ -11,16 +11,16 @@ import {
   setAirplaneMode,
   test as base,
 } from '../support';
-import { enterPin, fillField, pressButton } from './accountSteps';
+import { enterPin } from './accountSteps';
+import { fillField, pressButton, getButton, getField } from './controls';
 import {
   dropResponses,
   expectVisibleText,
   openBusiness,
   submitTransfer,
 } from './networkSteps';
-import { getButton, getField } from './sellingSteps';
 
-type Branch = Awaited<ReturnType<typeof createBranch>>;
+type Branch = Awaited<ReturnType<typeof createDistributorWithShop>>;
 
 async function openTransferForm(page: Page) {
   await openBusiness(page);
@@ -30,7 +30,7 @@ async function openTransferForm(page: Page) {
 /** A distributor holding 100,000, on the form that transfers to its empty shop. */
 const test = base.extend<{ branch: Branch & { page: Page } }>({
   async branch({ server, openPhone }, provide) {
-    const branch = await createBranch(server);
+    const branch = await createDistributorWithShop(server);
     const page = await openPhone(branch.distributor);
     await openTransferForm(page);
     await provide({ ...branch, page });

@@ -3,7 +3,8 @@ import { MEXICAN_NETWORK } from '../../../dev/networks';
 import { getTestLogin } from '../../../dev/testLogins';
 import { startBuiltServer } from '../../support/builtServer';
 import { waitForMailedCode } from '../../support/mail';
-import { activateAccount, fillField, pressButton } from '../app/accountSteps';
+import { activateAccount } from '../app/accountSteps';
+import { fillField, pressButton } from '../app/controls';
 import { fillBusinessForm, submitTransfer } from '../app/networkSteps';
 import { confirmSale, expectResult, fillTopUp } from '../app/sellingSteps';
 import {

@@ -30,7 +30,7 @@ test('an alert leads to a deletion request, which is cancelled', async ({
   ).toHaveProperty('token');
 });
 
-test('the audit log words its entries and filters them', async ({
+test('the audit log lists the entries that match its filters', async ({
   server,
   openBackOffice,
 }) => {

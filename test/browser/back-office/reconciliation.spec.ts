@@ -16,7 +16,7 @@ const test = sharedServerTest.extend({
     ({ server }, provide) => provide(server),
     { scope: 'worker' },
   ],
-  /** A new network day, so that a statement meets no other test's sales. */
+  /** A new network day, so that a statement includes no other test's sales. */
   async day({ isolatedServer: { clock } }, provide) {
     clock.advance(DAY_MS);
     await provide(getNetworkDay(clock.now(), COLOMBIAN_NETWORK.time_zone));

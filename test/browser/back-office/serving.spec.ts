@@ -16,7 +16,7 @@ test('the policy admits no inline code and gives styles a new nonce each time', 
   expect(await fetchPolicy()).not.toBe(policy);
 });
 
-test('assets are cached for good and the page is never cached', async ({
+test('assets are cached as immutable and the page is never cached', async ({
   request,
   backOfficeOrigin,
 }) => {
@@ -29,7 +29,7 @@ test('assets are cached for good and the page is never cached', async ({
   expect(script.headers()['cache-control']).toContain('immutable');
 });
 
-test('a missing asset is not answered with the page', async ({
+test('a missing asset does not fall back to the page', async ({
   request,
   backOfficeOrigin,
 }) => {

@@ -10,7 +10,7 @@ import { submitMoneyRequest } from '../moneyRequests';
 import type { Actor, ChildActor } from '../network';
 import type { Action, Simulation } from '../simulation';
 
-/** `not_found` is the answer about a shop that has moved to another distributor. */
+/** `not_found` is the response about a shop that has moved to another distributor. */
 const MANAGER_REFUSALS: ErrorCode[] = ['not_found', 'suspended'];
 
 function pickManager(

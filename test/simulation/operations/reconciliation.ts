@@ -15,7 +15,7 @@ export function checkSaleStatus(
   });
 }
 
-/** Races the order's own answer and the scheduled status checks. */
+/** Races the order's own response and the scheduled status checks. */
 export const checkPendingSale: Action = (simulation, random) => {
   const sale = simulation.sales.findLast(({ status }) => status === 'pending');
   return sale && checkSaleStatus(simulation, random, sale.id);

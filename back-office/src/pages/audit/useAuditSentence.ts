@@ -25,7 +25,7 @@ function getSentenceKey({ action, details, subject_id }: AuditLogEntry) {
   return action;
 }
 
-/** Returns a function that words an audit entry as a sentence whose subject is the actor. */
+/** Returns a function that formats an audit entry as a sentence whose subject is the actor. */
 export function useAuditSentence(): (entry: AuditLogEntry) => string {
   const { t } = useTranslation();
   const locale = useLocale();

@@ -1,4 +1,4 @@
-/** Cancels a deletion request at its author's wish. */
+/** Cancels a deletion request on behalf of its author. */
 import type { DeletionRequest } from '@ramal/core/admin';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { idSchema, transactionPinSchema } from '../fields';
 
-/** Sent with each action that moves money or hands over control of it. */
+/** Sent with each action that moves money or transfers control of it. */
 export const confirmationSchema = z.object({
   client_request_id: idSchema,
   pin: transactionPinSchema,

@@ -25,7 +25,7 @@ const discrepancySchema = z.object({
     'missing_at_provider',
     'amount_differs',
   ]),
-  /** A provider's answer is one to a status check, or a late one to the order. */
+  /** `provider_answer` is the response to a status check, or a late one to the order. */
   source: z.enum(['provider_answer', 'statement']),
   sale_id: idSchema,
   reference: z.string(),
@@ -79,7 +79,7 @@ export type ResolveDiscrepancyBody = z.output<
 >;
 
 const statusCheckSchema = z.object({
-  /** `unknown` means that the provider gave no readable answer. */
+  /** `unknown` means that the provider gave no readable response. */
   provider_status: z.enum([
     'delivered',
     'failed',

@@ -7,7 +7,7 @@ import { dailySalesSchema } from '../wallet';
 
 export const OVERDUE_SALE_MINUTES = 10;
 
-/** Something that needs an admin, as data. The back office words it and links it to its page. */
+/** Something that needs an admin, as data. The back office formats it and links it to its page. */
 const alertSchema = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('ledger_unbalanced'),

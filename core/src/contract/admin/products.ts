@@ -1,9 +1,6 @@
 import { z } from 'zod';
-import {
-  BASIS_POINTS_SCALE,
-  MAX_ACCOUNT_NUMBER_LENGTH,
-  MAX_AMOUNT_MINOR,
-} from '../../rules';
+import { BASIS_POINTS_SCALE, MAX_AMOUNT_MINOR } from '../../rules';
+import { MAX_ACCOUNT_NUMBER_LENGTH } from '../../rules/accountNumber';
 import { categoryIdSchema, inputTypeSchema, productSchema } from '../catalog';
 import {
   createPageSchema,

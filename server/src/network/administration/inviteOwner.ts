@@ -1,4 +1,4 @@
-/** Replacing an owner hands over the business's balance, so it is confirmed like a money action. */
+/** Replacing an owner transfers control of the business's balance, so it is confirmed like a money action. */
 import type { Business } from '@ramal/core';
 import type { InviteOwnerBody } from '@ramal/core/admin';
 import type { AdminUser } from '../../accounts/sessions';
@@ -12,8 +12,9 @@ import {
   type ClientRequest,
 } from '../../ledger/clientRequests';
 import { runWalletTransaction } from '../../ledger/walletTransaction';
+import { createNotActiveError } from '../businessAssertions';
 import { getBusiness } from '../businessQueries';
-import { createNotActiveError, getBusinessState } from '../businessState';
+import { getBusinessState } from '../businessState';
 import { disconnectUsers, replaceOwner } from '../businessUsers';
 import { parsePhone } from '../parsePhone';
 

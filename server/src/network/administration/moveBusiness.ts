@@ -23,14 +23,13 @@ import {
   runWalletTransaction,
   type WalletTransaction,
 } from '../../ledger/walletTransaction';
-import { getBusiness } from '../businessQueries';
 import {
   assertActivated,
   assertDistributor,
   createNotActiveError,
-  getBusinessState,
-  type BusinessState,
-} from '../businessState';
+} from '../businessAssertions';
+import { getBusiness } from '../businessQueries';
+import { getBusinessState, type BusinessState } from '../businessState';
 import { assertWithinAllowance } from '../credit';
 import { listAncestors } from './businessDetail';
 

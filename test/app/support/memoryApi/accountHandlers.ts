@@ -1,12 +1,17 @@
 import { randomInt, randomUUID } from 'node:crypto';
-import { ApiError, ONE_TIME_CODE_LENGTH, type SignInBody } from '@ramal/core';
+import {
+  ApiError,
+  ERASURE_DELAY_DAYS,
+  ONE_TIME_CODE_LENGTH,
+  type SignInBody,
+} from '@ramal/core';
 import { getTimestamp, type MemoryState } from './state';
 import type { MemoryHandlers } from './types';
 
 const MAX_FAILED_ATTEMPTS = 5;
 const LOCKOUT_MS = 5 * 60_000;
 const CODE_LIFETIME_MS = 10 * 60_000;
-const ERASURE_DELAY_MS = 14 * 24 * 3_600_000;
+const ERASURE_DELAY_MS = ERASURE_DELAY_DAYS * 24 * 3_600_000;
 
 function findUser(state: MemoryState, email: string) {
   return state.users.find(
@@ -14,7 +19,7 @@ function findUser(state: MemoryState, email: string) {
   );
 }
 
-function mailCode(
+function sendCodeMail(
   state: MemoryState,
   email: string,
   purpose: 'sign_in' | 'password_reset',
@@ -91,10 +96,10 @@ export const accountHandlers: MemoryHandlers<'auth'> &
   },
 
   requestSignInCode: ({ state, body }) =>
-    mailCode(state, body.email, 'sign_in'),
+    sendCodeMail(state, body.email, 'sign_in'),
 
   requestPasswordResetCode: ({ state, body }) =>
-    mailCode(state, body.email, 'password_reset'),
+    sendCodeMail(state, body.email, 'password_reset'),
 
   getAccount: ({ user }) => user.account,
 

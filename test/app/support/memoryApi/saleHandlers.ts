@@ -8,6 +8,7 @@ import {
   getBalanceChange,
   matchesTransactionFilters,
   priceSale,
+  SALE_FIELD_ERROR_CODES,
   SALE_REFERENCE_LENGTH,
   validateSaleInput,
   type CreateSaleBody,
@@ -27,12 +28,6 @@ import {
 import type { MemoryHandlers } from './types';
 
 const SALE_RESPONSE_TIMEOUT_MS = 10_000;
-
-const INPUT_ERROR_CODES = {
-  target: 'invalid_number',
-  amount_minor: 'invalid_amount',
-  quantity: 'invalid_quantity',
-} as const;
 
 function waitForDelay(delayMs: number): Promise<void> {
   return new Promise(resolve => setTimeout(resolve, delayMs));
@@ -55,7 +50,7 @@ function debitSale(
     throw new ApiError('unavailable', 'The product is unavailable');
   }
   if (!input.ok) {
-    throw new ApiError(INPUT_ERROR_CODES[input.field], input.error);
+    throw new ApiError(SALE_FIELD_ERROR_CODES[input.field], input.error);
   }
   const { chargedMinor } = priceSale(
     product,

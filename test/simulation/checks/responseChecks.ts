@@ -1,4 +1,4 @@
-/** Compares what clients were told with what the database holds. */
+/** Compares the responses that clients received with the database. */
 import { sql } from 'kysely';
 import type { MoneyRecord, RequestHistory } from '../moneyRequests';
 import type { Report } from '../report';
@@ -60,12 +60,12 @@ function checkHistory(
   for (const result of results) {
     const record = recordsById.get(result.id);
     if (!record || listChangedFields(result, record).length > 0) {
-      report.addViolation('every answer still holds', { result, record });
+      report.addViolation('every response still holds', { result, record });
     }
   }
 }
 
-export async function checkAnswers({
+export async function checkResponses({
   context,
   report,
   requestHistories,
@@ -79,10 +79,10 @@ export async function checkAnswers({
     histories.forEach(history => checkHistory(report, history, recordsById));
 
     // Clients retry until they know the outcome, so they have seen every valid record.
-    const answeredIds = new Set(
+    const returnedIds = new Set(
       histories.flatMap(({ results }) => results.map(result => result.id)),
     );
-    for (const row of rows.filter(({ id }) => !answeredIds.has(id))) {
+    for (const row of rows.filter(({ id }) => !returnedIds.has(id))) {
       report.addViolation('a refused or voided request has no record', {
         operation,
         row,
@@ -96,7 +96,7 @@ export async function checkAnswers({
   );
 }
 
-/** A move answers with the business as it now stands, so only the number of moves is comparable. */
+/** A move responds with the business as it now stands, so only the number of moves is comparable. */
 export async function checkMoves({
   context,
   report,
