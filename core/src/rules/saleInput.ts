@@ -8,23 +8,20 @@ import { normalizeTypedText } from './text';
 
 export const MAX_PIN_QUANTITY = 5;
 
-const SALE_INPUT_ERRORS = [
-  'phone_required',
-  'phone_invalid',
-  'phone_prefix',
-  'account_required',
-  'account_invalid',
-  'account_length',
-  'amount_required',
-  'amount_invalid',
-  'amount_fixed',
-  'amount_below_minimum',
-  'amount_above_maximum',
-  'amount_too_large',
-  'quantity_invalid',
-] as const;
-
-export type SaleInputError = (typeof SALE_INPUT_ERRORS)[number];
+export type SaleInputError =
+  | 'phone_required'
+  | 'phone_invalid'
+  | 'phone_prefix'
+  | 'account_required'
+  | 'account_invalid'
+  | 'account_length'
+  | 'amount_required'
+  | 'amount_invalid'
+  | 'amount_fixed'
+  | 'amount_below_minimum'
+  | 'amount_above_maximum'
+  | 'amount_too_large'
+  | 'quantity_invalid';
 export type SaleInputField = 'target' | 'amount_minor' | 'quantity';
 
 export type SaleInputProduct = {
