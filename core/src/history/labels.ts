@@ -58,7 +58,7 @@ const SPANISH_LABELS: typeof ENGLISH_LABELS = {
     transfer_in: 'Saldo recibido',
     transfer_out: 'Saldo enviado',
     deposit: 'Consignación',
-    deposit_reversal: 'Consignación anulada',
+    deposit_reversal: 'Consignación reversada',
     commission: 'Comisión',
     adjustment: 'Ajuste',
   },

@@ -9,7 +9,8 @@ export const errorMessages: Record<ErrorCode, string> = {
   payload_too_large: 'Es demasiado grande para enviarlo.',
   export_too_large:
     'Son demasiados movimientos para un solo archivo. Elige menos días.',
-  rate_limited: 'Demasiadas solicitudes. Espera un momento e intenta de nuevo.',
+  rate_limited:
+    'Demasiados intentos seguidos. Espera un momento e intenta de nuevo.',
   internal_error: 'Algo falló de nuestro lado. Intenta de nuevo.',
   overloaded: 'Ramal está muy ocupado. Intenta de nuevo en un momento.',
 
@@ -47,7 +48,7 @@ export const errorMessages: Record<ErrorCode, string> = {
   email_locked:
     'El correo de ingreso no se puede cambiar después de activar la cuenta.',
   no_invitation: 'Este punto de venta no tiene una invitación pendiente.',
-  pin_required: 'Ingresa tu clave para dar cupo.',
+  pin_required: 'Escribe tu clave para dar cupo.',
   not_distributor: 'Este negocio no es un distribuidor.',
   already_reversed: 'Esta consignación ya fue reversada.',
   exceeds_debt: 'El valor es mayor que la deuda del negocio.',
@@ -60,7 +61,8 @@ export const errorMessages: Record<ErrorCode, string> = {
   business_not_active: 'Este punto de venta no está activo.',
   suspended_by_admin:
     'Solo un administrador de la red puede levantar esta suspensión.',
-  credit_allowance_exceeded: 'Esto supera el cupo de crédito del distribuidor.',
+  credit_allowance_exceeded:
+    'Esto supera el cupo que el distribuidor puede otorgar.',
   request_already_open:
     'Ya tienes una solicitud en espera. Cancélala para enviar otra.',
   request_already_decided: 'Esta solicitud ya fue resuelta.',

@@ -34,8 +34,8 @@ const TEXTS: Record<Locale, (details: InvitationDetails) => InvitationText> = {
         ? `${distributorName ?? 'La red'} te invitó a vender recargas y pines con Ramal a nombre de ${businessName}.`
         : 'Te invitaron a administrar la red en Ramal.',
       businessName
-        ? 'Abre la app de Ramal, toca “Activa tu cuenta” e ingresa este correo con este código:'
-        : 'Abre el panel de administración, elige “Tengo una invitación” e ingresa este correo con este código:',
+        ? 'Abre la app de Ramal, toca “Activa tu cuenta” y escribe este correo con este código:'
+        : 'Abre el panel de administración, elige “Tengo una invitación” y escribe este correo con este código:',
     ],
     footnote:
       'El código sirve una sola vez y vence en 7 días. No lo compartas con nadie. Si no esperabas esta invitación, ignora este mensaje.',

@@ -86,7 +86,7 @@ export const businesses = {
   },
   fieldErrors: {
     name: 'Enter the business’s name.',
-    tax_id: 'Enter a tax ID, like 900.123.456-7.',
+    tax_id: 'Enter a tax ID, like 900.123.456-8.',
     city: 'Enter the city.',
     contact_name: 'Enter the owner’s name.',
     phone: 'Enter a 10-digit phone number.',

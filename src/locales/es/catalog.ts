@@ -3,7 +3,7 @@ import type { Translation } from '../types';
 
 export const catalog: Translation<typeof english> = {
   prompt: '¿Qué necesita tu cliente?',
-  searchAll: 'Buscar en todo el catálogo',
+  searchAll: 'Buscar un producto',
   searchCategory: 'Buscar operador o producto',
   categories: {
     airtime: 'Recargas',

@@ -19,7 +19,7 @@ export const network: Translation<typeof english> = {
       'No puedes vender, transferir ni pedir saldo. Solo un administrador de la red puede reactivarte.',
   },
   pin: {
-    enter: 'Ingresa tu clave',
+    enter: 'Escribe tu clave',
     forgot: '¿Olvidaste tu clave?',
     wrong_one: 'Clave incorrecta. Te queda {{count}} intento.',
     wrong_other: 'Clave incorrecta. Te quedan {{count}} intentos.',

@@ -55,10 +55,10 @@ export const notifications: Translation<typeof english> = {
   },
   titles: {
     transfer_received: 'Recibiste {{amount}}',
-    balance_reclaimed: 'Recuperaron {{amount}} de tu saldo',
+    balance_reclaimed: 'Retiraron {{amount}} de tu saldo',
     deposit_recorded: 'Consignación recibida',
     deposit_reversed: 'Consignación reversada',
-    commission_posted: 'Comisión liquidada',
+    commission_posted: 'Comisión abonada',
     balance_adjusted: 'Ajuste de saldo',
     request_approved: 'Solicitud aprobada',
     request_received: 'Nueva solicitud de saldo',

@@ -6,7 +6,7 @@ export const profile: Translation<typeof english> = {
   language: 'Idioma',
   languageNotSaved: 'No pudimos guardar el idioma. Revisa tu conexión.',
   version: 'Ramal {{version}}',
-  connectionRequired: 'Necesitas conexión para hacer esto.',
+  connectionRequired: 'Para esto necesitas conexión.',
   signOut: 'Cerrar sesión',
   signOutTitle: '¿Cerrar tu sesión?',
   signOutMessage:

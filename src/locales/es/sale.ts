@@ -109,7 +109,7 @@ export const pinCodes: Translation<typeof english.pinCodes> = {
 };
 
 export const receipt: Translation<typeof english.receipt> = {
-  title: 'Comprobante de venta',
+  title: 'Recibo de venta',
   providerReference: 'Aprobación',
   total: 'TOTAL',
   thanks: 'Gracias por tu compra',
