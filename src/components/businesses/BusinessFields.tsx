@@ -7,8 +7,10 @@ import {
   MAX_NAME_LENGTH,
   type Business,
 } from '@ramal/core';
+import { useRef } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 import { useAccount, useFieldProps, useFormatters } from '../../hooks';
 import { useNetworkSummary } from '../../hooks/useBusinesses';
 import {
@@ -63,6 +65,7 @@ const NAME_PROPS = {
 export function BusinessFields({ form, business }: BusinessFieldsProps) {
   const { t } = useTranslation();
   const { network } = useAccount();
+  const emailInputRef = useRef<TextInput>(null);
   const canEditEmail = isEmailEditable(business);
   const name = useTextField(form, 'name', 'tax_id');
   const taxId = useTextField(form, 'tax_id', 'city');
@@ -79,6 +82,13 @@ export function BusinessFields({ form, business }: BusinessFieldsProps) {
     name: 'locale',
   });
 
+  // Not form.setFocus, which waits for a timer. Never the credit limit, which an extra digit would change.
+  function handlePhoneComplete() {
+    if (canEditEmail) {
+      emailInputRef.current?.focus();
+    }
+  }
+
   return (
     <>
       <TextField {...NAME_PROPS} {...name} />
@@ -88,7 +98,7 @@ export function BusinessFields({ form, business }: BusinessFieldsProps) {
       <PhoneField
         variant="text"
         callingCode={network.calling_code}
-        onComplete={phone.onSubmitEditing}
+        onComplete={handlePhoneComplete}
         {...phone}
       />
       <TextField
@@ -103,6 +113,10 @@ export function BusinessFields({ form, business }: BusinessFieldsProps) {
             : 'businesses.form.emailLocked',
         )}
         {...email}
+        ref={input => {
+          email.ref(input);
+          emailInputRef.current = input;
+        }}
       />
       <CreditLimitField form={form} business={business} />
       {!business && (

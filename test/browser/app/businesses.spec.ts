@@ -192,6 +192,20 @@ test('the chart shows the day of the tapped bar', async ({
   await expect(page.getByTestId('chart-day-total')).toHaveText('$0');
 });
 
+test('typing continues in the e-mail field after the phone’s last digit', async ({
+  server,
+  openPhone,
+}) => {
+  const page = await openPhone(await server.createDistributor());
+  await openTab(page, 'Businesses');
+  await pressButton(page, 'Add business');
+  await getField(page, 'Phone').focus();
+
+  await page.keyboard.type('3001234567rosa@example.com');
+
+  await expect(getField(page, 'Login e-mail')).toHaveValue('rosa@example.com');
+});
+
 test('a taken e-mail is refused under its field', async ({
   server,
   openPhone,
