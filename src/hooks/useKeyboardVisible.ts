@@ -5,6 +5,7 @@ import { Keyboard } from 'react-native';
 export function useKeyboardVisible(): boolean {
   const [isVisible, setIsVisible] = useState(false);
   useEffect(() => {
+    setIsVisible(Keyboard.isVisible());
     const subscriptions = [
       Keyboard.addListener('keyboardWillShow', () => setIsVisible(true)),
       Keyboard.addListener('keyboardDidShow', () => setIsVisible(true)),

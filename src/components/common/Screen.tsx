@@ -5,6 +5,7 @@ import { useContext, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, SPACING } from '../../config/theme';
+import { useInitialKeyboardHeight } from '../../hooks/useInitialKeyboardHeight';
 import { useKeyboardVisible } from '../../hooks/useKeyboardVisible';
 import { useLargeText } from '../../hooks/useLargeText';
 import { createStylesHook } from '../../hooks/useTheme';
@@ -38,6 +39,7 @@ export function Screen({
   const scrollProps = useScrollProps(onRefresh);
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const isKeyboardVisible = useKeyboardVisible();
+  const initialKeyboardHeight = useInitialKeyboardHeight();
   const isLargeText = useLargeText();
   const summaryRows = summary ? <Column gap="sm">{summary}</Column> : null;
   const isSummaryPinned =
@@ -46,7 +48,7 @@ export function Screen({
     paddingTop: insets.top,
     paddingLeft: insets.left,
     paddingRight: insets.right,
-    paddingBottom: isAboveTabBar ? 0 : insets.bottom,
+    paddingBottom: isAboveTabBar ? 0 : insets.bottom + initialKeyboardHeight,
   };
 
   return (
@@ -55,7 +57,7 @@ export function Screen({
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {header}
         {scrollable ? (
-          <ScrollView {...scrollProps}>
+          <ScrollView tabIndex={0} {...scrollProps}>
             <View style={[styles.body, !header && styles.bodyWithoutHeader]}>
               {children}
               {!isSummaryPinned && summaryRows}
