@@ -54,9 +54,19 @@ textarea {
   font-weight: normal;
 }
 
+.system-banner:has(button) {
+  padding-right: 72px;
+}
+
 .system-banner button {
-  display: block;
-  margin: 8px auto 0;
+  position: absolute;
+  inset: 0 0 0 auto;
+  width: 72px;
+  border: 0;
+  background: none;
+  color: #8ad3ea;
+  font: 14px Inter-SemiBold;
+  cursor: pointer;
   pointer-events: auto;
 }
 

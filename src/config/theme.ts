@@ -47,6 +47,9 @@ const FONTS = {
 /** For estimating the width of bold text before it is laid out. */
 export const AVERAGE_GLYPH_WIDTH_EM = 0.6;
 
+/** The largest text scale of titles and headers, which would otherwise crowd out the content. */
+export const MAX_TITLE_SCALE = 1.4;
+
 function createTextStyle(
   fontFamily: string,
   fontSize: number,

@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { MAX_TITLE_SCALE } from '../../config/theme';
 import { createStylesHook } from '../../hooks';
 import type { StepProgress } from '../../hooks/useSteps';
 import { AppText, Column, Row, Screen, ScreenHeader } from '../common';
@@ -61,7 +62,7 @@ export function StepScreen({
         <AppText
           role="heading"
           variant="largeTitle"
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={MAX_TITLE_SCALE}
         >
           {heading}
         </AppText>

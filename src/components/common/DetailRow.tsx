@@ -53,5 +53,5 @@ const styles = StyleSheet.create({
     paddingVertical: 1,
   },
   label: { flexShrink: 1 },
-  value: { flexGrow: 1, flexShrink: 1 },
+  value: { flexGrow: 1, flexShrink: 1, maxWidth: '100%' },
 });

@@ -9,6 +9,7 @@ import {
   type ViewProps,
 } from 'react-native';
 import { SPACING, type ColorName } from '../../config/theme';
+import { useLargeText } from '../../hooks/useLargeText';
 import { estimateLongestWordWidth } from '../../utils/textWidth';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -64,6 +65,7 @@ export function ListRow({
   ...viewProps
 }: ListRowProps) {
   const { fontScale } = useWindowDimensions();
+  const isLargeText = useLargeText();
   const titleWidth = Math.max(
     MIN_TITLE_WIDTH,
     estimateLongestWordWidth(title, 'bodyStrong'),
@@ -96,7 +98,7 @@ export function ListRow({
         ) : null}
       </View>
       {trailing}
-      {chevron && <Icon icon={ChevronRight} color="muted" />}
+      {chevron && !isLargeText && <Icon icon={ChevronRight} color="muted" />}
     </>
   );
   return onPress ? (

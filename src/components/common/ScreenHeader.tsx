@@ -4,7 +4,7 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { GUTTER, SIZES, SPACING } from '../../config/theme';
+import { GUTTER, MAX_TITLE_SCALE, SIZES, SPACING } from '../../config/theme';
 import { estimateLongestWordWidth } from '../../utils/textWidth';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -27,7 +27,7 @@ export function ScreenHeader({
   right,
 }: ScreenHeaderProps) {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const titleScale = Math.min(useWindowDimensions().fontScale, MAX_TITLE_SCALE);
   const titleVariant = onBack ? 'title' : 'largeTitle';
   const titleWidth = Math.max(
     MIN_TITLE_WIDTH,
@@ -45,12 +45,12 @@ export function ScreenHeader({
         />
       )}
       <View style={styles.body}>
-        <View style={[styles.titles, { flexBasis: titleWidth * fontScale }]}>
+        <View style={[styles.titles, { flexBasis: titleWidth * titleScale }]}>
           <AppText
             role="heading"
             variant={titleVariant}
             numberOfLines={3}
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={MAX_TITLE_SCALE}
           >
             {title}
           </AppText>
@@ -58,7 +58,7 @@ export function ScreenHeader({
             <AppText
               variant="caption"
               color="muted"
-              maxFontSizeMultiplier={1.6}
+              maxFontSizeMultiplier={MAX_TITLE_SCALE}
             >
               {subtitle}
             </AppText>

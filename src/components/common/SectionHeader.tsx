@@ -1,7 +1,8 @@
 /** A section's title, with an optional link at its end. */
 
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { SPACING } from '../../config/theme';
+import { estimateLongestWordWidth } from '../../utils/textWidth';
 import { AppText } from './AppText';
 import { Button, type Action } from './Button';
 import { Row } from './Layout';
@@ -9,9 +10,15 @@ import { Row } from './Layout';
 type SectionHeaderProps = { title: string; action?: Action };
 
 export function SectionHeader({ title, action }: SectionHeaderProps) {
+  const { fontScale } = useWindowDimensions();
+  const titleWidth = estimateLongestWordWidth(title, 'section') * fontScale;
   return (
-    <Row style={action && styles.withAction}>
-      <AppText role="heading" variant="section" style={styles.title}>
+    <Row wrap style={action && styles.withAction}>
+      <AppText
+        role="heading"
+        variant="section"
+        style={[styles.title, { flexBasis: titleWidth }]}
+      >
         {title}
       </AppText>
       {action && <Button variant="link" {...action} />}
@@ -20,7 +27,7 @@ export function SectionHeader({ title, action }: SectionHeaderProps) {
 }
 
 const styles = StyleSheet.create({
-  title: { flex: 1 },
+  title: { flexGrow: 1, flexShrink: 1 },
   // The link's touch target overlaps the space above instead of adding height.
-  withAction: { marginTop: -SPACING.sm },
+  withAction: { marginTop: -SPACING.sm, rowGap: 0 },
 });

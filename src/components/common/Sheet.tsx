@@ -16,7 +16,7 @@ import {
   useSafeAreaFrame,
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
-import { GUTTER, RADII, SPACING } from '../../config/theme';
+import { GUTTER, MAX_TITLE_SCALE, RADII, SPACING } from '../../config/theme';
 import { createStylesHook } from '../../hooks/useTheme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -117,7 +117,7 @@ export function Sheet({
               <AppText
                 role="heading"
                 variant="title"
-                maxFontSizeMultiplier={1.4}
+                maxFontSizeMultiplier={MAX_TITLE_SCALE}
                 style={styles.title}
               >
                 {title}

@@ -3,6 +3,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
 import { SPACING, type Tone } from '../../config/theme';
+import { useLargeText } from '../../hooks/useLargeText';
 import { AppText } from './AppText';
 import { Card } from './Card';
 import { IconTile } from './Tile';
@@ -12,7 +13,7 @@ type ShortcutCardProps = {
   tone: Tone;
   title: string;
   subtitle?: string;
-  /** "inline" and "stacked" suit two columns; "centered" suits three. */
+  /** "inline" and "stacked" suit two columns; "centered" suits three. Large text is always "inline". */
   layout?: 'inline' | 'stacked' | 'centered';
   onPress: () => void;
   testID?: string;
@@ -23,10 +24,11 @@ export function ShortcutCard({
   tone,
   title,
   subtitle,
-  layout = 'stacked',
+  layout: preferredLayout = 'stacked',
   onPress,
   testID,
 }: ShortcutCardProps) {
+  const layout = useLargeText() ? 'inline' : preferredLayout;
   const isCentered = layout === 'centered';
   return (
     <Card

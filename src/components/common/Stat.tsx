@@ -1,10 +1,10 @@
 /** A small label above a figure. */
 
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type TextProps } from 'react-native';
 import type { TextVariant } from '../../config/theme';
 import { AppText } from './AppText';
 
-type StatProps = {
+type StatProps = Pick<TextProps, 'maxFontSizeMultiplier'> & {
   label: string;
   value: string;
   valueVariant?: TextVariant;
@@ -21,10 +21,15 @@ export function Stat({
   align,
   onHero = false,
   testID,
+  ...textProps
 }: StatProps) {
   return (
-    <View accessible style={styles.stat}>
+    <View
+      accessible
+      style={[styles.stat, align === 'right' && styles.rightAligned]}
+    >
       <AppText
+        {...textProps}
         variant="caption"
         color={onHero ? 'onHeroMuted' : 'muted'}
         align={align}
@@ -32,6 +37,7 @@ export function Stat({
         {label}
       </AppText>
       <AppText
+        {...textProps}
         variant={valueVariant}
         color={onHero ? 'onHero' : 'text'}
         align={align}
@@ -45,4 +51,5 @@ export function Stat({
 
 const styles = StyleSheet.create({
   stat: { maxWidth: '100%' },
+  rightAligned: { marginLeft: 'auto' },
 });

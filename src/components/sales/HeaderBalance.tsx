@@ -1,6 +1,7 @@
 /** The balance at the end of a selling screen's header. */
 
 import { useTranslation } from 'react-i18next';
+import { MAX_TITLE_SCALE } from '../../config/theme';
 import { useFormatters, useWallet } from '../../hooks';
 import { Stat } from '../common';
 
@@ -13,6 +14,7 @@ export function HeaderBalance() {
       align="right"
       label={t('common.balance')}
       value={formatMoney(wallet.balance_minor)}
+      maxFontSizeMultiplier={MAX_TITLE_SCALE}
       testID="header-balance"
     />
   ) : null;

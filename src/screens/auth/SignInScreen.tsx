@@ -10,7 +10,7 @@ import {
 } from '@ramal/core';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { z } from 'zod';
 import { AttemptButton, EmailField } from '../../components/auth';
 import {
@@ -25,7 +25,7 @@ import {
   SegmentedControl,
   Spacer,
 } from '../../components/common';
-import { SPACING } from '../../config/theme';
+import { MAX_TITLE_SCALE, SPACING } from '../../config/theme';
 import { useFieldProps, useRuntime, useServices, useStore } from '../../hooks';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useStartSession } from '../../hooks/useStartSession';
@@ -46,8 +46,12 @@ const formSchema = z.discriminatedUnion('method', [
 
 type FormValues = z.output<typeof formSchema>;
 
+/** In a shorter window the extra padding would push the activation link off screen. */
+const MIN_TALL_WINDOW_HEIGHT = 740;
+
 export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>) {
   const { t } = useTranslation();
+  const isTallWindow = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
   const services = useServices();
   const startSession = useStartSession();
   const { control, handleSubmit, setFocus, setValue } = useForm<FormValues>({
@@ -81,10 +85,14 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>) {
 
   return (
     <Screen>
-      <Column gap="lg" style={styles.introduction}>
+      <Column gap="lg" style={isTallWindow && styles.introduction}>
         <RamalMark />
         <Column gap="sm">
-          <AppText role="heading" variant="largeTitle">
+          <AppText
+            role="heading"
+            variant="largeTitle"
+            maxFontSizeMultiplier={MAX_TITLE_SCALE}
+          >
             {t('auth.title')}
           </AppText>
           <AppText color="muted">{t('auth.subtitle')}</AppText>
