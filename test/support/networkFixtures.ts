@@ -67,6 +67,20 @@ export function buildTransferRequest(
   };
 }
 
+/** A negative `amountMinor` is a reclaim. */
+export function transferToShop(
+  distributor: Caller & Party,
+  shop: Party,
+  amountMinor: number,
+  note = '',
+) {
+  const [sender, receiver] =
+    amountMinor > 0 ? [distributor, shop] : [shop, distributor];
+  return distributor.api.transfers.createTransfer(
+    buildTransferRequest(sender, receiver, Math.abs(amountMinor), { note }),
+  );
+}
+
 export function buildApprovalRequest({ id }: { id: string }) {
   return { params: { id }, body: { client_request_id: randomUUID(), pin } };
 }

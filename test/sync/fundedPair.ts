@@ -1,6 +1,6 @@
 import {
-  buildTransferRequest,
   createDistributorWithShop,
+  transferToShop,
 } from '../support/networkFixtures';
 import type { TestServer } from '../support/testServer';
 
@@ -13,14 +13,8 @@ export async function createFundedPair(
     shop: shopOptions,
   });
 
-  /** A negative amount is a reclaim. */
-  function transferBalance(amountMinor: number, note = '') {
-    const [sender, receiver] =
-      amountMinor > 0 ? [distributor, shop] : [shop, distributor];
-    return distributor.api.transfers.createTransfer(
-      buildTransferRequest(sender, receiver, Math.abs(amountMinor), { note }),
-    );
-  }
+  const transferBalance = (amountMinor: number, note?: string) =>
+    transferToShop(distributor, shop, amountMinor, note);
 
   return { distributor, shop, transferBalance };
 }

@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { deliverMail } from '../../../test/support/mail';
+import { createDistributorWithShop } from '../../../test/support/networkFixtures';
 import { setUpTestServer } from '../../../test/support/setUpTestServer';
 import { DAY_MS } from '../clock';
 import { cancelDeletion } from './deletion';
@@ -10,14 +11,10 @@ const server = setUpTestServer();
 const signIn = ({ email, password }) =>
   server.api.auth.signIn({ body: { email, password } });
 
-async function createNetwork(balance_minor = 0) {
-  const distributor = await server.createDistributor();
-  const shop = await server.createShop({
-    parent_business_id: distributor.businessId,
-    balance_minor,
-    locale: 'en',
+function createNetwork(balance_minor = 0) {
+  return createDistributorWithShop(server, {
+    shop: { balance_minor, locale: 'en' },
   });
-  return { distributor, shop };
 }
 
 describe('a deletion request', () => {

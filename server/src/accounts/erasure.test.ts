@@ -3,6 +3,10 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { createUnknownEmail } from '../../../test/support/attempts';
 import { dumpDatabase } from '../../../test/support/dumpDatabase';
 import { buildSaleRequest } from '../../../test/support/fixtures';
+import {
+  buildTransferRequest,
+  createDistributorWithShop,
+} from '../../../test/support/networkFixtures';
 import { setUpTestServer } from '../../../test/support/setUpTestServer';
 import { DAY_MS } from '../clock';
 import { getBusiness } from '../network/businessQueries';
@@ -45,20 +49,13 @@ async function eraseUser({ api }) {
 
 /** Leaves `note` in a transfer, a reclaim, a request, a rejection and their notifications. */
 async function exchangeNotes(distributor, shop, note) {
-  for (const [from, to, amount_minor] of [
+  for (const [from, to, amountMinor] of [
     [distributor, shop, 50_000],
     [shop, distributor, 1_000],
   ]) {
-    await distributor.api.transfers.createTransfer({
-      body: {
-        client_request_id: randomUUID(),
-        from_business_id: from.businessId,
-        to_business_id: to.businessId,
-        amount_minor,
-        note,
-        pin: distributor.pin,
-      },
-    });
+    await distributor.api.transfers.createTransfer(
+      buildTransferRequest(from, to, amountMinor, { note }),
+    );
   }
   const { id } = await shop.api.balanceRequests.createBalanceRequest({
     body: { amount_minor: 20_000, note },
@@ -69,16 +66,11 @@ async function exchangeNotes(distributor, shop, note) {
   });
 }
 
-async function createNetwork({ distributorDetails = {}, shopDetails = {} }) {
-  const distributor = await server.createDistributor({
-    ...distributorDetails,
-    balance_minor: 200_000,
+function createNetwork({ distributorDetails = {}, shopDetails = {} }) {
+  return createDistributorWithShop(server, {
+    distributor: { ...distributorDetails, balance_minor: 200_000 },
+    shop: shopDetails,
   });
-  const shop = await server.createShop({
-    ...shopDetails,
-    parent_business_id: distributor.businessId,
-  });
-  return { distributor, shop };
 }
 
 function inviteShop(distributor, email) {

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
+import { buildTransferRequest } from '../../../test/support/networkFixtures';
 import { setUpTestServer } from '../../../test/support/setUpTestServer';
 
 const server = setUpTestServer();
@@ -71,15 +72,9 @@ describe('reversing a deposit', () => {
     const shop = await server.createShop({
       parent_business_id: distributor.businessId,
     });
-    await distributor.api.transfers.createTransfer({
-      body: {
-        client_request_id: randomUUID(),
-        from_business_id: distributor.businessId,
-        to_business_id: shop.businessId,
-        amount_minor: 200_000,
-        pin: distributor.pin,
-      },
-    });
+    await distributor.api.transfers.createTransfer(
+      buildTransferRequest(distributor, shop, 200_000),
+    );
 
     await reverseDeposit();
 

@@ -202,7 +202,7 @@ describe('a charge', () => {
 });
 
 describe('a refund', () => {
-  test('restores the balance, marks the sale and notifies the shop', async () => {
+  test('restores the balance and marks the sale', async () => {
     const discrepancy = await openReversal();
 
     await resolveDiscrepancy(discrepancy, 'refund');
@@ -219,6 +219,13 @@ describe('a refund', () => {
         { kind: 'sale_refund', balance_after_minor: INITIAL_BALANCE },
       ],
     });
+  });
+
+  test('notifies the shop', async () => {
+    const discrepancy = await openReversal();
+
+    await resolveDiscrepancy(discrepancy, 'refund');
+
     expect(await listShopNotifications()).toContainEqual({
       type: 'sale_refunded',
       payload: expect.objectContaining({ refunded_minor: 9_500 }),
@@ -300,10 +307,15 @@ describe('a refund', () => {
 });
 
 describe('resolving', () => {
-  test('a write-off is audited and moves no balance', async () => {
+  test('a write-off moves no balance', async () => {
     await resolveDiscrepancy(await openReversal(), 'write_off');
 
     expect(await shop.getBalance()).toBe(INITIAL_BALANCE - 9_500);
+  });
+
+  test('a write-off is audited', async () => {
+    await resolveDiscrepancy(await openReversal(), 'write_off');
+
     expect(await selectShopRows('audit_log')).toContainEqual(
       expect.objectContaining({
         action: 'discrepancy_resolved',

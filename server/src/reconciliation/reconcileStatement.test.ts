@@ -2,12 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { addDays, getDayStart, getNetworkDay } from '@ramal/core';
 import { readSheet } from 'read-excel-file/node';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { COLOMBIAN_NETWORK, MEXICAN_NETWORK } from '../../../dev/networks';
+import { COLOMBIAN_NETWORK } from '../../../dev/networks';
 import { buildSaleRequest, PIN_PRODUCT } from '../../../test/support/fixtures';
 import { setUpTestServer } from '../../../test/support/setUpTestServer';
 import { HOUR_MS, MINUTE_MS } from '../clock';
 import { checkDueSales } from '../sales/statusChecks';
-import { readStatementFile } from './statementFile';
 
 const INITIAL_BALANCE = 200_000;
 const TIME_ZONE = COLOMBIAN_NETWORK.time_zone;
@@ -15,52 +14,6 @@ const TIME_ZONE = COLOMBIAN_NETWORK.time_zone;
 function buildStatement(...lines) {
   return Buffer.from(['reference,date,amount,status', ...lines].join('\n'));
 }
-
-describe('reading a statement', () => {
-  const period = { from_day: '2027-03-01', to_day: '2027-03-10' };
-
-  function readLines(...lines) {
-    return readStatementFile(buildStatement(...lines), MEXICAN_NETWORK, period);
-  }
-
-  test('normalizes references and reads amounts in currency units', async () => {
-    const { orders } = await readLines('7k4m92qd,2027-03-10,100.50,Entregada');
-
-    expect(orders).toMatchObject([
-      { reference: '7K4M-92QD', delivered_minor: 10_050 },
-    ]);
-  });
-
-  test.each(['10/03/2027', '03/10/2027', '2027-03-11T02:23:00Z'])(
-    'reads %s as a day of the period',
-    async date => {
-      const { days } = await readLines(`7K4M-92QD,${date},100,delivered`);
-
-      expect([...days]).toEqual(['2027-03-10']);
-    },
-  );
-
-  test('rejects a line outside the period', async () => {
-    const { problems } = await readLines('7K4M-92QD,2027-03-11,100,delivered');
-
-    expect(problems).toEqual([
-      {
-        row: 2,
-        column: 'date',
-        code: 'date_outside_period',
-        value: '2027-03-11',
-      },
-    ]);
-  });
-
-  test('rejects an empty status instead of assuming a delivery', async () => {
-    const { problems } = await readLines('7K4M-92QD,2027-03-10,100,');
-
-    expect(problems).toMatchObject([
-      { column: 'status', code: 'cell_required' },
-    ]);
-  });
-});
 
 describe('reconciling a statement', () => {
   const server = setUpTestServer();

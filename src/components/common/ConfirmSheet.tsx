@@ -9,7 +9,6 @@ import { Sheet, type SheetProps } from './Sheet';
 type ConfirmSheetProps = Omit<SheetProps, 'footer' | 'dismissible'> & {
   message?: string;
   confirmLabel: string;
-  cancelLabel?: string;
   onConfirm: () => void;
   destructive?: boolean;
   /** Shows a spinner and keeps the sheet open. */
@@ -22,7 +21,6 @@ type ConfirmSheetProps = Omit<SheetProps, 'footer' | 'dismissible'> & {
 export function ConfirmSheet({
   message,
   confirmLabel,
-  cancelLabel,
   onConfirm,
   destructive = false,
   loading = false,
@@ -48,7 +46,7 @@ export function ConfirmSheet({
           />
           <Button
             variant="outline"
-            label={cancelLabel ?? t('common.goBack')}
+            label={t('common.goBack')}
             disabled={loading}
             onPress={sheetProps.onClose}
           />

@@ -249,7 +249,24 @@ test('raising a credit limit takes the PIN and stays within the allowance', asyn
   await expectVisibleText(page, 'Credit limit $50,000');
 });
 
-test('offline, the saved list opens and a typed form survives a restart', async ({
+test('the saved list opens after an offline restart', async ({
+  server,
+  openPhone,
+}) => {
+  const { distributor } = await createDistributorWithShop(server);
+  const page = await openPhone(distributor);
+  await openTab(page, 'Businesses');
+  await expect
+    .poll(() => readStoredText(page))
+    .toContain('"businesses","list"');
+  await setAirplaneMode(page, true);
+
+  await page.reload();
+  await openTab(page, 'Businesses');
+  await expect(getBusinessRow(page, SHOP_NAME)).toBeVisible();
+});
+
+test('offline, a typed form survives a restart and cannot be saved', async ({
   server,
   openPhone,
 }) => {
@@ -265,7 +282,6 @@ test('offline, the saved list opens and a typed form survives a restart', async 
 
   await page.reload();
   await openTab(page, 'Businesses');
-  await expect(getBusinessRow(page, SHOP_NAME)).toBeVisible();
   await pressButton(page, 'Add business');
 
   await expect(getField(page, 'Business name')).toHaveValue(

@@ -1,22 +1,30 @@
 import { expect, test } from '../support';
 
-test('the policy admits no inline code and gives styles a new nonce each time', async ({
+async function fetchPolicy(request, origin) {
+  const response = await request.get(`${origin}/office/deposits`);
+  return response.headers()['content-security-policy'];
+}
+
+test('the policy admits no inline code', async ({
   request,
   backOfficeOrigin,
 }) => {
-  const fetchPolicy = async () =>
-    (await request.get(`${backOfficeOrigin}/office/deposits`)).headers()[
-      'content-security-policy'
-    ];
-
-  const policy = await fetchPolicy();
+  const policy = await fetchPolicy(request, backOfficeOrigin);
 
   expect(policy).toContain("default-src 'none'; script-src 'self';");
   expect(policy).not.toContain('unsafe');
-  expect(await fetchPolicy()).not.toBe(policy);
 });
 
-test('assets are cached as immutable and the page is never cached', async ({
+test('each response has a new style nonce', async ({
+  request,
+  backOfficeOrigin,
+}) => {
+  const firstPolicy = await fetchPolicy(request, backOfficeOrigin);
+
+  expect(await fetchPolicy(request, backOfficeOrigin)).not.toBe(firstPolicy);
+});
+
+test('assets are cached as immutable', async ({
   request,
   backOfficeOrigin,
 }) => {
@@ -25,8 +33,13 @@ test('assets are cached as immutable and the page is never cached', async ({
 
   const script = await request.get(backOfficeOrigin + scriptPath);
 
-  expect(page.headers()['cache-control']).toBe('no-store');
   expect(script.headers()['cache-control']).toContain('immutable');
+});
+
+test('the page is never cached', async ({ request, backOfficeOrigin }) => {
+  const page = await request.get(backOfficeOrigin);
+
+  expect(page.headers()['cache-control']).toBe('no-store');
 });
 
 test('a missing asset does not fall back to the page', async ({

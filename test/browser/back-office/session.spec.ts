@@ -69,10 +69,22 @@ test('an expired session returns to the same page after sign-in', async ({
   await expect(page).toHaveURL(/\/office\/deposits\?status=reversed$/);
 });
 
-test('signing out revokes the token and signs out every tab', async ({
-  server,
-  openBackOffice,
-}) => {
+test('signing out revokes the token', async ({ server, openBackOffice }) => {
+  const admin = await server.createAdmin();
+  const page = await openBackOffice(admin);
+
+  await page.getByRole('button', { name: 'Lucía Herrera' }).click();
+  await page.getByRole('menuitem', { name: 'Sign out' }).click();
+
+  await expect(
+    page.getByRole('heading', { name: SIGN_IN_TITLE }),
+  ).toBeVisible();
+  await expect(admin.api.account.getAccount()).rejects.toMatchObject({
+    code: 'unauthorized',
+  });
+});
+
+test('signing out applies to every tab', async ({ server, openBackOffice }) => {
   const admin = await server.createAdmin();
   const page = await openBackOffice(admin);
   const otherTab = await page.context().newPage();
@@ -87,9 +99,6 @@ test('signing out revokes the token and signs out every tab', async ({
   await expect(
     otherTab.getByRole('heading', { name: SIGN_IN_TITLE }),
   ).toBeVisible();
-  await expect(admin.api.account.getAccount()).rejects.toMatchObject({
-    code: 'unauthorized',
-  });
 });
 
 test('the language and the appearance survive a reload', async ({
