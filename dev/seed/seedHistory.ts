@@ -12,12 +12,14 @@ import {
 import type { SeedServer } from './seedServer';
 
 export const HISTORY_DAY_COUNT = 30;
-const DEPOSIT_INTERVAL_DAYS = 7;
 const OPENING_TIME_MS = 7 * HOUR_MS;
 const CLOSING_TIME_MS = 21 * HOUR_MS;
 /** Above the highest face value in the catalog. */
 const REFILL_THRESHOLD_MINOR = 200_000;
 const REFILL_AMOUNTS = [200_000, 300_000, 500_000];
+/** Above the largest refill. */
+const DEPOSIT_THRESHOLD_MINOR = 4_000_000;
+const DEPOSIT_AMOUNTS = [2_000_000, 3_500_000, 5_000_000];
 
 /** Returns one day's sales in time order. */
 function planSales(
@@ -41,6 +43,28 @@ function planSales(
 
 async function getBalance(business: SeededBusiness): Promise<number> {
   return (await business.api.wallet.getWallet()).balance_minor;
+}
+
+/** Funds the business and its distributor where they run low, so that no sale is refused. */
+async function refillBalances(
+  server: SeedServer,
+  business: SeededBusiness,
+): Promise<void> {
+  const { random } = server;
+  const distributor = business.parent ?? business;
+  if ((await getBalance(distributor)) < DEPOSIT_THRESHOLD_MINOR) {
+    await recordDeposit(server, distributor, random.pickItem(DEPOSIT_AMOUNTS));
+  }
+  if (
+    business.parent &&
+    (await getBalance(business)) < REFILL_THRESHOLD_MINOR
+  ) {
+    await transferToShop(
+      distributor,
+      business,
+      random.pickItem(REFILL_AMOUNTS),
+    );
+  }
 }
 
 async function applyFinalState(
@@ -94,33 +118,12 @@ export async function seedHistory(
     clock.set(dayStart);
     await postDueCommissions(context);
 
-    if (dayIndex % DEPOSIT_INTERVAL_DAYS === 0) {
-      clock.advance(OPENING_TIME_MS);
-      for (const distributor of businesses.filter(
-        business => !business.parent,
-      )) {
-        const shopCount = businesses.filter(
-          business => business.parent === distributor,
-        ).length;
-        await recordDeposit(server, distributor, shopCount * 750_000);
-      }
-    }
-
     const sales = planSales(server, businesses, dayStart.getTime());
     for (const { business, timeMs } of sales.filter(
       sale => sale.timeMs < endMs,
     )) {
       clock.set(new Date(timeMs));
-      if (
-        business.parent &&
-        (await getBalance(business)) < REFILL_THRESHOLD_MINOR
-      ) {
-        await transferToShop(
-          business.parent,
-          business,
-          random.pickItem(REFILL_AMOUNTS),
-        );
-      }
+      await refillBalances(server, business);
       await sellProduct(random, business, pickProduct(random, products));
     }
   }

@@ -95,7 +95,7 @@ export async function recordDeposit(
       client_request_id: randomUUID(),
       business_id: distributor.id,
       amount_minor: amountMinor,
-      reference: `004${server.random.nextDigits(5)}`,
+      reference: `00${server.random.nextDigits(8)}`,
       pin,
     },
   });
