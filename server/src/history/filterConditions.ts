@@ -54,12 +54,17 @@ function matchMovementSearch(
   businessId: string | undefined,
 ): Condition {
   switch (type) {
-    case 'refund':
-      return sql`txn_id IN (SELECT id FROM sales WHERE ${matchAll([
+    case 'refund': {
+      const saleIds = sql`SELECT id FROM sales WHERE ${matchAll([
         sql`sales.refunded_minor > 0`,
         businessId && sql`sales.business_id = ${businessId}`,
         matchSaleSearch(search),
-      ])})`;
+      ])}`;
+      // With IN, a short prefix makes the planner read the whole network's entries for one business.
+      return businessId
+        ? sql`txn_id = ANY(ARRAY(${saleIds}))`
+        : sql`txn_id IN (${saleIds})`;
+    }
     case 'deposit':
       return sql`txn_id IN (SELECT id FROM deposits WHERE
         ltrim(upper(regexp_replace(reference, '[^0-9A-Za-z]', '', 'g')), '0') = ${search.slipReference})`;
