@@ -32,12 +32,10 @@ export async function loadPastDeliveries(
       .orderBy('created_at', 'desc')
       .limit(MAX_DELIVERY_COUNT)
       .execute();
-    return sales
-      .reverse()
-      .map(({ settled_at, ...sale }) => ({
-        ...sale,
-        delivered_at: new Date(settled_at),
-      }));
+    return sales.reverse().map(({ settled_at, ...sale }) => ({
+      ...sale,
+      delivered_at: new Date(settled_at),
+    }));
   } finally {
     await db.destroy();
   }

@@ -20,7 +20,12 @@ async function executeApproval(
   pin: string,
 ): Promise<BalanceRequest> {
   const { user } = clientRequest;
-  const request = await getRequestForSide(context.db, user, requestId, 'distributor_id');
+  const request = await getRequestForSide(
+    context.db,
+    user,
+    requestId,
+    'distributor_id',
+  );
   await verifyTransactionPin(context, user.id, pin);
 
   return decideRequest(context, request, async transaction => {
@@ -36,7 +41,10 @@ async function executeApproval(
     await claimClientRequest(db, clientRequest, requestId);
     await notifyBusiness(transaction, request.business_id, {
       type: 'request_approved',
-      payload: { transaction_id: childEntryId, amount_minor: request.amount_minor },
+      payload: {
+        transaction_id: childEntryId,
+        amount_minor: request.amount_minor,
+      },
     });
     return { status: 'approved', transfer_id: transferId, decided_by: user.id };
   });

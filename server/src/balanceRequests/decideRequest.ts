@@ -41,7 +41,9 @@ export async function getRequestForSide(
   if (user.role === 'admin' || user.business_id === request[side]) {
     return request;
   }
-  if ([request.business_id, request.distributor_id].includes(user.business_id)) {
+  if (
+    [request.business_id, request.distributor_id].includes(user.business_id)
+  ) {
     throw new ApiError('forbidden', `The caller is not the request's ${side}`);
   }
   throw createNotFoundError();
@@ -75,7 +77,11 @@ export function decideRequest(
         `Request ${request.id} is already ${status}`,
       );
     }
-    await recordDecision(transaction, request, await applyDecision(transaction));
+    await recordDecision(
+      transaction,
+      request,
+      await applyDecision(transaction),
+    );
     return getBalanceRequest(transaction.db, request.id);
   });
 }
@@ -86,18 +92,31 @@ export async function rejectBalanceRequest(
   requestId: string,
   reason: string,
 ): Promise<BalanceRequest> {
-  const request = await getRequestForSide(context.db, user, requestId, 'distributor_id');
+  const request = await getRequestForSide(
+    context.db,
+    user,
+    requestId,
+    'distributor_id',
+  );
   return decideRequest(context, request, async transaction => {
     await notifyBusiness(
       transaction,
       request.business_id,
       {
         type: 'request_rejected',
-        payload: { request_id: requestId, amount_minor: request.amount_minor, reason },
+        payload: {
+          request_id: requestId,
+          amount_minor: request.amount_minor,
+          reason,
+        },
       },
       request.distributor_id,
     );
-    return { status: 'rejected', rejection_reason: reason, decided_by: user.id };
+    return {
+      status: 'rejected',
+      rejection_reason: reason,
+      decided_by: user.id,
+    };
   });
 }
 
@@ -106,7 +125,12 @@ export async function cancelBalanceRequest(
   user: BusinessUser,
   requestId: string,
 ): Promise<BalanceRequest> {
-  const request = await getRequestForSide(context.db, user, requestId, 'business_id');
+  const request = await getRequestForSide(
+    context.db,
+    user,
+    requestId,
+    'business_id',
+  );
   return decideRequest(context, request, async () => ({
     status: 'cancelled',
     decided_by: user.id,

@@ -19,7 +19,9 @@ export const balanceRequestHandlers: Handlers<typeof balanceRequestRoutes> = {
       clientRequestId: body.client_request_id,
       operation: 'approval',
     });
-    return { request: requestId ? await getBalanceRequest(db, requestId) : null };
+    return {
+      request: requestId ? await getBalanceRequest(db, requestId) : null,
+    };
   },
   rejectBalanceRequest: ({ context, user, params, body }) =>
     rejectBalanceRequest(context, user, params.id, body.reason),

@@ -61,15 +61,13 @@ export const resetAdminPin: Command = async (dependencies, args) => {
     }
     const pin = createRandomDigits(TRANSACTION_PIN_LENGTH);
     const user = await getUser(context.db, admin.id);
-    await context.db
-      .transaction()
-      .execute(db =>
-        storeTransactionPin(context, db, user, {
-          pin,
-          action: 'pin_reset',
-          actorUserId: null,
-        }),
-      );
+    await context.db.transaction().execute(db =>
+      storeTransactionPin(context, db, user, {
+        pin,
+        action: 'pin_reset',
+        actorUserId: null,
+      }),
+    );
     return `The new transaction PIN of ${email} is ${pin}`;
   });
 };

@@ -78,7 +78,9 @@ async function postCommission(
 }
 
 /** Posts what accrued up to the end of the previous network day. */
-export async function postDueCommissions(context: ServerContext): Promise<void> {
+export async function postDueCommissions(
+  context: ServerContext,
+): Promise<void> {
   const today = getNetworkDay(context.clock.now(), context.network.time_zone);
   const day = addDays(today, -1);
   const dueRows = await selectDueDistributors(context.db, day).execute();

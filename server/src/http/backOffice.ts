@@ -28,11 +28,17 @@ async function readIndexPage(buildDirectory: URL): Promise<string> {
   try {
     return await readFile(new URL('index.html', buildDirectory), 'utf8');
   } catch {
-    throw new ApiError('not_found', 'The back office is not built. Run "npm run build".');
+    throw new ApiError(
+      'not_found',
+      'The back office is not built. Run "npm run build".',
+    );
   }
 }
 
-export async function registerBackOffice(app: FastifyInstance, buildDirectory: URL): Promise<void> {
+export async function registerBackOffice(
+  app: FastifyInstance,
+  buildDirectory: URL,
+): Promise<void> {
   const routeOptions = { schema: { hide: true } };
 
   await app.register(fastifyStatic, {

@@ -4,7 +4,10 @@ import { createDeposit } from '../deposits/createDeposit';
 import type { Handlers } from '../http/handlers';
 import { activateAccount } from './activateAccount';
 import { getBusiness } from './businessQueries';
-import { createChildBusiness, createTopLevelDistributor } from './createBusiness';
+import {
+  createChildBusiness,
+  createTopLevelDistributor,
+} from './createBusiness';
 import { listDailySales } from './dailySales';
 import { listBusinesses } from './listBusinesses';
 import { getNetworkSummary } from './networkSummary';
@@ -44,5 +47,6 @@ export const activationHandlers: Handlers<typeof activationRoutes> = {
 export const fundingHandlers: Handlers<typeof fundingRoutes> = {
   createDistributor: ({ context, user, body }) =>
     createTopLevelDistributor(context, user, body),
-  createDeposit: ({ context, user, body }) => createDeposit(context, user, body),
+  createDeposit: ({ context, user, body }) =>
+    createDeposit(context, user, body),
 };

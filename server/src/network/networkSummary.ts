@@ -1,4 +1,8 @@
-import { getNetworkDay, type DailySales, type NetworkSummary } from '@ramal/core';
+import {
+  getNetworkDay,
+  type DailySales,
+  type NetworkSummary,
+} from '@ramal/core';
 import { sql } from 'kysely';
 import type { SessionUser } from '../accounts/sessions';
 import { getAccruedCommission } from '../commission/accruedCommission';
@@ -40,8 +44,12 @@ async function getCreditAllowance(
 ): Promise<number> {
   const { total_minor } = await db
     .selectFrom('businesses')
-    .select(sql<number>`coalesce(sum(credit_allowance_minor), 0)`.as('total_minor'))
-    .$if(distributorId !== null, builder => builder.where('id', '=', distributorId))
+    .select(
+      sql<number>`coalesce(sum(credit_allowance_minor), 0)`.as('total_minor'),
+    )
+    .$if(distributorId !== null, builder =>
+      builder.where('id', '=', distributorId),
+    )
     .executeTakeFirstOrThrow();
   return total_minor;
 }
@@ -50,8 +58,12 @@ function getBalanceTotals(db: Database, user: SessionUser) {
   return selectBusinessTotals(db, buildBusinessFilter(user))
     .select([
       CREDIT_EXPOSURE_SUM.as('credit_used_minor'),
-      sql<number>`coalesce(sum(greatest(-wallets.balance_minor, 0)), 0)`.as('debt_minor'),
-      sql<number>`count(*) FILTER (WHERE ${IS_LOW_ON_BALANCE})`.as('low_balance_count'),
+      sql<number>`coalesce(sum(greatest(-wallets.balance_minor, 0)), 0)`.as(
+        'debt_minor',
+      ),
+      sql<number>`count(*) FILTER (WHERE ${IS_LOW_ON_BALANCE})`.as(
+        'low_balance_count',
+      ),
     ])
     .executeTakeFirstOrThrow();
 }

@@ -64,18 +64,23 @@ export async function removeBusiness(
     return getBusiness(context.db, businessId);
   }
 
-  const userIds = await changeBusiness(context, user, business, async change => {
-    await assertRemovable(change);
-    await cancelOpenRequest(change.transaction, businessId, user.id);
-    await updateColumns(change, {
-      status: 'removed',
-      suspended_by: null,
-      credit_limit_minor: 0,
-      credit_allowance_minor: 0,
-    });
-    await auditChange(change, 'business_removed');
-    return removeBusinessUsers(change.transaction, businessId);
-  });
+  const userIds = await changeBusiness(
+    context,
+    user,
+    business,
+    async change => {
+      await assertRemovable(change);
+      await cancelOpenRequest(change.transaction, businessId, user.id);
+      await updateColumns(change, {
+        status: 'removed',
+        suspended_by: null,
+        credit_limit_minor: 0,
+        credit_allowance_minor: 0,
+      });
+      await auditChange(change, 'business_removed');
+      return removeBusinessUsers(change.transaction, businessId);
+    },
+  );
   disconnectUsers(context, userIds);
   return getBusiness(context.db, businessId);
 }

@@ -28,7 +28,10 @@ async function getParties(
   const receiver = await getBusinessState(db, body.to_business_id);
   const isReclaim = sender.parent_business_id === receiver.id;
   const [parent, child] = isReclaim ? [receiver, sender] : [sender, receiver];
-  if (child.parent_business_id !== parent.id || !canManageBusiness(user, child)) {
+  if (
+    child.parent_business_id !== parent.id ||
+    !canManageBusiness(user, child)
+  ) {
     throw createNotFoundError();
   }
   return { parent, child, isReclaim };

@@ -5,7 +5,8 @@ import { createTransfer } from './createTransfer';
 import { getTransfer } from './transferQueries';
 
 export const transferHandlers: Handlers<typeof transferRoutes> = {
-  createTransfer: ({ context, user, body }) => createTransfer(context, user, body),
+  createTransfer: ({ context, user, body }) =>
+    createTransfer(context, user, body),
   async resolveTransfer({ context: { db }, user, body }) {
     const transferId = await resolveClientRequest(db, {
       user,

@@ -1,4 +1,8 @@
-import { ApiError, getCurrencyUnitMinor, type NetworkSettings } from '@ramal/core';
+import {
+  ApiError,
+  getCurrencyUnitMinor,
+  type NetworkSettings,
+} from '@ramal/core';
 
 /** A transfer moves at least one currency unit. */
 export function assertMinimumTransfer(

@@ -1,6 +1,12 @@
 import { createQueryClient } from '../session/queryClient';
 import { ACCOUNT_QUERY_KEY } from './account';
-import { cacheTransaction, findCachedTransaction, getTransactionListQuery, getTransactionQuery, getTransactionSummaryQuery } from './transactions';
+import {
+  cacheTransaction,
+  findCachedTransaction,
+  getTransactionListQuery,
+  getTransactionQuery,
+  getTransactionSummaryQuery,
+} from './transactions';
 
 const services = { transactions: { listTransactions: jest.fn() } };
 
@@ -19,12 +25,18 @@ function buildSale(walletVersion, fields = {}) {
   };
 }
 
-const buildSettledSale = walletVersion => buildSale(walletVersion, { status: 'succeeded', version: 2 });
-const getListKey = filters => getTransactionListQuery(services, filters).queryKey;
-const readList = (filters = {}) => queryClient.getQueryData(getListKey(filters)).pages[0].items;
+const buildSettledSale = walletVersion =>
+  buildSale(walletVersion, { status: 'succeeded', version: 2 });
+const getListKey = filters =>
+  getTransactionListQuery(services, filters).queryKey;
+const readList = (filters = {}) =>
+  queryClient.getQueryData(getListKey(filters)).pages[0].items;
 
 function setList(items, { filters = {}, nextCursor = null } = {}) {
-  queryClient.setQueryData(getListKey(filters), { pages: [{ items, next_cursor: nextCursor }], pageParams: [undefined] });
+  queryClient.setQueryData(getListKey(filters), {
+    pages: [{ items, next_cursor: nextCursor }],
+    pageParams: [undefined],
+  });
 }
 
 beforeEach(() => {
@@ -40,7 +52,9 @@ afterEach(() => queryClient.clear());
 it('inserts transactions in ledger order, whatever order they arrive in', () => {
   setList([buildSale(1)]);
 
-  [3, 2, 3].forEach(version => cacheTransaction(queryClient, buildSale(version)));
+  [3, 2, 3].forEach(version =>
+    cacheTransaction(queryClient, buildSale(version)),
+  );
 
   expect(readList()).toEqual([buildSale(3), buildSale(2), buildSale(1)]);
 });
@@ -81,16 +95,27 @@ it("keeps another business's transaction out of the user's own list", () => {
 
 it('keeps the fetched detail fields when a sale settles', () => {
   const detailFields = { created_by_name: 'Marta Ríos' };
-  queryClient.setQueryData(getTransactionQuery(services, 'sale-1').queryKey, buildSale(1, detailFields));
+  queryClient.setQueryData(
+    getTransactionQuery(services, 'sale-1').queryKey,
+    buildSale(1, detailFields),
+  );
 
   cacheTransaction(queryClient, buildSettledSale(1));
 
-  expect(findCachedTransaction(queryClient, 'sale-1')).toEqual({ ...buildSettledSale(1), ...detailFields });
+  expect(findCachedTransaction(queryClient, 'sale-1')).toEqual({
+    ...buildSettledSale(1),
+    ...detailFields,
+  });
 });
 
 it('keeps a transaction that arrives while an older response is in flight', async () => {
-  services.transactions.listTransactions.mockResolvedValue({ items: [buildSale(1)], next_cursor: null });
-  const fetching = queryClient.fetchInfiniteQuery(getTransactionListQuery(services));
+  services.transactions.listTransactions.mockResolvedValue({
+    items: [buildSale(1)],
+    next_cursor: null,
+  });
+  const fetching = queryClient.fetchInfiniteQuery(
+    getTransactionListQuery(services),
+  );
 
   cacheTransaction(queryClient, buildSettledSale(1));
   await fetching;

@@ -16,7 +16,11 @@ export async function openHistory(page: Page) {
   return page.getByTestId('history').getByTestId('transaction-row');
 }
 
-export async function selectFilter(page: Page, filter: 'date' | 'type' | 'status', optionName: string) {
+export async function selectFilter(
+  page: Page,
+  filter: 'date' | 'type' | 'status',
+  optionName: string,
+) {
   await page.getByTestId(`${filter}-filter`).click();
   const option = page.getByRole('radio', { name: optionName, exact: true });
   await option.click();
