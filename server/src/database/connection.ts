@@ -1,7 +1,7 @@
 import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
-import { SECOND_MS } from '../clock';
+import { MINUTE_MS, SECOND_MS } from '../clock';
 import type { Tables } from './tables';
 
 /** A connection pool or an open transaction. */
@@ -34,6 +34,8 @@ export function connectDatabase(
   const pool = new pg.Pool({
     ...config,
     types: createTypeParsers(),
+    // A new connection plans every statement again, which would slow the first sales after a pause.
+    idleTimeoutMillis: 10 * MINUTE_MS,
     // Releases the wallet locks of a server that became unreachable in mid-transaction.
     idle_in_transaction_session_timeout: 30 * SECOND_MS,
     // Fails a query whose database is unreachable, which would otherwise block its wallet's queue forever.

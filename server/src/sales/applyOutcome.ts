@@ -7,13 +7,7 @@ import { reportEmptyAccount } from '../overview/providerAccount';
 import type { OrderOutcome, StatusOutcome } from '../provider/provider';
 import { recordContradiction } from '../reconciliation/openDiscrepancies';
 import { encryptPinCodes } from './pinCodes';
-import {
-  getSale,
-  SALE_COLUMNS,
-  toSale,
-  type SaleRow,
-  type UnsettledSale,
-} from './saleRows';
+import { getSale, SALE_COLUMNS, toSale, type UnsettledSale } from './saleRows';
 import { getNextCheckDelayMs, getSaleAgeMs } from './schedule';
 import { decideSettlement, type Settlement } from './settlement';
 
@@ -24,9 +18,21 @@ interface ProviderResponse {
   shouldNotify: boolean;
 }
 
-const settleStatement = prepareStatement<SaleRow>(
+const SETTLEMENT_COLUMNS = [
+  'status',
+  'delivered_quantity',
+  'refunded_minor',
+  'provider_ref',
+  'failure_reason',
+  'settled_at',
+  'version',
+] as const;
+
+const settleStatement = prepareStatement<
+  Pick<Sale, (typeof SETTLEMENT_COLUMNS)[number]>
+>(
   'settle_sale',
-  `SELECT ${SALE_COLUMNS.join()}
+  `SELECT ${SETTLEMENT_COLUMNS.join()}
    FROM settle_sale($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)`,
 );
 
@@ -56,7 +62,7 @@ async function settleSale(
     ]),
   );
   context.changes.publish(`business:${sale.business_id}`);
-  return toSale(row);
+  return { ...sale, ...row };
 }
 
 async function scheduleNextCheck(

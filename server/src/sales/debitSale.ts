@@ -15,12 +15,7 @@ import type { ServerContext } from '../context';
 import { isUniqueViolation } from '../database/errors';
 import { prepareStatement } from '../database/preparedStatement';
 import { quoteSale } from './quoteSale';
-import {
-  SALE_COLUMNS,
-  toSale,
-  type SaleRow,
-  type UnsettledSale,
-} from './saleRows';
+import { toSale, type SaleRow, type UnsettledSale } from './saleRows';
 import { FIRST_CHECK_DELAY_MS } from './schedule';
 
 const MAX_ATTEMPTS = 5;
@@ -35,9 +30,13 @@ type Refusal = keyof typeof REFUSAL_MESSAGES | 'product_changed';
 
 export type DebitedSale = UnsettledSale & { provider_code: string };
 
-const debitStatement = prepareStatement<SaleRow & { refusal: Refusal | null }>(
+// The sale is one JSON value, because the driver's cost per query grows with the column count.
+const debitStatement = prepareStatement<{
+  refusal: Refusal | null;
+  row: SaleRow;
+}>(
   'create_sale',
-  `SELECT refusal, ${SALE_COLUMNS.map(column => `(sale).${column}`).join()}
+  `SELECT refusal, to_json(sale) AS row
    FROM create_sale($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13)`,
 );
 
@@ -50,7 +49,7 @@ async function attemptDebit(
   const { product, ...quote } = await quoteSale(context, body);
   const now = context.clock.now();
   try {
-    const { refusal, ...row } = await debitStatement.getRow(context.pool, [
+    const { refusal, row } = await debitStatement.getRow(context.pool, [
       createUuid(),
       body.client_request_id,
       user.business_id,
@@ -72,8 +71,12 @@ async function attemptDebit(
     if (refusal) {
       throw new ApiError(refusal, REFUSAL_MESSAGES[refusal]);
     }
-    const { provider_code, commission_bps } = product;
-    return { ...toSale(row), provider_code, commission_bps };
+    return {
+      ...toSale(row),
+      created_at: new Date(row.created_at).toISOString(),
+      provider_code: product.provider_code,
+      commission_bps: product.commission_bps,
+    };
   } catch (error) {
     if (isUniqueViolation(error, 'sales_reference_key')) {
       return null;
