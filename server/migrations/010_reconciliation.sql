@@ -39,7 +39,7 @@ CREATE TABLE discrepancies (
   -- Counts within the sale. Concurrent reports compute the same number, so only one is stored.
   sequence_number integer NOT NULL DEFAULT 1,
   business_id uuid NOT NULL REFERENCES businesses,
-  source text NOT NULL CHECK (source IN ('provider_answer', 'statement')),
+  source text NOT NULL CHECK (source IN ('provider_response', 'statement')),
   -- The delivered face value by each side. Null when the provider has no such order.
   sale_value_minor bigint NOT NULL,
   provider_value_minor bigint,

@@ -89,7 +89,7 @@ export async function recordContradiction(
   const valueMinor = quantity === null ? null : quantity * sale.amount_minor;
   await openDiscrepancies(
     { db, now: clock.now() },
-    'provider_answer',
+    'provider_response',
     sql`SELECT ${sale.id}::uuid AS sale_id, ${valueMinor}::bigint AS provider_value_minor`,
   );
 }

@@ -39,7 +39,7 @@ export const discrepancies = {
     },
   },
   sources: {
-    provider_answer: 'Reported by the provider',
+    provider_response: 'Reported by the provider',
     statement: 'Found in a statement',
   },
   resolutions: {

@@ -42,7 +42,7 @@ export const discrepancies: Translation<typeof english> = {
     },
   },
   sources: {
-    provider_answer: 'Reportada por el proveedor',
+    provider_response: 'Reportada por el proveedor',
     statement: 'Vista en un extracto',
   },
   resolutions: {

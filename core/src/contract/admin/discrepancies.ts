@@ -25,8 +25,8 @@ const discrepancySchema = z.object({
     'missing_at_provider',
     'amount_differs',
   ]),
-  /** `provider_answer` is the response to a status check, or a late one to the order. */
-  source: z.enum(['provider_answer', 'statement']),
+  /** `provider_response` is the response to a status check, or a late one to the order. */
+  source: z.enum(['provider_response', 'statement']),
   sale_id: idSchema,
   reference: z.string(),
   input_type: inputTypeSchema,
