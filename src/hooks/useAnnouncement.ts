@@ -1,11 +1,13 @@
-import { useEffect } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-/** Has the screen reader speak `message` each time it changes. */
+/** Has the screen reader speak `message` each time it changes, unless its screen is hidden. */
 export function useAnnouncement(message: string | undefined): void {
+  const navigation = useContext(NavigationContext);
   useEffect(() => {
-    if (message) {
+    if (message && (navigation?.isFocused() ?? true)) {
       AccessibilityInfo.announceForAccessibility(message);
     }
-  }, [message]);
+  }, [message, navigation]);
 }

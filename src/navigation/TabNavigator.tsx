@@ -14,6 +14,7 @@ import { useTranslation } from 'react-i18next';
 import { createTabIcon, renderTabBar } from '../components/navigation';
 import { useAccount } from '../hooks';
 import { useOpenRequestTotals } from '../hooks/useBalanceRequests';
+import { useHasPainted } from '../hooks/useHasPainted';
 import { BusinessesScreen } from '../screens/businesses/BusinessesScreen';
 import { HistoryScreen } from '../screens/history/HistoryScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
@@ -48,12 +49,16 @@ const TAB_SCREENS: Record<TabName, ComponentType> = {
   Profile: ProfileScreen,
 };
 
+/** Mounted once Home has painted. They must request nothing until focused. */
+const PRELOADED_TAB_NAMES: TabName[] = ['History', 'Sell'];
+
 const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator() {
   const { t } = useTranslation();
   const { role } = useAccount();
   const openRequestCount = useOpenRequestTotals()?.request_count;
+  const preloadedTabNames = useHasPainted() ? PRELOADED_TAB_NAMES : [];
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       {TAB_NAMES[role].map(name => (
@@ -62,6 +67,7 @@ export function TabNavigator() {
           name={name}
           component={TAB_SCREENS[name]}
           options={{
+            lazy: !preloadedTabNames.includes(name),
             title: t(`app.tabs.${name}`),
             tabBarIcon: createTabIcon(TAB_ICONS[name]),
             tabBarBadge: name === 'Requests' ? openRequestCount : undefined,

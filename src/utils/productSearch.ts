@@ -124,6 +124,9 @@ export function searchOperatorGroups(
       const remainingTerms = terms.filter(
         term => !group.searchText.includes(term.text),
       );
+      if (remainingTerms.length === 0) {
+        return group;
+      }
       const products = group.products.filter(product =>
         remainingTerms.every(term => matchesTerm(product, term)),
       );

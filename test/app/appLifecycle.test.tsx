@@ -1,6 +1,6 @@
 import { focusManager } from '@tanstack/react-query';
 import { act, render, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { AccessibilityInfo, AppState } from 'react-native';
 import { App } from '../../App';
 import { getRuntime, registerBackgroundTasks } from '../../src/services';
 import { createMemoryApi } from './support/memoryApi';
@@ -25,6 +25,29 @@ beforeEach(async () => {
 });
 
 afterEach(() => jest.clearAllTimers());
+
+describe('the preloaded tabs', () => {
+  const HIDDEN = { includeHiddenElements: true };
+
+  test('mount before their first visit', async () => {
+    await mountScreens();
+    await advanceTime(100);
+    expect(screen.getByTestId('history', HIDDEN)).toBeOnTheScreen();
+    expect(screen.getByTestId('category-airtime', HIDDEN)).toBeOnTheScreen();
+  });
+
+  test("do not repeat the focused screen's announcement", async () => {
+    let setConnected;
+    platform.connectivity.subscribe = listener => (setConnected = listener);
+    await mountScreens();
+    await advanceTime(100);
+    const announce = jest.mocked(AccessibilityInfo.announceForAccessibility);
+    announce.mockClear();
+    await act(async () => setConnected(false));
+    expect(screen.getAllByTestId('offline-banner', HIDDEN)).toHaveLength(3);
+    expect(announce).toHaveBeenCalledTimes(1);
+  });
+});
 
 describe('when the keychain is unreadable', () => {
   const KEYCHAIN_ERROR = new Error('User interaction is not allowed');

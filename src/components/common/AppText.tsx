@@ -1,5 +1,6 @@
 /** Text in one of the theme's type styles and colours. */
 
+import { memo } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import {
   TEXT_STYLES,
@@ -16,7 +17,7 @@ export type AppTextProps = TextProps & {
   tabular?: boolean;
 };
 
-export function AppText({
+export const AppText = memo(function MemoizedAppText({
   variant = 'body',
   color = 'text',
   align,
@@ -39,7 +40,7 @@ export function AppText({
       ]}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   tabular: { fontVariant: ['tabular-nums'] },

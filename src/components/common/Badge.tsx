@@ -1,5 +1,6 @@
 /** A status word on its tint. */
 
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADII, SPACING, TONE_COLORS, type Tone } from '../../config/theme';
 import { useTheme } from '../../hooks/useTheme';
@@ -7,7 +8,11 @@ import { AppText } from './AppText';
 
 type BadgeProps = { label: string; tone?: Tone; testID?: string };
 
-export function Badge({ label, tone = 'neutral', testID }: BadgeProps) {
+export const Badge = memo(function MemoizedBadge({
+  label,
+  tone = 'neutral',
+  testID,
+}: BadgeProps) {
   const { tints } = useTheme();
   return (
     <View style={styles.row}>
@@ -21,7 +26,7 @@ export function Badge({ label, tone = 'neutral', testID }: BadgeProps) {
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // Keeps the badge at its content width inside a stretching column.

@@ -1,5 +1,6 @@
 /** One line of a breakdown. The value moves under the label when both do not fit. */
 
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING, type ColorName } from '../../config/theme';
 import { AppText } from './AppText';
@@ -14,7 +15,7 @@ type DetailRowProps = {
   testID?: string;
 };
 
-export function DetailRow({
+export const DetailRow = memo(function MemoizedDetailRow({
   label,
   value,
   valueColor,
@@ -42,7 +43,7 @@ export function DetailRow({
       </AppText>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {

@@ -1,6 +1,6 @@
 /** Flexbox containers whose gaps come from the spacing scale. */
 
-import { Children, createContext, type ReactNode } from 'react';
+import { Children, createContext, memo, type ReactNode } from 'react';
 import { View, type FlexStyle, type ViewProps } from 'react-native';
 import { SPACING, type SpacingName } from '../../config/theme';
 import { useLargeText } from '../../hooks/useLargeText';
@@ -86,10 +86,14 @@ export function Spacer() {
   return <View style={useStyles().spacer} />;
 }
 
-export function Divider({ onHero = false }: { onHero?: boolean }) {
+export const Divider = memo(function MemoizedDivider({
+  onHero = false,
+}: {
+  onHero?: boolean;
+}) {
   const styles = useStyles();
   return <View style={[styles.divider, onHero && styles.heroDivider]} />;
-}
+});
 
 const useStyles = createStylesHook(({ colors }) => ({
   fill: { flex: 1 },

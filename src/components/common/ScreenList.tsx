@@ -57,8 +57,10 @@ function useListProps<Item>({
     ),
     onEndReached: () => onEndReached?.(),
     onEndReachedThreshold: 1,
-    // About the rows that fit under a screen's header. The rest follow in the next batch.
+    // About the rows that fit under a screen's header. The rest follow in batches.
     initialNumToRender: 7,
+    // A batch cannot be interrupted, so a tap or keystroke waits for its end.
+    maxToRenderPerBatch: 4,
     // In screen heights. The default of 21 mounts hundreds of rows after each search keystroke.
     windowSize: 5,
     testID,

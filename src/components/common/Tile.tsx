@@ -1,7 +1,7 @@
 /** The tinted shapes that lead a row: an icon, an operator's letter or initials. */
 
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADII, SIZES, TONE_COLORS, type Tone } from '../../config/theme';
 import { useTheme } from '../../hooks/useTheme';
@@ -60,7 +60,10 @@ function selectMonogramTone(initials: string[]): Tone {
 
 type MonogramProps = { name: string; muted?: boolean };
 
-export function Monogram({ name, muted = false }: MonogramProps) {
+export const Monogram = memo(function MemoizedMonogram({
+  name,
+  muted = false,
+}: MonogramProps) {
   const initials = listInitials(name);
   const tone = muted ? 'neutral' : selectMonogramTone(initials);
   return (
@@ -74,7 +77,7 @@ export function Monogram({ name, muted = false }: MonogramProps) {
       </AppText>
     </Tile>
   );
-}
+});
 
 function formatInitials(name: string): string {
   const [firstInitial = '', ...otherInitials] = listInitials(name);

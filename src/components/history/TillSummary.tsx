@@ -87,6 +87,7 @@ export function TillSummary({ range, rangeLabel }: TillSummaryProps) {
   const {
     data: summary,
     dataUpdatedAt,
+    isEnabled,
     isError,
     refetch,
   } = useTransactionSummary(range);
@@ -103,7 +104,8 @@ export function TillSummary({ range, rangeLabel }: TillSummaryProps) {
         action={{ label: t('common.retry'), onPress: refetch }}
       />
     ) : (
-      <Skeleton height={STRIP_HEIGHT} />
+      // A preloaded tab has not started the request, and would animate while hidden.
+      isEnabled && <Skeleton height={STRIP_HEIGHT} />
     );
   }
 

@@ -1,11 +1,12 @@
 /** The balance at the end of a selling screen's header. */
 
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAX_TITLE_SCALE } from '../../config/theme';
 import { useFormatters, useWallet } from '../../hooks';
 import { Stat } from '../common';
 
-export function HeaderBalance() {
+export const HeaderBalance = memo(function MemoizedHeaderBalance() {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const wallet = useWallet().data;
@@ -18,4 +19,4 @@ export function HeaderBalance() {
       testID="header-balance"
     />
   ) : null;
-}
+});

@@ -14,12 +14,15 @@ import { PinLockNotice, SuspensionNotice } from '../../components/network';
 import { SaleOutcomeCards } from '../../components/sales';
 import { TransferNotices } from '../../components/transfers';
 import { useAccount } from '../../hooks';
+import { useHasPainted } from '../../hooks/useHasPainted';
 
 export function HomeScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const queryClient = useQueryClient();
   const { role } = useAccount();
+  // The rows are last on the screen, so the balance can appear before they render.
+  const showsActivity = useHasPainted();
 
   return (
     <Screen
@@ -34,10 +37,12 @@ export function HomeScreen() {
       <SaleOutcomeCards />
       <HomeShortcuts />
       {role !== 'seller' && <NetworkOverview />}
-      <RecentTransactions
-        title={t('home.recentActivity')}
-        onSeeAll={() => navigation.navigate('Tabs', { screen: 'History' })}
-      />
+      {showsActivity && (
+        <RecentTransactions
+          title={t('home.recentActivity')}
+          onSeeAll={() => navigation.navigate('Tabs', { screen: 'History' })}
+        />
+      )}
     </Screen>
   );
 }

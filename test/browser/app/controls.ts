@@ -1,6 +1,11 @@
 /** Locates the app's buttons and fields by their exact accessible names. */
 import type { Page } from '@playwright/test';
 
+/** The focused screen. Preloaded tabs are in the DOM too, and only role locators skip them. */
+export function getScreen(page: Page) {
+  return page.getByRole('main');
+}
+
 export function getButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true });
 }

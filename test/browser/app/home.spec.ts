@@ -1,5 +1,6 @@
 import { createHistoryScenario } from '../../support/historyScenario';
 import { expect, expectAccessible, test } from '../support';
+import { getScreen } from './controls';
 import { advanceToNextNoon } from './historySteps';
 
 test("shows the balance, today's succeeded sales and the latest activity", async ({
@@ -16,7 +17,7 @@ test("shows the balance, today's succeeded sales and the latest activity", async
 
   await expect(page.getByTestId('home-balance')).toHaveText('$459,800');
   await expect(page.getByText('1 sale · $10,000')).toBeVisible();
-  await expect(page.getByTestId('transaction-row')).toHaveText([
+  await expect(getScreen(page).getByTestId('transaction-row')).toHaveText([
     /DirecTV prepaid.*Pending/,
     /Claro airtime.*12:00\sPM/,
     /Claro airtime.*Yesterday/,

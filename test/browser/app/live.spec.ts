@@ -13,7 +13,7 @@ import {
   setAppState,
   test,
 } from '../support';
-import { getButton } from './controls';
+import { getButton, getScreen } from './controls';
 import { recordRequests, waitForFirstSync } from './liveSteps';
 import {
   expectVisibleText,
@@ -167,7 +167,7 @@ test('an offline cold start has the balance, history and catalog, and cannot sel
   await setAirplaneMode(page, true);
   await page.reload();
   await expect(page.getByTestId('home-balance')).toHaveText('$50,000');
-  await expect(page.getByText(/^Last synced today/)).toBeVisible();
+  await expect(getScreen(page).getByText(/^Last synced today/)).toBeVisible();
   await openTab(page, 'History');
   await expect(page.getByRole('button', { name: /Deposit/ })).toBeVisible();
   await openSaleForm(page, product);

@@ -6,6 +6,7 @@ import {
   submitSignIn,
   test,
 } from '../support';
+import { getScreen } from './controls';
 
 const BALANCE_MINOR = 248_500;
 
@@ -31,8 +32,10 @@ test('an offline cold start shows the saved balance and its sync time', async ({
   const page = await openPhone(shop);
   await restartOffline(page);
   await expect(page.getByTestId('home-balance')).toHaveText('$248,500');
-  await expect(page.getByTestId('offline-banner')).toBeVisible();
-  await expect(page.getByText(/Last synced today, \d+:\d\d/)).toBeVisible();
+  await expect(getScreen(page).getByTestId('offline-banner')).toBeVisible();
+  await expect(
+    getScreen(page).getByText(/Last synced today, \d+:\d\d/),
+  ).toBeVisible();
 });
 
 test('a cold start does not wait for a stalled server', async ({
@@ -54,12 +57,12 @@ test('the app recovers when an unreachable server returns', async ({
   await page.route('**/api/**', route => route.abort());
   await page.routeWebSocket('**/api/**', socket => socket.close());
   await page.reload();
-  await expect(page.getByTestId('offline-banner')).toBeVisible();
+  await expect(getScreen(page).getByTestId('offline-banner')).toBeVisible();
 
   await server.depositBalance(shop.businessId, 1_500);
   await page.unroute('**/api/**');
   await expect(page.getByTestId('home-balance')).toHaveText('$250,000');
-  await expect(page.getByTestId('offline-banner')).toBeHidden();
+  await expect(getScreen(page).getByTestId('offline-banner')).toBeHidden();
 });
 
 test("the account's language overrides the phone's", async ({
