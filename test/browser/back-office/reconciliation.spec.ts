@@ -50,10 +50,14 @@ test('shows different amounts and orders missing on either side', async ({
 
   await compareStatement(
     page,
-    buildStatement(day, [differentSale.reference, '8.000'], ['X-1', '5.000']),
+    buildStatement(
+      day,
+      [differentSale.reference, '8.000'],
+      ['UNKNOWN-ORDER', '5.000'],
+    ),
     day,
   );
-  await expect(page.getByRole('row', { name: 'X-1' })).toContainText(
+  await expect(page.getByRole('row', { name: 'UNKNOWN-ORDER' })).toContainText(
     'Missing in Ramal',
   );
   await expectAccessible(page);
@@ -114,7 +118,11 @@ test('changing the period discards the comparison', async ({
   const page = await openBackOffice(await server.createAdmin(), {
     path: 'reconciliation',
   });
-  await compareStatement(page, buildStatement(day, ['X-1', '5000']), day);
+  await compareStatement(
+    page,
+    buildStatement(day, ['UNKNOWN-ORDER', '5000']),
+    day,
+  );
   await expect(page.getByRole('button', { name: 'Save result' })).toBeVisible();
 
   await page.getByLabel('Last day').fill(addDays(day, -1));
