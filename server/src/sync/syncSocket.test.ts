@@ -190,7 +190,7 @@ describe('limits', () => {
     onTestFinished(() => addSubscriber.mockRestore());
     const shop = await connectShop();
     const [subscriber] = await vi.waitUntil(() => addSubscriber.mock.lastCall);
-    const message = Buffer.alloc(MAX_BUFFERED_BYTES, ' ');
+    const message = Buffer.from('{}'.padEnd(MAX_BUFFERED_BYTES));
     shop.socket.pause();
     for (let index = 0; index < 1_000; index++) {
       sendMessage(subscriber, message);
