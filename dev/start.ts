@@ -25,6 +25,8 @@ import { startBackOfficePreview } from './vite/backOfficePreview';
 
 const PORTS = { api: 8443, app: 5173, backOffice: 5174, devConsole: 5175 };
 const API_URL = `https://localhost:${PORTS.api}`;
+/** Ctrl-C also reaches the API. The delay lets it stop before a second signal forces it to. */
+const EXIT_DELAY_MS = 500;
 const TSX_CLI = fileURLToPath(import.meta.resolve('tsx/cli'));
 const SERVER_ENTRY = resolve(import.meta.dirname, '../server/src/main.ts');
 
@@ -118,7 +120,7 @@ Test logins:`);
 
 // Exiting closes the servers in this process and runs the listener that stops the API.
 for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
-  process.on(signal, () => process.exit());
+  process.on(signal, () => setTimeout(() => process.exit(), EXIT_DELAY_MS));
 }
 
 try {
